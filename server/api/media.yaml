@@ -1,0 +1,44 @@
+openapi: 3.0.3
+info: { title: Media, version: 1.0.0 }
+paths:
+  /uploads:
+    post:
+      operationId: uploadImage
+      summary: Stores a JPEG, PNG, WebP or GIF image of up to 15 MiB, upright and without metadata.
+      security: [{ bearerAuth: [] }]
+      x-streaming: true
+      x-max-body-bytes: 16777216
+      parameters: [{ $ref: "./common.yaml#/components/parameters/IdempotencyKey" }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+      responses:
+        "201":
+          description: The image. It is deleted unless a write attaches it within 30 days.
+          content: { application/json: { schema: { $ref: "./common.yaml#/components/schemas/Image" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /media/{id}:
+    get:
+      operationId: downloadFile
+      summary: Returns a stored file to those who may read the content that it is attached to. Supports Range.
+      security: [{}, { bearerAuth: [] }]
+      x-streaming: true
+      parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      responses:
+        "200": { description: The file's bytes. }
+        "206": { description: The requested range. }
+        "304": { description: The cached copy is current. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /media/{id}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      summary: Returns an image scaled to at most 720 pixels a side.
+      security: [{}, { bearerAuth: [] }]
+      x-streaming: true
+      parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      responses:
+        "200": { description: The thumbnail's bytes. }
+        "304": { description: The cached copy is current. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }

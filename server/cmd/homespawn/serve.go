@@ -1,0 +1,60 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/spf13/cobra"
+
+	"homespawn/internal/config"
+	"homespawn/internal/database"
+	"homespawn/internal/filestore"
+	"homespawn/internal/server"
+)
+
+func init() {
+	rootCommand.AddCommand(&cobra.Command{
+		Use:   "serve",
+		Short: "Serve the API and run background jobs",
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
+	})
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.Parse(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	slog.SetDefault(logger)
+
+	pool, err := database.OpenPool(ctx, settings.Database.URL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	fileStore, err := filestore.New(settings.Storage)
+	if err != nil {
+		return err
+	}
+	application, err := server.New(server.Dependencies{
+		Config:    settings,
+		Logger:    logger,
+		Pool:      pool,
+		FileStore: fileStore,
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return application.Serve(ctx, listener)
+}

@@ -1,0 +1,18 @@
+-- name: CreateSession :exec
+INSERT INTO sessions (id, user_id, device_name, expires_at) VALUES (@id, @user_id, @device_name, @expires_at);
+
+-- name: GetSessionUser :one
+SELECT users.id, users.role FROM sessions
+JOIN users ON users.id = sessions.user_id
+WHERE sessions.id = @session_id AND sessions.expires_at > now();
+
+-- name: DeleteSession :exec
+DELETE FROM sessions WHERE id = @id;
+
+-- name: DeleteExpiredSessions :exec
+DELETE FROM sessions WHERE expires_at < now();
+
+-- name: GetCurrentUser :one
+SELECT legacy, points, users.role,
+       EXISTS (SELECT FROM current_team_users member WHERE member.user_id = users.id AND member.role = 'captain') AS is_captain
+FROM users WHERE id = @id;

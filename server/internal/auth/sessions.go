@@ -1,0 +1,75 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"homespawn/internal/auth/authapi"
+	"homespawn/internal/auth/authdb"
+	"homespawn/internal/database"
+	"homespawn/internal/httpapi"
+	"homespawn/internal/user"
+	"homespawn/internal/viewer"
+)
+
+const sessionLifetime = 365 * 24 * time.Hour
+
+// Sessions issues and verifies tokens. A token is a JWT that names a sessions row; deleting the row revokes it.
+type Sessions struct {
+	pool        *pgxpool.Pool
+	signingKey  []byte
+	tokenParser *jwt.Parser
+}
+
+// NewSessions returns a Sessions that signs tokens with jwtSecret.
+func NewSessions(pool *pgxpool.Pool, jwtSecret string) *Sessions {
+	return &Sessions{
+		pool:        pool,
+		signingKey:  []byte(jwtSecret),
+		tokenParser: jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired()),
+	}
+}
+
+// CreateSession opens a session for userID and returns its token with the user.
+func (s *Sessions) CreateSession(ctx context.Context, db database.Executor, userID uuid.UUID, deviceName string) (authapi.SignInResult, error) {
+	params := authdb.CreateSessionParams{
+		ID: database.GenerateID(), UserID: userID, DeviceName: deviceName, ExpiresAt: time.Now().Add(sessionLifetime),
+	}
+	if err := authdb.New(db).CreateSession(ctx, params); err != nil {
+		return authapi.SignInResult{}, fmt.Errorf("create session for user %s: %w", userID, err)
+	}
+	claims := jwt.RegisteredClaims{ID: params.ID.String(), ExpiresAt: jwt.NewNumericDate(params.ExpiresAt)}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.signingKey)
+	if err != nil {
+		return authapi.SignInResult{}, fmt.Errorf("sign token of session %s: %w", params.ID, err)
+	}
+	currentUser, err := loadCurrentUser(ctx, db, userID)
+	return authapi.SignInResult{Token: token, User: currentUser}, err
+}
+
+// AuthenticateToken returns the viewer of an unrevoked session, or httpapi.ErrSignInRequired.
+func (s *Sessions) AuthenticateToken(ctx context.Context, token string) (viewer.Viewer, error) {
+	var claims jwt.RegisteredClaims
+	if _, err := s.tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.signingKey, nil }); err != nil {
+		return viewer.Viewer{}, httpapi.ErrSignInRequired
+	}
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return viewer.Viewer{}, httpapi.ErrSignInRequired
+	}
+	row, err := authdb.New(s.pool).GetSessionUser(ctx, sessionID)
+	if err != nil {
+		return viewer.Viewer{}, database.ReplaceNoRows(err, httpapi.ErrSignInRequired)
+	}
+	return viewer.Viewer{UserID: row.ID, SessionID: sessionID, IsModerator: row.Role == user.RoleModerator}, nil
+}
+
+// SignOut revokes the session of the request.
+func (h *Handler) SignOut(ctx context.Context, _ authapi.SignOutRequestObject) (authapi.SignOutResponseObject, error) {
+	return authapi.SignOut204Response{}, authdb.New(h.pool).DeleteSession(ctx, viewer.FromContext(ctx).SessionID)
+}

@@ -1,0 +1,77 @@
+// Package config reads and validates the server's settings.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/netip"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Database holds the settings of the commands that need only PostgreSQL.
+type Database struct {
+	URL string `env:"DATABASE_URL,required,notEmpty"`
+}
+
+// Storage selects the file store: S3 when S3Bucket is set, otherwise MediaDirectory.
+type Storage struct {
+	MediaDirectory    string `env:"MEDIA_DIRECTORY" envDefault:"media"`
+	S3Bucket          string `env:"S3_BUCKET"`
+	S3Endpoint        string `env:"S3_ENDPOINT"`
+	S3Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	S3AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
+}
+
+// Config holds the settings of `homespawn serve`.
+type Config struct {
+	Database       Database
+	Storage        Storage
+	JWTSecret      string         `env:"JWT_SECRET,required,notEmpty"`
+	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:":8080"`
+	PublicURL      string         `env:"PUBLIC_URL"`
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	WriteRateLimit int            `env:"WRITE_RATE_LIMIT" envDefault:"60"`
+	LoginRateLimit int            `env:"LOGIN_RATE_LIMIT" envDefault:"30"`
+}
+
+// Parse reads a Config from environment, a map of variable names to values.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
+	return config, config.validate()
+}
+
+func (c Config) validate() error {
+	var errs []error
+	if len(c.JWTSecret) < minSecretLength {
+		errs = append(errs, fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d", len(c.JWTSecret), minSecretLength))
+	}
+	if c.WriteRateLimit < 1 {
+		errs = append(errs, fmt.Errorf("WRITE_RATE_LIMIT is %d; the minimum is 1", c.WriteRateLimit))
+	}
+	if c.LoginRateLimit < 1 {
+		errs = append(errs, fmt.Errorf("LOGIN_RATE_LIMIT is %d; the minimum is 1", c.LoginRateLimit))
+	}
+	errs = append(errs, validateOptionalURL("PUBLIC_URL", c.PublicURL))
+	return errors.Join(errs...)
+}
+
+func validateOptionalURL(variableName, value string) error {
+	if value == "" {
+		return nil
+	}
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s is %q; expected an absolute http or https URL", variableName, value)
+	}
+	return nil
+}

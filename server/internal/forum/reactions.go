@@ -1,0 +1,93 @@
+package forum
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"homespawn/internal/database"
+	"homespawn/internal/forum/forumapi"
+	"homespawn/internal/forum/forumdb"
+	"homespawn/internal/pagination"
+	"homespawn/internal/slice"
+	"homespawn/internal/user"
+	"homespawn/internal/viewer"
+)
+
+// reactionKinds gives the kind of each element of posts.reaction_counts. Stored rows depend on its order.
+var reactionKinds = []string{"thumb", "laugh", "fire", "heart", "gg", "wow", "sad"}
+
+// SetReaction replaces the viewer's reaction to a post.
+func (h *Handler) SetReaction(ctx context.Context, request forumapi.SetReactionRequestObject) (forumapi.SetReactionResponseObject, error) {
+	state, err := h.replaceReaction(ctx, request.ID, new(string(request.Body.Kind)))
+	return forumapi.SetReaction200JSONResponse(state), err
+}
+
+// DeleteReaction removes the viewer's reaction to a post, if there is one.
+func (h *Handler) DeleteReaction(ctx context.Context, request forumapi.DeleteReactionRequestObject) (forumapi.DeleteReactionResponseObject, error) {
+	state, err := h.replaceReaction(ctx, request.ID, nil)
+	return forumapi.DeleteReaction200JSONResponse(state), err
+}
+
+// ListReactions returns one page of the users who reacted to a post.
+func (h *Handler) ListReactions(ctx context.Context, request forumapi.ListReactionsRequestObject) (forumapi.ListReactionsResponseObject, error) {
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NewestFirst)
+	if err != nil {
+		return nil, err
+	}
+	if _, err := getPostRow(ctx, h.pool, request.ID); err != nil {
+		return nil, err
+	}
+	rows, err := forumdb.New(h.pool).ListReactions(ctx, forumdb.ListReactionsParams{PostID: request.ID, AfterTime: cursor.Time, AfterID: cursor.ID})
+	if err != nil {
+		return nil, fmt.Errorf("list reactions to post %s: %w", request.ID, err)
+	}
+	rows, nextCursor := pagination.TrimPage(rows, func(row forumdb.ListReactionsRow) pagination.TimeCursor {
+		return pagination.TimeCursor{Time: row.CreatedAt, ID: row.UserID}
+	})
+	users, err := user.LoadSummaries(ctx, h.pool, slice.Map(rows, func(row forumdb.ListReactionsRow) uuid.UUID { return row.UserID }))
+	if err != nil {
+		return nil, err
+	}
+	reactions := slice.Map(rows, func(row forumdb.ListReactionsRow) forumapi.Reaction {
+		return forumapi.Reaction{User: users[row.UserID], Kind: forumapi.ReactionKind(row.Kind)}
+	})
+	return forumapi.ListReactions200JSONResponse{Items: reactions, NextCursor: nextCursor}, nil
+}
+
+// replaceReaction removes the viewer's reaction and, unless kind is nil, adds one of kind.
+func (h *Handler) replaceReaction(ctx context.Context, postID uuid.UUID, kind *string) (forumapi.ReactionState, error) {
+	userID := viewer.GetUserID(ctx)
+	counts, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) ([]int32, error) {
+		queries := forumdb.New(tx)
+		counts, err := queries.LockReactionCounts(ctx, forumdb.LockReactionCountsParams{PostID: postID, ViewerID: userID})
+		if err != nil {
+			return nil, database.ReplaceNoRows(err, errPostNotFound)
+		}
+		deletedKinds, err := queries.DeleteReaction(ctx, forumdb.DeleteReactionParams{PostID: postID, UserID: userID})
+		if err != nil {
+			return nil, fmt.Errorf("delete reaction to post %s: %w", postID, err)
+		}
+		for _, deletedKind := range deletedKinds {
+			counts[slices.Index(reactionKinds, deletedKind)]--
+		}
+		if kind != nil {
+			counts[slices.Index(reactionKinds, *kind)]++
+		}
+		return counts, queries.SaveReaction(ctx, forumdb.SaveReactionParams{PostID: postID, UserID: userID, Kind: kind, ReactionCounts: counts})
+	})
+	return forumapi.ReactionState{Reactions: buildReactionCounts(counts), OwnReaction: kind}, err
+}
+
+func buildReactionCounts(counts []int32) []forumapi.ReactionCount {
+	reactions := []forumapi.ReactionCount{}
+	for index, count := range counts {
+		if count > 0 {
+			reactions = append(reactions, forumapi.ReactionCount{Kind: forumapi.ReactionKind(reactionKinds[index]), Count: count})
+		}
+	}
+	return reactions
+}

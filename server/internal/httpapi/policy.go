@@ -1,0 +1,62 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"slices"
+	"strings"
+	"sync"
+
+	"github.com/go-chi/chi/v5"
+	"go.yaml.in/yaml/v3"
+
+	"homespawn/api"
+)
+
+type securityRequirement map[string][]string
+
+// operationPolicy holds the keys of an OpenAPI operation that Guard enforces.
+type operationPolicy struct {
+	Security []securityRequirement `yaml:"security"`
+	// Role is "moderator" or empty.
+	Role string `yaml:"x-role"`
+	// RateLimit is "address", "none", or empty for the per-user limit on writes.
+	RateLimit string `yaml:"x-rate-limit"`
+	// MaxBodyBytes replaces defaultMaxBodyBytes.
+	MaxBodyBytes int64 `yaml:"x-max-body-bytes"`
+	// IsStreaming replaces requestTimeout with streamingTimeout.
+	IsStreaming bool `yaml:"x-streaming"`
+}
+
+func (p operationPolicy) allowsGuests() bool {
+	return slices.ContainsFunc(p.Security, func(requirement securityRequirement) bool { return len(requirement) == 0 })
+}
+
+func (p operationPolicy) acceptsToken() bool {
+	return slices.ContainsFunc(p.Security, func(requirement securityRequirement) bool { return len(requirement) > 0 })
+}
+
+// loadPolicies returns the policy of each operation of the embedded OpenAPI document, by route name.
+var loadPolicies = sync.OnceValues(func() (map[string]operationPolicy, error) {
+	var document struct {
+		Paths map[string]struct {
+			Servers    []any                      `yaml:"servers"` // Written by `redocly join`; not an operation.
+			Operations map[string]operationPolicy `yaml:",inline"`
+		} `yaml:"paths"`
+	}
+	if err := yaml.Unmarshal(api.Document, &document); err != nil {
+		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
+	}
+	policies := make(map[string]operationPolicy)
+	for path, pathItem := range document.Paths {
+		for method, policy := range pathItem.Operations {
+			policies[strings.ToUpper(method)+" "+path] = policy
+		}
+	}
+	return policies, nil
+})
+
+// GetRouteName returns the method and route pattern of a routed request, such as "GET /topics/{id}".
+func GetRouteName(r *http.Request) string {
+	return r.Method + " " + chi.RouteContext(r.Context()).RoutePattern()
+}

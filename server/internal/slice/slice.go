@@ -1,0 +1,11 @@
+// Package slice holds the slice functions that the standard library lacks.
+package slice
+
+// Map returns convert applied to each item. The result is never nil, so it encodes as a JSON array.
+func Map[T, R any](items []T, convert func(T) R) []R {
+	results := make([]R, len(items))
+	for index, item := range items {
+		results[index] = convert(item)
+	}
+	return results
+}

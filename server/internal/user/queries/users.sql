@@ -1,0 +1,14 @@
+-- name: CreateUser :exec
+INSERT INTO users (id, username, username_key, email, role, search_vector)
+VALUES (@id, @username, @username_key, @email, @role, array_to_tsvector(@search_terms::text[]));
+
+-- name: ClearLegacyFlag :exec
+UPDATE users SET legacy = false WHERE id = @id AND legacy;
+
+-- name: ListUserSummaries :many
+SELECT users.id, users.username, users.avatar_id, users.gold_nick, (users.deleted_at IS NOT NULL)::boolean AS is_deleted,
+       hat.image_id AS hat_image_id, team.id AS team_id, team.name AS team_name, team.color AS team_color
+FROM users
+LEFT JOIN shop_items hat ON hat.id = users.active_hat_id
+LEFT JOIN teams team ON team.id = users.label_team_id
+WHERE users.id = ANY (@ids::uuid[]);
