@@ -1,0 +1,22 @@
+import { Dimensions } from "react-native";
+
+const TOKEN_KEY = "sessionToken";
+const DEFAULT_FONT_SIZE = 16;
+
+export const browserTokenStorage = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+/** A browser's FormData takes the file's content, where React Native's takes its URI. */
+export async function createBlobUploadPart({ uri, name, mimeType }) {
+  const response = await fetch(uri);
+  return new File([await response.blob()], name, { type: mimeType });
+}
+
+/** Reports the browser's font size as the system text size, which react-native-web fixes at 1. */
+export function applyBrowserFontScale() {
+  const fontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  Dimensions.get("window").fontScale = fontSize / DEFAULT_FONT_SIZE;
+}

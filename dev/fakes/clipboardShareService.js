@@ -1,0 +1,5 @@
+import { copyText } from "@shared/feedback";
+
+export const clipboardShareService = {
+  shareLink: ({ url }) => copyText(url),
+};

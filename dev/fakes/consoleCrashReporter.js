@@ -1,0 +1,4 @@
+export const consoleCrashReporter = {
+  reportError: (error) => console.warn("Crash report:", error),
+  setUserId: () => {},
+};

@@ -1,0 +1,37 @@
+import { isRunningInExpoGo, registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { App } from "@app/App";
+import { imagePicker } from "@shared/native/imagePicker";
+import { tokenStorage } from "@shared/native/tokenStorage";
+import { createUploadPart } from "@shared/native/uploadParts";
+import { applyBrowserFontScale, browserTokenStorage, createBlobUploadPart } from "./fakes/browser";
+import { clipboardShareService } from "./fakes/clipboardShareService";
+import { consoleCrashReporter } from "./fakes/consoleCrashReporter";
+
+const API_PORT = 8080;
+const isBrowser = Platform.OS === "web";
+// A phone reaches the API at the address from which it loaded this bundle.
+const metroHostname = Constants.expoConfig.hostUri?.split(":")[0] ?? "localhost";
+
+const services = {
+  // The browser tests set homespawnApiUrl, since their server listens on a free port.
+  apiUrl:
+    globalThis.homespawnApiUrl ??
+    process.env.EXPO_PUBLIC_API_URL ??
+    `http://${metroHostname}:${API_PORT}`,
+  crashReporter: consoleCrashReporter,
+  createUploadPart: isBrowser ? createBlobUploadPart : createUploadPart,
+  imagePicker,
+  // react-native-share throws on import where its native module is missing.
+  shareService:
+    isBrowser || isRunningInExpoGo()
+      ? clipboardShareService
+      : require("@shared/native/shareService").shareService,
+  tokenStorage: isBrowser ? browserTokenStorage : tokenStorage,
+};
+
+if (isBrowser) {
+  applyBrowserFontScale();
+}
+registerRootComponent(() => <App services={services} />);

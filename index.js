@@ -1,0 +1,23 @@
+import { registerRootComponent } from "expo";
+import { App } from "@app/App";
+import { createCrashReporter } from "@shared/native/crashReporter";
+import { imagePicker } from "@shared/native/imagePicker";
+import { shareService } from "@shared/native/shareService";
+import { tokenStorage } from "@shared/native/tokenStorage";
+import { createUploadPart } from "@shared/native/uploadParts";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
+}
+
+const services = {
+  apiUrl,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  createUploadPart,
+  imagePicker,
+  shareService,
+  tokenStorage,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,55 @@
+import Lock from "lucide-react-native/icons/lock";
+import UserRound from "lucide-react-native/icons/user-round";
+import { FormProvider } from "react-hook-form";
+import { z } from "zod";
+import { ActionButton, FieldError } from "@shared/components";
+import { FormTextField, setRequestErrors, useSchemaForm } from "@shared/forms";
+import { useSignIn } from "../hooks/useSignIn";
+
+const credentialsSchema = z.object({
+  username: z.string().trim().min(1, "Enter your username"),
+  password: z.string().min(1, "Enter your password"),
+});
+
+export function SignInForm({ onSignedIn }) {
+  const form = useSchemaForm(credentialsSchema, { username: "", password: "" });
+  const { submitCredentials, lockSeconds } = useSignIn();
+  const { errors, isSubmitting } = form.formState;
+
+  const submitForm = form.handleSubmit((credentials) =>
+    submitCredentials(credentials).then(onSignedIn, (error) => setRequestErrors(form, error)),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormTextField
+        name="username"
+        label="Username"
+        icon={UserRound}
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormTextField
+        isPassword
+        name="password"
+        label="Password"
+        icon={Lock}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <FieldError message={errors.root?.message} className="px-1" />
+      <ActionButton
+        label={lockSeconds > 0 ? `Try again in ${lockSeconds} s` : "Sign in"}
+        className="mt-1"
+        disabled={lockSeconds > 0}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </FormProvider>
+  );
+}

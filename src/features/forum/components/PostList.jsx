@@ -1,0 +1,100 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { PageLoadIndicator, QueryBoundary, useRefreshControl } from "@shared/components";
+import { useReadTracking } from "../hooks/useReadTracking";
+import { useThreadPosts } from "../hooks/useThreadPosts";
+import { invalidateTopic } from "../services/forumCache";
+import { PostItem } from "./PostItem";
+import { ThreadSkeleton } from "./ThreadSkeleton";
+
+// A post counts as seen when it is fully visible or covers this share of the list.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 250 };
+
+/** Mounts the list once the pages around startPostNumber are loaded. A new `key` moves it to another post. */
+export function PostList({ topic, startPostNumber, ...listProps }) {
+  const thread = useThreadPosts(topic, startPostNumber);
+  return (
+    <QueryBoundary query={thread.query} skeleton={<ThreadSkeleton />}>
+      {(posts) => (
+        <LoadedPostList
+          topic={topic}
+          thread={thread}
+          posts={posts}
+          startPostNumber={startPostNumber}
+          {...listProps}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+function findStartIndex(posts, startPostNumber) {
+  const index = posts.findIndex((post) => post.postNumber >= startPostNumber);
+  return index < 0 ? Math.max(0, posts.length - 1) : index;
+}
+
+function renderPageIndicator(page) {
+  return (
+    page && (
+      <PageLoadIndicator isError={page.isError} isPaused={page.isPaused} onRetry={page.refetch} />
+    )
+  );
+}
+
+function LoadedPostList({
+  topic,
+  openedTopic,
+  thread,
+  posts,
+  startPostNumber,
+  onOpenMenu,
+  onVisiblePostChange,
+}) {
+  const [startIndex] = useState(() => findStartIndex(posts, startPostNumber));
+  const markPostSeen = useReadTracking(topic.id);
+  const refreshControl = useRefreshControl(() => invalidateTopic(topic.id));
+
+  function handleViewableItemsChanged({ viewableItems }) {
+    const postNumbers = viewableItems.filter(({ item }) => item).map(({ item }) => item.postNumber);
+    if (postNumbers.length > 0) {
+      const highestPostNumber = Math.max(...postNumbers);
+      markPostSeen(highestPostNumber);
+      onVisiblePostChange(
+        highestPostNumber >= topic.lastPostNumber ? highestPostNumber : Math.min(...postNumbers),
+      );
+    }
+  }
+
+  const renderPost = useCallback(
+    ({ item }) => (
+      <PostItem
+        post={item}
+        topicTitle={openedTopic.title}
+        unreadCount={
+          item.postNumber === openedTopic.firstUnreadPostNumber ? openedTopic.unreadCount : 0
+        }
+        onOpenMenu={onOpenMenu}
+      />
+    ),
+    [onOpenMenu, openedTopic],
+  );
+
+  return (
+    <FlashList
+      data={posts}
+      initialScrollIndex={startIndex}
+      keyExtractor={(post) => post.id}
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      renderItem={renderPost}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      ListHeaderComponent={renderPageIndicator(thread.previousPage)}
+      ListFooterComponent={renderPageIndicator(thread.nextPage)}
+      onStartReached={thread.loadPreviousPage}
+      onStartReachedThreshold={1}
+      onEndReached={thread.loadNextPage}
+      onEndReachedThreshold={1}
+      onViewableItemsChanged={handleViewableItemsChanged}
+    />
+  );
+}

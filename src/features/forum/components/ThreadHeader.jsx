@@ -1,0 +1,48 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Share from "lucide-react-native/icons/share";
+import { ActionSheet, IconButton, ScreenHeader } from "@shared/components";
+import { formatCount, formatDate, joinDetails } from "@shared/format";
+import { useDisclosure } from "@shared/hooks";
+import { useShareLink } from "@shared/links";
+import { openScreen } from "@shared/navigation";
+import { invalidateTopic } from "../services/forumCache";
+import { FollowButton } from "./FollowButton";
+
+export function ThreadHeader({ topic }) {
+  const menu = useDisclosure();
+  const shareLink = useShareLink();
+  if (!topic) {
+    return <ScreenHeader isCompact title="Topic" />;
+  }
+
+  const actions = [
+    {
+      icon: Share,
+      label: "Share topic",
+      onPress: () => shareLink({ title: topic.title, path: `topics/${topic.id}` }),
+    },
+    { icon: RotateCw, label: "Check for new posts", onPress: () => invalidateTopic(topic.id) },
+    {
+      icon: MessagesSquare,
+      label: `Go to ${topic.sectionTitle}`,
+      onPress: () => openScreen("TopicList", { sectionId: topic.sectionId }),
+    },
+  ];
+  return (
+    <ScreenHeader
+      title={topic.title}
+      subtitle={joinDetails(topic.sectionTitle, formatCount(topic.postCount, "post"))}
+    >
+      <FollowButton topic={topic} />
+      <IconButton icon={Ellipsis} label="Topic options" onPress={menu.onOpen} />
+      <ActionSheet
+        {...menu}
+        title={topic.title}
+        subtitle={joinDetails(`Started by ${topic.author.username}`, formatDate(topic.createdAt))}
+        actions={actions}
+      />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,59 @@
+import { useQuery } from "@tanstack/react-query";
+import { usePaginatedQuery } from "@shared/query";
+import {
+  buildPostKey,
+  buildReactionListKey,
+  buildTopicKey,
+  buildTopicListKey,
+  SECTIONS_KEY,
+} from "../services/forumQueryKeys";
+import {
+  fetchPost,
+  fetchReactionPage,
+  fetchSections,
+  fetchTopic,
+  fetchTopicPage,
+} from "../services/forumRequests";
+
+const selectItems = (list) => list.items;
+
+export function useSections() {
+  return useQuery({ queryKey: SECTIONS_KEY, queryFn: fetchSections, select: selectItems });
+}
+
+/** Without a sectionId it lists the topics of all sections. */
+export function useTopicList(sectionId, filter) {
+  return usePaginatedQuery({
+    queryKey: buildTopicListKey(sectionId, filter),
+    fetchPage: (after) => fetchTopicPage({ sectionId, filter, after }),
+    // Reading and following change which topics a filter selects.
+    staleTime: 0,
+  });
+}
+
+export function useTopic(topicId) {
+  return useQuery({ queryKey: buildTopicKey(topicId), queryFn: () => fetchTopic(topicId) });
+}
+
+export function usePost(postId) {
+  return useQuery({ queryKey: buildPostKey(postId), queryFn: () => fetchPost(postId) });
+}
+
+/** Never serves a cached body, which an edit would then write back over a newer one. */
+export function useEditablePost(postId) {
+  return useQuery({
+    queryKey: [...buildPostKey(postId), "editable"],
+    queryFn: () => fetchPost(postId),
+    gcTime: 0,
+    staleTime: Infinity,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useReactionList(postId) {
+  return usePaginatedQuery({
+    queryKey: buildReactionListKey(postId),
+    fetchPage: (after) => fetchReactionPage(postId, after),
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,2 @@
+export { CompactTopicRow } from "./components/CompactTopicRow";
+export { forumRoutes } from "./routes";

@@ -1,0 +1,23 @@
+import { SLIDE_UP_OPTIONS } from "@shared/navigation";
+import { ComposerScreen } from "./screens/ComposerScreen";
+import { DraftListScreen } from "./screens/DraftListScreen";
+import { PostScreen } from "./screens/PostScreen";
+import { ReactionListScreen } from "./screens/ReactionListScreen";
+import { SectionListScreen } from "./screens/SectionListScreen";
+import { ThreadScreen } from "./screens/ThreadScreen";
+import { TopicListScreen } from "./screens/TopicListScreen";
+
+export const forumRoutes = [
+  { name: "SectionList", component: SectionListScreen, path: "forum", tab: "ForumTab" },
+  { name: "TopicList", component: TopicListScreen, path: "topics", tab: "ForumTab" },
+  { name: "DraftList", component: DraftListScreen, path: "drafts", tab: "ForumTab" },
+  {
+    name: "Thread",
+    component: ThreadScreen,
+    path: "topics/:topicId",
+    parse: { postNumber: Number },
+  },
+  { name: "Post", component: PostScreen, path: "posts/:postId" },
+  { name: "ReactionList", component: ReactionListScreen, path: "posts/:postId/reactions" },
+  { name: "Composer", component: ComposerScreen, path: "compose", options: SLIDE_UP_OPTIONS },
+];

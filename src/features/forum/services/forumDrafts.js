@@ -1,0 +1,38 @@
+import { saveDraft } from "@shared/drafts";
+
+/**
+ * @typedef {object} ComposerTarget The Composer route's parameters.
+ * @property {string} [postId] The post to edit.
+ * @property {string} [topicId] Without a postId, the topic to reply to.
+ * @property {string} [topicTitle]
+ * @property {string} [sectionId] Without either ID, the initial section of a new topic.
+ */
+
+const DRAFT_KEY_PREFIX = "forum:";
+
+/** @param {ComposerTarget} target */
+export function getComposerMode({ postId, topicId }) {
+  if (postId) return "edit";
+  return topicId ? "reply" : "topic";
+}
+
+/** @param {ComposerTarget} target */
+export function buildDraftKey(target) {
+  return `${DRAFT_KEY_PREFIX}${getComposerMode(target)}:${target.postId ?? target.topicId ?? target.sectionId ?? ""}`;
+}
+
+export function saveForumDraft(target, fields) {
+  saveDraft(buildDraftKey(target), { ...fields, target });
+}
+
+/** Returns the forum's drafts that have content, newest first, each with its key as `id`. */
+export function listForumDrafts(draftsByKey) {
+  return Object.entries(draftsByKey)
+    .filter(
+      ([key, draft]) =>
+        key.startsWith(DRAFT_KEY_PREFIX) &&
+        (draft.title || draft.body?.trim() || draft.images?.length),
+    )
+    .map(([id, draft]) => ({ ...draft, id }))
+    .sort((first, second) => second.savedAt - first.savedAt);
+}

@@ -1,0 +1,3 @@
+const HOME_KEY = ["home"];
+
+export const HOME_FEED_KEY = [...HOME_KEY, "feed"];

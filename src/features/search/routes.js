@@ -1,0 +1,5 @@
+import { GlobalSearchScreen } from "./screens/GlobalSearchScreen";
+
+export const searchRoutes = [
+  { name: "GlobalSearch", component: GlobalSearchScreen, path: "search", tab: "SearchTab" },
+];

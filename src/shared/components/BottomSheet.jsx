@@ -1,0 +1,114 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useRef } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAndroidBack, useIsTablet } from "../hooks";
+import { colors } from "../theme/tokens";
+import { IconButton } from "./IconButton";
+import { Typography } from "./Typography";
+
+const DIALOG_WIDTH = 480;
+const BACKGROUND_STYLE = { backgroundColor: colors.sheetBackground, borderRadius: 28 };
+const ATTACHED_STYLE = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
+const HANDLE_STYLE = { width: 36, backgroundColor: colors.borderStrong };
+const ANIMATION_CONFIG = { duration: 260 };
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      opacity={0.6}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+    />
+  );
+}
+
+/**
+ * A sheet as tall as its content, and a dialog on tablets. Its children are rendered outside the
+ * screen's tree, so they navigate with openScreen. A form with text fields belongs on a FormScreen.
+ */
+export function BottomSheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  isContentDraggable = true,
+  children,
+}) {
+  const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isDialog = useIsTablet();
+
+  useAndroidBack(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  function handleDismiss() {
+    // isPresentedRef is still true only when the user dismissed the sheet by a swipe or the backdrop.
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundStyle={[BACKGROUND_STYLE, !isDialog && ATTACHED_STYLE]}
+      bottomInset={isDialog ? height / 5 : 0}
+      detached={isDialog}
+      enableContentPanningGesture={isContentDraggable}
+      handleIndicatorStyle={HANDLE_STYLE}
+      stackBehavior="push"
+      style={{ marginHorizontal: isDialog ? (width - DIALOG_WIDTH) / 2 : 0 }}
+      topInset={insets.top + 16}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal={isOpen}
+          aria-hidden={!isOpen}
+          className="gap-3 px-4"
+          style={{ paddingBottom: 16 + (isDialog ? 0 : insets.bottom) }}
+          onAccessibilityEscape={onClose}
+        >
+          {Boolean(title) && <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetHeader({ title, subtitle, onClose }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Typography role="heading" variant="headline">
+          {title}
+        </Typography>
+        {Boolean(subtitle) && (
+          <Typography variant="footnote" tone="textMuted">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      <IconButton icon={X} label="Close" surface="control" onPress={onClose} />
+    </View>
+  );
+}

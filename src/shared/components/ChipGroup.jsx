@@ -1,0 +1,83 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { ScrollView, View } from "react-native";
+import { playHaptic } from "../feedback";
+import { useDisclosure } from "../hooks";
+import { OptionSheet } from "./ActionSheet";
+import { Icon } from "./Icon";
+import { PressableArea } from "./PressableArea";
+import { Typography } from "./Typography";
+
+export function Chip({ label, trailingIcon, isSelected = false, ...pressableProps }) {
+  const tone = isSelected ? "onInverse" : "textSecondary";
+  const surface = isSelected ? "border-inverse bg-inverse" : "border-borderStrong bg-transparent";
+  return (
+    <PressableArea
+      aria-selected={isSelected}
+      className="min-h-11 min-w-11 max-w-full justify-center"
+      {...pressableProps}
+    >
+      <View
+        className={`min-h-[34px] flex-row items-center justify-center gap-1 rounded-full border px-3.5 ${surface}`}
+      >
+        <Typography variant="label" tone={tone} numberOfLines={1} className="shrink">
+          {label}
+        </Typography>
+        {trailingIcon && <Icon icon={trailingIcon} size={14} tone={tone} />}
+      </View>
+    </PressableArea>
+  );
+}
+
+/** A horizontally scrolling row of chips, with the screen's gutter. */
+export function ChipRow({ children }) {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** @param {{ options: { value: unknown, label: string }[], value: unknown, onChange(value: unknown): void }} props */
+export function ChipGroup({ options, value, onChange }) {
+  function selectOption(option) {
+    playHaptic("selection");
+    onChange(option.value);
+  }
+
+  return (
+    <ChipRow>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => selectOption(option)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** A chip that shows the selected option, or `title` without one, and opens a sheet of all options. */
+export function SelectChip({ title, options, value, onChange }) {
+  const sheet = useDisclosure();
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        label={selectedLabel ?? title}
+        aria-label={selectedLabel && `${title}: ${selectedLabel}`}
+        trailingIcon={ChevronDown}
+        onPress={sheet.onOpen}
+      />
+      <OptionSheet {...sheet} title={title} options={options} value={value} onChange={onChange} />
+    </>
+  );
+}

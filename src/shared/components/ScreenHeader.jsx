@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import X from "lucide-react-native/icons/x";
+import { createContext, useContext } from "react";
+import { View } from "react-native";
+import { IconButton } from "./IconButton";
+import { Typography } from "./Typography";
+
+const LEADING_BUTTONS = {
+  back: { icon: ChevronLeft, label: "Back" },
+  close: { icon: X, label: "Close" },
+};
+
+/** True inside the detail pane of a tablet, which has nothing to go back to. */
+export const DetailPaneContext = createContext(false);
+
+/**
+ * A `display` title, or a smaller one when it has a subtitle or `isCompact`. Children are the trailing actions.
+ *
+ * @param {{ title: string, subtitle?: string, isCompact?: boolean, leading?: "back" | "close" | "none" }} props
+ */
+export function ScreenHeader({
+  title,
+  subtitle,
+  isCompact = Boolean(subtitle),
+  leading = "back",
+  children,
+}) {
+  const navigation = useNavigation();
+  const isDetailPane = useContext(DetailPaneContext);
+  const leadingButton = isDetailPane ? undefined : LEADING_BUTTONS[leading];
+  return (
+    <View
+      className={`min-h-[52px] flex-row items-center py-1 pr-2 ${leadingButton ? "pl-1.5" : "pl-4"}`}
+    >
+      {leadingButton && <IconButton {...leadingButton} onPress={navigation.goBack} />}
+      <View className="flex-1 pr-2">
+        <Typography role="heading" variant={isCompact ? "title" : "display"} numberOfLines={2}>
+          {title}
+        </Typography>
+        {Boolean(subtitle) && (
+          <Typography variant="metadata" tone="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { createContext, useRef, useState } from "react";
+import { FormProvider, useFormState } from "react-hook-form";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { ActionButton, confirmAction, FieldError, Screen, ScreenHeader } from "../components";
+import { setRequestErrors } from "./useSchemaForm";
+
+/** A field with an unfinished upload raises this count, which disables the submit button. */
+export const SetPendingUploadCountContext = createContext(() => {});
+
+/**
+ * A full-screen form of Form*Field children. It shows the errors of `onSubmit(values)`, asks before
+ * changes are discarded, and then calls `onSuccess(result)`, which by default goes back.
+ * The mutation behind onSubmit sets `meta: { isErrorShownInline: true }`.
+ */
+export function FormScreen({
+  form,
+  title,
+  subtitle,
+  glow,
+  submitLabel = "Save",
+  isSessionRequired = true,
+  onSubmit,
+  onSuccess,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [pendingUploadCount, setPendingUploadCount] = useState(0);
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data: { action } }) => {
+    const isUserLeaving = !isSavedRef.current && ["GO_BACK", "POP"].includes(action.type);
+    if (!isUserLeaving || (await confirmDiscard())) {
+      navigation.dispatch(action);
+    }
+  });
+
+  async function submitValues(values) {
+    try {
+      const result = await onSubmit(values);
+      isSavedRef.current = true;
+      return onSuccess ? onSuccess(result) : navigation.goBack();
+    } catch (error) {
+      setRequestErrors(form, error);
+    }
+  }
+
+  const header = (
+    <ScreenHeader isCompact title={title} subtitle={subtitle} leading="close">
+      <ActionButton
+        isCompact
+        isWrite={isSessionRequired}
+        label={submitLabel}
+        className="mr-2"
+        disabled={pendingUploadCount > 0}
+        isLoading={isSubmitting}
+        onPress={() => form.handleSubmit(submitValues)()}
+      />
+    </ScreenHeader>
+  );
+  return (
+    <Screen glow={glow} header={header}>
+      <FieldError message={errors.root?.message} className="px-4 pb-2" />
+      <KeyboardAwareScrollView bottomOffset={32} keyboardShouldPersistTaps="handled">
+        <View className="gap-3 px-4 pb-8 pt-2">
+          <SetPendingUploadCountContext value={setPendingUploadCount}>
+            <FormProvider {...form}>{children}</FormProvider>
+          </SetPendingUploadCountContext>
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+function confirmDiscard() {
+  return confirmAction({
+    title: "Discard your changes?",
+    message: "What you entered here hasn’t been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+  });
+}

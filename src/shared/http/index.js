@@ -1,0 +1,11 @@
+export { checkApiReachability, startConnectivityMonitor } from "./connectivityMonitor";
+export { getIsOffline, useIsOffline } from "./connectivityStore";
+export {
+  buildMediaSource,
+  configureHttpClient,
+  fetchJson,
+  httpClient,
+  sendJson,
+} from "./httpClient";
+export { createIdempotencyKey } from "./idempotency";
+export { formatRequestError, getErrorBody, isClientError } from "./requestErrors";

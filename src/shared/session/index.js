@@ -1,0 +1,16 @@
+export {
+  continueAsGuest,
+  endSession,
+  expireSession,
+  restoreSession,
+  startSession,
+} from "./sessionLifecycle";
+export {
+  getCurrentUser,
+  getSessionToken,
+  hasChosenAccess,
+  useCurrentUser,
+  useIsModerator,
+} from "./sessionStore";
+export { refreshCurrentUser, useCurrentUserRefresh } from "./useCurrentUserRefresh";
+export { requireSession, requireWriteAccess } from "./writeAccess";

@@ -1,0 +1,1 @@
+module.exports = [{ name: "sign-in", routeName: "SignIn", path: "sign-in", username: null }];

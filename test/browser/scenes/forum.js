@@ -1,0 +1,67 @@
+const { executeSql } = require("../../realServer/client");
+
+const getSectionId = () =>
+  executeSql("SELECT id FROM forum_sections WHERE title = 'Counter-Strike'");
+const getTopicId = () => executeSql("SELECT id FROM topics WHERE title = 'Your best LAN memory'");
+const getPostId = (bodyPattern) =>
+  executeSql("SELECT id FROM posts WHERE body LIKE :'bodyPattern'", { bodyPattern });
+
+/** Earlier scenes advance the read position, so this moves it back to post 30. */
+function prepareThreadPath() {
+  const topicId = getTopicId();
+  executeSql("UPDATE topic_reads SET last_read_post_number = 30 WHERE topic_id = :'topicId'", {
+    topicId,
+  });
+  return `topics/${topicId}?postNumber=31`;
+}
+
+const clickButton = (page, name) => page.getByRole("button", { name }).last().click();
+const openPostMenu = (page) => clickButton(page, "Reactions and actions for post 31");
+
+module.exports = [
+  { name: "sections", routeName: "SectionList", path: "forum" },
+  { name: "topics", routeName: "TopicList", path: () => `topics?sectionId=${getSectionId()}` },
+  {
+    name: "selected-topic",
+    routeName: "TopicList",
+    path: () => `topics?sectionId=${getSectionId()}`,
+    interact: (page) => clickButton(page, "Your best LAN memory"),
+  },
+  { name: "thread", routeName: "Thread", path: prepareThreadPath },
+  { name: "post-menu", routeName: "Thread", path: prepareThreadPath, interact: openPostMenu },
+  {
+    name: "quote",
+    routeName: "Thread",
+    path: prepareThreadPath,
+    async interact(page) {
+      await openPostMenu(page);
+      await clickButton(page, "Quote a part");
+    },
+  },
+  { name: "post", routeName: "Post", path: () => `posts/${getPostId("All six land%")}` },
+  {
+    name: "reactions",
+    routeName: "ReactionList",
+    path: () => `posts/${getPostId("That fuse%")}/reactions`,
+  },
+  { name: "drafts", routeName: "DraftList", path: "drafts" },
+  { name: "composer", routeName: "Composer", path: "compose" },
+  {
+    name: "composer-smileys",
+    routeName: "Composer",
+    path: () => `compose?sectionId=${getSectionId()}`,
+    async interact(page) {
+      await page.getByLabel("Title").fill("New desk, same sensitivity since 2003");
+      await page
+        .getByLabel("Post text")
+        .fill("Finally retired the ball mouse. Still on [b]400 DPI[/b].");
+      const fileChooser = page.waitForEvent("filechooser");
+      await clickButton(page, "Add images");
+      await (
+        await fileChooser
+      ).setFiles(["dev/seed/media/scene-keyboard-mouse.jpg", "dev/seed/media/scene-lan-hall.jpg"]);
+      await page.getByText("2 of 5 images").waitFor();
+      await clickButton(page, "Smiley picker");
+    },
+  },
+];

@@ -1,0 +1,4 @@
+module.exports = [
+  { name: "feed", routeName: "HomeFeed", path: "home" },
+  { name: "menu", routeName: "Menu", path: "menu" },
+];

@@ -1,0 +1,1 @@
+module.exports = [{ name: "inbox", routeName: "ConversationList", path: "messages" }];

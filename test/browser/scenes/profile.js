@@ -1,0 +1,1 @@
+module.exports = [{ name: "own", routeName: "OwnProfile", path: "profile" }];

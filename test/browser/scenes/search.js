@@ -1,0 +1,1 @@
+module.exports = [{ name: "start", routeName: "GlobalSearch", path: "search" }];

@@ -1,0 +1,25 @@
+/** Returns services whose functions are Jest mocks or keep their state in memory. */
+export function createFakeServices({ apiUrl = "http://api.test", token = null }) {
+  let storedToken = token;
+  return {
+    apiUrl,
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    createUploadPart: async ({ name, mimeType }) => new Blob([name], { type: mimeType }),
+    imagePicker: {
+      requestPermission: jest.fn(async () => true),
+      pickImages: jest.fn(async () => [
+        { uri: "file:///image.jpeg", name: "image.jpeg", mimeType: "image/jpeg" },
+      ]),
+    },
+    shareService: { shareLink: jest.fn(async () => {}) },
+    tokenStorage: {
+      getToken: async () => storedToken,
+      setToken: async (newToken) => {
+        storedToken = newToken;
+      },
+      deleteToken: async () => {
+        storedToken = null;
+      },
+    },
+  };
+}
