@@ -13,3 +13,15 @@ output-options:
 import-mapping:
   ./common.yaml: homespawn/internal/commonapi
   ./forum.yaml: homespawn/internal/forum/forumapi
+  ./notification.yaml: homespawn/internal/notification/notificationapi
+  ./friend.yaml: homespawn/internal/friend/friendapi
+  ./message.yaml: homespawn/internal/message/messageapi
+  ./points.yaml: homespawn/internal/points/pointsapi
+  ./medal.yaml: homespawn/internal/medal/medalapi
+  ./shop.yaml: homespawn/internal/shop/shopapi
+  ./guestbook.yaml: homespawn/internal/guestbook/guestbookapi
+  ./profile.yaml: homespawn/internal/profile/profileapi
+  ./account.yaml: homespawn/internal/account/accountapi
+  ./comment.yaml: homespawn/internal/comment/commentapi
+  ./esport.yaml: homespawn/internal/esport/esportapi
+  ./prediction.yaml: homespawn/internal/prediction/predictionapi

@@ -27,3 +27,15 @@ sql:
   - { <<: *feature, queries: internal/media/queries, gen: { go: { <<: *go, out: internal/media/mediadb } } }
   - { <<: *feature, queries: internal/user/queries, gen: { go: { <<: *go, out: internal/user/userdb } } }
   - { <<: *feature, queries: internal/visibility/queries, gen: { go: { <<: *go, out: internal/visibility/visibilitydb } } }
+  - { <<: *feature, queries: internal/notification/queries, gen: { go: { <<: *go, out: internal/notification/notificationdb } } }
+  - { <<: *feature, queries: internal/friend/queries, gen: { go: { <<: *go, out: internal/friend/frienddb } } }
+  - { <<: *feature, queries: internal/message/queries, gen: { go: { <<: *go, out: internal/message/messagedb } } }
+  - { <<: *feature, queries: internal/points/queries, gen: { go: { <<: *go, out: internal/points/pointsdb } } }
+  - { <<: *feature, queries: internal/medal/queries, gen: { go: { <<: *go, out: internal/medal/medaldb } } }
+  - { <<: *feature, queries: internal/shop/queries, gen: { go: { <<: *go, out: internal/shop/shopdb } } }
+  - { <<: *feature, queries: internal/guestbook/queries, gen: { go: { <<: *go, out: internal/guestbook/guestbookdb } } }
+  - { <<: *feature, queries: internal/profile/queries, gen: { go: { <<: *go, out: internal/profile/profiledb } } }
+  - { <<: *feature, queries: internal/account/queries, gen: { go: { <<: *go, out: internal/account/accountdb } } }
+  - { <<: *feature, queries: internal/comment/queries, gen: { go: { <<: *go, out: internal/comment/commentdb } } }
+  - { <<: *feature, queries: internal/esport/queries, gen: { go: { <<: *go, out: internal/esport/esportdb } } }
+  - { <<: *feature, queries: internal/prediction/queries, gen: { go: { <<: *go, out: internal/prediction/predictiondb } } }

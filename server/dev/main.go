@@ -54,10 +54,12 @@ func runServer(ctx context.Context) error {
 	defer pool.Close()
 
 	application, err := server.New(server.Dependencies{
-		Config:    settings,
-		Logger:    slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Pool:      pool,
-		FileStore: fileStore,
+		Config:     settings,
+		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Pool:       pool,
+		FileStore:  fileStore,
+		MailSender: consoleSender{},
+		PushSender: consoleSender{},
 	})
 	if err != nil {
 		return err

@@ -13,6 +13,8 @@ import (
 	"homespawn/internal/config"
 	"homespawn/internal/database"
 	"homespawn/internal/filestore"
+	"homespawn/internal/mail"
+	"homespawn/internal/push"
 	"homespawn/internal/server"
 )
 
@@ -43,10 +45,12 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	application, err := server.New(server.Dependencies{
-		Config:    settings,
-		Logger:    logger,
-		Pool:      pool,
-		FileStore: fileStore,
+		Config:     settings,
+		Logger:     logger,
+		Pool:       pool,
+		FileStore:  fileStore,
+		MailSender: mail.NewSender(settings.SMTP),
+		PushSender: push.NewSender(settings.PushRelay),
 	})
 	if err != nil {
 		return err

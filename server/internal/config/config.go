@@ -4,8 +4,10 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net/mail"
 	"net/netip"
 	"net/url"
+	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -28,16 +30,36 @@ type Storage struct {
 	S3SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
 }
 
+// SMTP names the mail server. Without a Host, the features that need mail report that they are unavailable.
+type SMTP struct {
+	Host     string `env:"SMTP_HOST"`
+	Port     int    `env:"SMTP_PORT" envDefault:"587"`
+	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	From     string `env:"SMTP_FROM"`
+}
+
+// PushRelay names the operator's push relay. Without a URL, nothing is pushed.
+type PushRelay struct {
+	URL   string `env:"PUSH_RELAY_URL"`
+	Token string `env:"PUSH_RELAY_TOKEN"`
+}
+
 // Config holds the settings of `homespawn serve`.
 type Config struct {
-	Database       Database
-	Storage        Storage
-	JWTSecret      string         `env:"JWT_SECRET,required,notEmpty"`
-	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:":8080"`
-	PublicURL      string         `env:"PUBLIC_URL"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	WriteRateLimit int            `env:"WRITE_RATE_LIMIT" envDefault:"60"`
-	LoginRateLimit int            `env:"LOGIN_RATE_LIMIT" envDefault:"30"`
+	Database             Database
+	Storage              Storage
+	SMTP                 SMTP
+	PushRelay            PushRelay
+	ContactEmail         string         `env:"CONTACT_EMAIL"`
+	MaxSocketsPerAddress int            `env:"MAX_SOCKETS_PER_ADDRESS" envDefault:"200"`
+	JWTSecret            string         `env:"JWT_SECRET,required,notEmpty"`
+	HTTPAddress          string         `env:"HTTP_ADDRESS" envDefault:":8080"`
+	PublicURL            string         `env:"PUBLIC_URL"`
+	TrustedProxies       []netip.Prefix `env:"TRUSTED_PROXIES"`
+	WriteRateLimit       int            `env:"WRITE_RATE_LIMIT" envDefault:"60"`
+	LoginRateLimit       int            `env:"LOGIN_RATE_LIMIT" envDefault:"30"`
 }
 
 // Parse reads a Config from environment, a map of variable names to values.
@@ -61,7 +83,16 @@ func (c Config) validate() error {
 	if c.LoginRateLimit < 1 {
 		errs = append(errs, fmt.Errorf("LOGIN_RATE_LIMIT is %d; the minimum is 1", c.LoginRateLimit))
 	}
-	errs = append(errs, validateOptionalURL("PUBLIC_URL", c.PublicURL))
+	if _, err := mail.ParseAddress(c.SMTP.From); err != nil && c.SMTP.Host != "" {
+		errs = append(errs, fmt.Errorf("SMTP_FROM is %q; SMTP_HOST requires an email address there", c.SMTP.From))
+	}
+	if !slices.Contains([]string{"starttls", "tls", "none"}, c.SMTP.Security) {
+		errs = append(errs, fmt.Errorf("SMTP_SECURITY is %q; expected starttls, tls or none", c.SMTP.Security))
+	}
+	if (c.PushRelay.URL == "") != (c.PushRelay.Token == "") {
+		errs = append(errs, errors.New("PUSH_RELAY_URL and PUSH_RELAY_TOKEN must be set together"))
+	}
+	errs = append(errs, validateOptionalURL("PUBLIC_URL", c.PublicURL), validateOptionalURL("PUSH_RELAY_URL", c.PushRelay.URL))
 	return errors.Join(errs...)
 }
 

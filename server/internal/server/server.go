@@ -15,6 +15,8 @@ import (
 	"homespawn/internal/filestore"
 	"homespawn/internal/httpapi"
 	"homespawn/internal/jobs"
+	"homespawn/internal/mail"
+	"homespawn/internal/push"
 )
 
 // Dependencies are the settings and external systems that an entry point hands to the server.
@@ -23,6 +25,9 @@ type Dependencies struct {
 	Logger    *slog.Logger
 	Pool      *pgxpool.Pool
 	FileStore filestore.Store
+	// MailSender and PushSender are nil when the operator has not configured them.
+	MailSender mail.Sender
+	PushSender push.Sender
 }
 
 // Server is the assembled application.
@@ -67,6 +72,9 @@ func New(dependencies Dependencies) (*Server, error) {
 		guardedRouter: router.With(guard.AuthorizeRequest),
 	}
 	s.registerCoreFeatures()
+	s.registerSocialFeatures()
+	s.registerAccountFeatures()
+	s.registerEsportFeatures()
 	return s, nil
 }
 

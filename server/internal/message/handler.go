@@ -1,0 +1,30 @@
+// Package message implements api/message.yaml.
+package message
+
+import (
+	"github.com/go-chi/chi/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"homespawn/internal/httpapi"
+	"homespawn/internal/message/messageapi"
+)
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package messageapi -o messageapi/api.gen.go ../../api/message.yaml
+
+// Handler implements the operations of api/message.yaml.
+type Handler struct {
+	pool *pgxpool.Pool
+}
+
+// New returns a Handler that uses pool.
+func New(pool *pgxpool.Pool) *Handler {
+	return &Handler{pool: pool}
+}
+
+// RegisterRoutes adds the feature's operations to router.
+func (h *Handler) RegisterRoutes(router chi.Router) {
+	operations := messageapi.NewStrictHandlerWithOptions(h, httpapi.OperationMiddlewares, messageapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc: httpapi.WriteDecodingError, ResponseErrorHandlerFunc: httpapi.WriteError,
+	})
+	messageapi.HandlerWithOptions(operations, messageapi.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: httpapi.WriteDecodingError})
+}
