@@ -14,6 +14,8 @@ tags:
     x-displayName: other
   - name: media_other
     x-displayName: other
+  - name: points_other
+    x-displayName: other
 paths:
   /auth/login:
     servers: []
@@ -572,6 +574,50 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - media_other
+  /me/point-entries:
+    servers: []
+    get:
+      operationId: listPointEntries
+      summary: Lists the viewer's ledger, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointEntryPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - points_other
+  /users/{id}/point-grants:
+    servers: []
+    post:
+      operationId: grantPoints
+      summary: Adds points to a user's balance, or removes them with a negative amount.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PointGrantInput'
+      responses:
+        '204':
+          description: The entry is in the ledger.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - points_other
 components:
   securitySchemes:
     bearerAuth:
@@ -1175,3 +1221,62 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    PointReason:
+      type: string
+      enum:
+        - prediction
+        - daily_post
+        - tournament
+        - grant
+        - purchase
+        - import
+    PointEntry:
+      type: object
+      required:
+        - id
+        - amount
+        - reason
+        - description
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          format: int32
+        reason:
+          $ref: '#/components/schemas/PointReason'
+        description:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    PointEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    PointGrantInput:
+      type: object
+      required:
+        - amount
+        - description
+      properties:
+        amount:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: required,min=-100000,max=100000
+        description:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150

@@ -1,4 +1,4 @@
-// Package points implements api/points.yaml.
+// Package points keeps the ledger through which every change of a balance goes.
 package points
 
 import (

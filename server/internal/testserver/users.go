@@ -9,8 +9,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/auth"
+	"homespawn/internal/auth/authapi"
 	"homespawn/internal/database"
 	"homespawn/internal/password"
+	"homespawn/internal/points"
 	"homespawn/internal/user"
 )
 
@@ -19,6 +21,7 @@ type UserOptions struct {
 	Username string
 	Password string
 	Role     string
+	Points   int32
 }
 
 // CreateUser creates a user and returns a signed-in client.
@@ -32,6 +35,8 @@ func (s *Server) CreateUser(t testing.TB, options UserOptions) *Client {
 		require.NoError(t, err)
 		require.NoError(t, auth.SetCredential(t.Context(), s.Pool, userID, credential))
 	}
+	openingEntry := points.Entry{UserID: userID, SourceKey: "opening_balance", Amount: options.Points, Reason: points.ReasonGrant}
+	require.NoError(t, points.CreditBalance(t.Context(), s.Pool, openingEntry))
 	session, err := s.application.Sessions.CreateSession(t.Context(), s.Pool, userID, "")
 	require.NoError(t, err)
 	return &Client{Server: s, UserID: userID, Username: newUser.Username, Token: session.Token}
@@ -47,6 +52,19 @@ func (s *Server) CreateMember(t testing.TB) *Client {
 func (s *Server) CreateModerator(t testing.TB) *Client {
 	t.Helper()
 	return s.CreateUser(t, UserOptions{Role: user.RoleModerator})
+}
+
+// FetchBalance returns the points of c's user.
+func (c *Client) FetchBalance(t testing.TB) int {
+	t.Helper()
+	return int(DecodeJSON[authapi.CurrentUser](t, c.Get(t, "/me")).Points)
+}
+
+// RequireBalancesMatchLedger fails the test unless every user's points equal the sum of their ledger.
+func (s *Server) RequireBalancesMatchLedger(t testing.TB) {
+	t.Helper()
+	require.Zero(t, QueryValue[int](t, s,
+		"SELECT count(*) FROM users WHERE points <> (SELECT coalesce(sum(amount), 0) FROM point_entries WHERE user_id = users.id)"))
 }
 
 // InsertBlock makes blocker block blocked, with none of the other effects of the API's block operation.
