@@ -3,6 +3,7 @@ import { App } from "@app/App";
 import { createCrashReporter } from "@shared/native/crashReporter";
 import { imagePicker } from "@shared/native/imagePicker";
 import { shareService } from "@shared/native/shareService";
+import { createSocketClass } from "@shared/native/socket";
 import { tokenStorage } from "@shared/native/tokenStorage";
 import { createUploadPart } from "@shared/native/uploadParts";
 
@@ -14,6 +15,7 @@ if (!apiUrl) {
 const services = {
   apiUrl,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  createSocketClass,
   createUploadPart,
   imagePicker,
   shareService,

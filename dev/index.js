@@ -3,9 +3,15 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { App } from "@app/App";
 import { imagePicker } from "@shared/native/imagePicker";
+import { createSocketClass } from "@shared/native/socket";
 import { tokenStorage } from "@shared/native/tokenStorage";
 import { createUploadPart } from "@shared/native/uploadParts";
-import { applyBrowserFontScale, browserTokenStorage, createBlobUploadPart } from "./fakes/browser";
+import {
+  applyBrowserFontScale,
+  browserTokenStorage,
+  createBlobUploadPart,
+  createBrowserSocketClass,
+} from "./fakes/browser";
 import { clipboardShareService } from "./fakes/clipboardShareService";
 import { consoleCrashReporter } from "./fakes/consoleCrashReporter";
 
@@ -21,6 +27,7 @@ const services = {
     process.env.EXPO_PUBLIC_API_URL ??
     `http://${metroHostname}:${API_PORT}`,
   crashReporter: consoleCrashReporter,
+  createSocketClass: isBrowser ? createBrowserSocketClass : createSocketClass,
   createUploadPart: isBrowser ? createBlobUploadPart : createUploadPart,
   imagePicker,
   // react-native-share throws on import where its native module is missing.

@@ -1,9 +1,12 @@
+import { FakeWebSocket } from "./fakeSocket";
+
 /** Returns services whose functions are Jest mocks or keep their state in memory. */
 export function createFakeServices({ apiUrl = "http://api.test", token = null }) {
   let storedToken = token;
   return {
     apiUrl,
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    createSocketClass: () => FakeWebSocket,
     createUploadPart: async ({ name, mimeType }) => new Blob([name], { type: mimeType }),
     imagePicker: {
       requestPermission: jest.fn(async () => true),

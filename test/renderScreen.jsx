@@ -5,6 +5,7 @@ import { ProviderTree } from "@app/ProviderTree";
 import { useStartup } from "@app/useStartup";
 import { httpClient } from "@shared/http";
 import { navigationRef } from "@shared/navigation";
+import { useRealtimeConnection } from "@shared/realtime";
 import { buildCurrentUser } from "./builders/common";
 import { prepareLaunch } from "./device";
 import { fakeServer } from "./fakeServer";
@@ -12,6 +13,11 @@ import { createFakeServices } from "./fakeServices";
 
 const Stack = createNativeStackNavigator();
 const requestedRoutes = [];
+
+function RealtimeConnection() {
+  useRealtimeConnection();
+  return null;
+}
 
 function ScreenHost({ component, params, services }) {
   if (!useStartup(services)) {
@@ -23,6 +29,7 @@ function ScreenHost({ component, params, services }) {
   };
   return (
     <ProviderTree services={services} navigationProps={navigationProps}>
+      <RealtimeConnection />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="PreviousScreen">{() => null}</Stack.Screen>
         <Stack.Screen name="TestedScreen" component={component} />

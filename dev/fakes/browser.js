@@ -15,6 +15,15 @@ export async function createBlobUploadPart({ uri, name, mimeType }) {
   return new File([await response.blob()], name, { type: mimeType });
 }
 
+/** A browser's WebSocket sends no headers. Only the dev server reads the token from the query. */
+export function createBrowserSocketClass(token) {
+  return class BrowserSocket extends WebSocket {
+    constructor(url) {
+      super(token ? `${url}?token=${token}` : url);
+    }
+  };
+}
+
 /** Reports the browser's font size as the system text size, which react-native-web fixes at 1. */
 export function applyBrowserFontScale() {
   const fontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);

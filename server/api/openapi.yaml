@@ -8,13 +8,19 @@ tags:
     x-displayName: other
   - name: forum_other
     x-displayName: other
+  - name: friend_other
+    x-displayName: other
   - name: health_other
     x-displayName: other
   - name: home_other
     x-displayName: other
   - name: media_other
     x-displayName: other
+  - name: notification_other
+    x-displayName: other
   - name: points_other
+    x-displayName: other
+  - name: realtime_other
     x-displayName: other
 paths:
   /auth/login:
@@ -451,6 +457,212 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - forum_other
+  /users/{id}/friends:
+    servers: []
+    get:
+      operationId: listFriends
+      summary: Lists a user's friends by name.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /users/{id}/relationship:
+    servers: []
+    get:
+      operationId: getRelationship
+      summary: Returns the viewer's relationship to a user.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /users/{id}/friend-request:
+    servers: []
+    put:
+      operationId: sendFriendRequest
+      summary: Asks a user to be friends, or accepts when that user has already asked.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /users/{id}/friendship:
+    servers: []
+    put:
+      operationId: acceptFriendRequest
+      summary: Accepts a user's friend request.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+    delete:
+      operationId: deleteFriendship
+      summary: Ends a friendship, or withdraws or declines a request.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /users/{id}/block:
+    servers: []
+    put:
+      operationId: blockUser
+      summary: Blocks a user, which also ends a friendship or request.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+    delete:
+      operationId: unblockUser
+      summary: Removes the viewer's block of a user.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRelationship'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /friend-requests:
+    servers: []
+    get:
+      operationId: listFriendRequests
+      summary: Lists the viewer's received and sent requests, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelatedUserPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /friend-candidates:
+    servers: []
+    get:
+      operationId: findFriendCandidates
+      summary: Finds users by name. An exact match comes first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: min=2,max=100
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelatedUserPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
+  /blocked-users:
+    servers: []
+    get:
+      operationId: listBlockedUsers
+      summary: Lists the users whom the viewer has blocked, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelatedUserPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - friend_other
   /healthz:
     servers: []
     get:
@@ -574,6 +786,181 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - media_other
+  /notifications:
+    servers: []
+    get:
+      operationId: listNotifications
+      summary: Lists the viewer's notifications, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /notifications/{id}:
+    servers: []
+    get:
+      operationId: getNotification
+      summary: Returns one of the viewer's notifications.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The notification.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /notifications/{id}/read:
+    servers: []
+    put:
+      operationId: markNotificationRead
+      summary: Marks one notification as read.
+      security:
+        - bearerAuth: []
+      x-rate-limit: none
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The notification is not unread.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /notification-reads:
+    servers: []
+    put:
+      operationId: markAllNotificationsRead
+      summary: Marks every notification as read.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: No notification is unread.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /unread-notification-count:
+    servers: []
+    get:
+      operationId: countUnreadNotifications
+      summary: Counts the viewer's unread notifications.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotificationCount'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /notification-preferences:
+    servers: []
+    get:
+      operationId: getNotificationPreferences
+      summary: Returns the types that the viewer has turned off.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+    put:
+      operationId: setNotificationPreference
+      summary: Turns one type on or off.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferenceInput'
+      responses:
+        '204':
+          description: The preference is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /push-relay:
+    servers: []
+    get:
+      operationId: getPushRelayStatus
+      summary: Tells whether the operator has configured a push relay.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushRelayStatus'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+  /push-token:
+    servers: []
+    put:
+      operationId: registerPushToken
+      summary: Sets the device token of the current session. It is removed with the session.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenInput'
+      responses:
+        '204':
+          description: The token is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
+    delete:
+      operationId: unregisterPushToken
+      summary: Removes the device token of the current session.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: The session has no token.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - notification_other
   /me/point-entries:
     servers: []
     get:
@@ -618,6 +1005,21 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - points_other
+  /ws:
+    servers: []
+    get:
+      operationId: openRealtimeSocket
+      summary: Opens a WebSocket whose messages are RealtimeEvent objects. Guests get public events only.
+      security:
+        - {}
+        - bearerAuth: []
+      responses:
+        '101':
+          description: The socket is open.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - realtime_other
 components:
   securitySchemes:
     bearerAuth:
@@ -1212,6 +1614,64 @@ components:
             $ref: '#/components/schemas/MarkupNode'
         plainText:
           type: string
+    RelationshipStatus:
+      type: string
+      description: A block by the other user is not disclosed, and reads as none.
+      enum:
+        - none
+        - self
+        - request_sent
+        - request_received
+        - friends
+        - blocked
+    UserRelationship:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: '#/components/schemas/RelationshipStatus'
+    RelatedUser:
+      type: object
+      required:
+        - id
+        - user
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The user's ID.
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        status:
+          $ref: '#/components/schemas/RelationshipStatus'
+    RelatedUserPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RelatedUser'
+        nextCursor:
+          type: string
+          nullable: true
+    FriendPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+        nextCursor:
+          type: string
+          nullable: true
     HomeFeed:
       type: object
       required:
@@ -1221,6 +1681,136 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    NotificationType:
+      type: string
+      enum:
+        - reply
+        - quote
+        - mention
+        - message
+        - friend
+        - friend_accepted
+        - beer
+    NotificationReference:
+      type: object
+      description: The data of a notification:new event and of a push message.
+      required:
+        - id
+        - type
+        - targetType
+        - targetId
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+    Notification:
+      type: object
+      required:
+        - id
+        - type
+        - targetType
+        - targetId
+        - subject
+        - isRead
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        actor:
+          $ref: '#/components/schemas/UserSummary'
+        subject:
+          type: string
+          description: The target's title when the notification was created. May be empty.
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+    UnreadNotificationCount:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+          format: int64
+    NotificationPreferences:
+      type: object
+      required:
+        - disabledTypes
+      properties:
+        disabledTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationType'
+    NotificationPreferenceInput:
+      type: object
+      required:
+        - type
+        - isEnabled
+      properties:
+        type:
+          allOf:
+            - $ref: '#/components/schemas/NotificationType'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        isEnabled:
+          type: boolean
+    PushRelayStatus:
+      type: object
+      required:
+        - isConfigured
+      properties:
+        isConfigured:
+          type: boolean
+    PushPlatform:
+      type: string
+      enum:
+        - ios
+        - android
+    PushTokenInput:
+      type: object
+      required:
+        - platform
+        - deviceToken
+      properties:
+        platform:
+          allOf:
+            - $ref: '#/components/schemas/PushPlatform'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        deviceToken:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=512
     PointReason:
       type: string
       enum:
@@ -1280,3 +1870,25 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: notblank,max=150
+    RealtimeEventType:
+      type: string
+      enum:
+        - message:new
+        - message:archived
+        - message:read
+        - notification:new
+        - match:update
+        - lobby:update
+        - pong
+    RealtimeEvent:
+      type: object
+      required:
+        - type
+        - data
+      properties:
+        type:
+          $ref: '#/components/schemas/RealtimeEventType'
+        data:
+          type: object
+          additionalProperties: true
+          description: docs/realtime.md lists each type's fields.

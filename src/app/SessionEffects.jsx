@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useRealtimeConnection } from "@shared/realtime";
 import { useServices } from "@shared/services";
 import { useCurrentUser, useCurrentUserRefresh } from "@shared/session";
 
@@ -8,6 +9,7 @@ export function SessionEffects() {
   const userId = useCurrentUser()?.id ?? null;
 
   useCurrentUserRefresh();
+  useRealtimeConnection();
   useEffect(() => {
     crashReporter.setUserId(userId);
   }, [crashReporter, userId]);

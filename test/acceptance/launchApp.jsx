@@ -1,6 +1,7 @@
 import { renderAsync, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { App } from "@app/App";
+import { createSocketClass } from "@shared/native/socket";
 import { DEEP_LINK_PREFIX, navigationRef } from "@shared/navigation";
 import { prepareLaunch } from "../device";
 import { createFakeServices } from "../fakeServices";
@@ -12,10 +13,10 @@ import { createFakeServices } from "../fakeServices";
 export async function launchApp(session, path) {
   await prepareLaunch(session?.user);
   Linking.getInitialURL.mockReturnValue(path && DEEP_LINK_PREFIX + path);
-  const services = createFakeServices({
-    apiUrl: process.env.REAL_SERVER_URL,
-    token: session?.token,
-  });
+  const services = {
+    ...createFakeServices({ apiUrl: process.env.REAL_SERVER_URL, token: session?.token }),
+    createSocketClass,
+  };
   await renderAsync(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return { services };

@@ -1,4 +1,4 @@
-// Package friend implements api/friend.yaml.
+// Package friend implements friend requests, friendships and blocks.
 package friend
 
 import (

@@ -1,4 +1,4 @@
-// Package notification implements api/notification.yaml.
+// Package notification stores notifications and delivers them to sockets and to the push relay.
 package notification
 
 import (
@@ -7,18 +7,20 @@ import (
 
 	"homespawn/internal/httpapi"
 	"homespawn/internal/notification/notificationapi"
+	"homespawn/internal/push"
 )
 
 //go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package notificationapi -o notificationapi/api.gen.go ../../api/notification.yaml
 
 // Handler implements the operations of api/notification.yaml.
 type Handler struct {
-	pool *pgxpool.Pool
+	pool       *pgxpool.Pool
+	pushSender push.Sender
 }
 
-// New returns a Handler that uses pool.
-func New(pool *pgxpool.Pool) *Handler {
-	return &Handler{pool: pool}
+// New returns a Handler that uses pool. pushSender is nil without a push relay.
+func New(pool *pgxpool.Pool, pushSender push.Sender) *Handler {
+	return &Handler{pool: pool, pushSender: pushSender}
 }
 
 // RegisterRoutes adds the feature's operations to router.

@@ -1,0 +1,2 @@
+export { useRealtimeEvent } from "./events";
+export { useRealtimeConnection } from "./useRealtimeConnection";
