@@ -95,7 +95,8 @@ $$;
 CREATE FUNCTION visible_topics(viewer_id uuid) RETURNS SETOF topics
 LANGUAGE sql STABLE AS $$
     SELECT * FROM topics
-    WHERE NOT hidden AND post_count > 0
+    -- A topic disappears with its last post. An imported one may never have had a post.
+    WHERE NOT hidden AND (post_count > 0 OR max_post_number = 0)
       AND section_id = ANY (ARRAY(SELECT id FROM visible_sections(viewer_id)))
       AND author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
 $$;

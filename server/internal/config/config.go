@@ -56,6 +56,7 @@ type Config struct {
 	MaxSocketsPerAddress int            `env:"MAX_SOCKETS_PER_ADDRESS" envDefault:"200"`
 	JWTSecret            string         `env:"JWT_SECRET,required,notEmpty"`
 	HTTPAddress          string         `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress       string         `env:"METRICS_ADDRESS"`
 	PublicURL            string         `env:"PUBLIC_URL"`
 	TrustedProxies       []netip.Prefix `env:"TRUSTED_PROXIES"`
 	WriteRateLimit       int            `env:"WRITE_RATE_LIMIT" envDefault:"60"`

@@ -13,21 +13,24 @@ import (
 
 	"github.com/go-chi/chi/v5/middleware"
 
+	"homespawn/internal/metrics"
 	"homespawn/internal/slice"
 )
 
-// LogRequests logs the route pattern of each request, never its URL, which can hold search terms.
-func LogRequests(logger *slog.Logger) func(http.Handler) http.Handler {
+// RecordRequests logs and measures each request by its route pattern, never by its URL, which can hold search terms.
+func RecordRequests(logger *slog.Logger, serverMetrics *metrics.Metrics) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			startTime := time.Now()
 			recorder := middleware.NewWrapResponseWriter(w, r.ProtoMajor)
 			next.ServeHTTP(recorder, r)
+			routeName, duration := GetRouteName(r), time.Since(startTime)
+			serverMetrics.ObserveRequest(routeName, recorder.Status(), duration)
 			logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
 				slog.String("requestId", middleware.GetReqID(r.Context())),
-				slog.String("route", GetRouteName(r)),
+				slog.String("route", routeName),
 				slog.Int("status", recorder.Status()),
-				slog.Duration("duration", time.Since(startTime)))
+				slog.Duration("duration", duration))
 		})
 	}
 }

@@ -58,5 +58,10 @@ var loadPolicies = sync.OnceValues(func() (map[string]operationPolicy, error) {
 
 // GetRouteName returns the method and route pattern of a routed request, such as "GET /topics/{id}".
 func GetRouteName(r *http.Request) string {
-	return r.Method + " " + chi.RouteContext(r.Context()).RoutePattern()
+	pattern := chi.RouteContext(r.Context()).RoutePattern()
+	if pattern == "" {
+		// The method is left out, since a client could create a metric label with each one.
+		return "unmatched"
+	}
+	return r.Method + " " + pattern
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -14,7 +15,12 @@ import (
 	"github.com/robfig/cron/v3"
 )
 
-const maxConcurrentJobs = 4
+const (
+	maxConcurrentJobs = 4
+	jobTimeout        = 2 * time.Minute
+	// rescueDelay is how long after its start a job of a killed process is run again.
+	rescueDelay = 3 * time.Minute
+)
 
 // Registry collects the workers and schedules of all features.
 type Registry struct {
@@ -52,10 +58,12 @@ func AddPeriodicJob[T river.JobArgs](registry *Registry, cronExpression string, 
 // NewClient returns a River client that runs the registered jobs once started.
 func (r *Registry) NewClient(pool *pgxpool.Pool, logger *slog.Logger) (*river.Client[pgx.Tx], error) {
 	return river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Logger:       logger,
-		PeriodicJobs: r.periodicJobs,
-		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers:      r.Workers,
+		JobTimeout:           jobTimeout,
+		RescueStuckJobsAfter: rescueDelay,
+		Logger:               logger,
+		PeriodicJobs:         r.periodicJobs,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Workers:              r.Workers,
 	})
 }
 

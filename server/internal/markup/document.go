@@ -123,7 +123,15 @@ func appendMatchingNodes(matches, nodes []Node, nodeType NodeType) []Node {
 
 // CollapseWhitespace trims text and replaces each run of whitespace with one space, as titles and names are stored.
 func CollapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
+	var builder strings.Builder
+	builder.Grow(len(text))
+	for word := range strings.FieldsSeq(text) {
+		if builder.Len() > 0 {
+			builder.WriteByte(' ')
+		}
+		builder.WriteString(word)
+	}
+	return builder.String()
 }
 
 // IsBlank reports whether text has only whitespace and zero-width characters.

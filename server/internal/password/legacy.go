@@ -79,6 +79,18 @@ func WrapLegacyCredential(legacy Credential) Credential {
 	return legacy
 }
 
+// IsWrappedFormOf reports whether stored is a result of WrapLegacyCredential for legacy.
+func IsWrappedFormOf(stored, legacy Credential) (bool, error) {
+	if _, isFast := fastDigests[legacy.Scheme]; !isFast {
+		return stored == legacy, nil
+	}
+	digest := strings.ToLower(legacy.Hash)
+	if legacy.Hash = stored.Hash; stored != legacy {
+		return false, nil
+	}
+	return verifyArgon2id(stored.Hash, digest)
+}
+
 func validateLegacyHash(scheme, hash string) error {
 	switch digest, isFast := fastDigests[scheme]; {
 	case isFast:

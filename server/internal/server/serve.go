@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -17,7 +19,8 @@ const shutdownTimeout = 20 * time.Second
 // It then waits up to shutdownTimeout for the requests and jobs in progress.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return ServeHTTP(ctx, listener, s.Handler) })
+	group.Go(func() error { return serveHandler(ctx, listener, s.Handler) })
+	group.Go(func() error { return s.serveMetrics(ctx) })
 	group.Go(func() error { return s.runJobs(ctx) })
 	group.Go(func() error { return s.RunBackgroundTasks(ctx) })
 	return group.Wait()
@@ -32,8 +35,23 @@ func (s *Server) RunBackgroundTasks(ctx context.Context) error {
 	return group.Wait()
 }
 
-// ServeHTTP serves handler on listener until ctx ends, and then shuts down gracefully.
-func ServeHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+func (s *Server) serveMetrics(ctx context.Context) error {
+	address := s.dependencies.Config.MetricsAddress
+	if address == "" {
+		return nil
+	}
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	router := chi.NewRouter()
+	router.Handle("/metrics", s.metrics.Handler)
+	router.Mount("/debug", middleware.Profiler())
+	return serveHandler(ctx, listener, router)
+}
+
+// serveHandler serves handler on listener until ctx ends, and then shuts down gracefully.
+func serveHandler(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	httpServer := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: 10 * time.Second,

@@ -16,6 +16,7 @@ import (
 	"homespawn/internal/httpapi"
 	"homespawn/internal/jobs"
 	"homespawn/internal/mail"
+	"homespawn/internal/metrics"
 	"homespawn/internal/push"
 )
 
@@ -38,6 +39,7 @@ type Server struct {
 	Sessions *auth.Sessions
 
 	dependencies    Dependencies
+	metrics         *metrics.Metrics
 	guardedRouter   chi.Router
 	backgroundTasks []func(ctx context.Context) error
 }
@@ -63,11 +65,13 @@ func New(dependencies Dependencies) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	router := newRouter(dependencies)
+	serverMetrics := metrics.New(dependencies.Pool)
+	router := newRouter(dependencies, serverMetrics)
 	s := &Server{
 		Handler:       router,
 		Jobs:          jobs.NewRegistry(),
 		Sessions:      sessions,
+		metrics:       serverMetrics,
 		dependencies:  dependencies,
 		guardedRouter: router.With(guard.AuthorizeRequest),
 	}
@@ -78,11 +82,11 @@ func New(dependencies Dependencies) (*Server, error) {
 	return s, nil
 }
 
-func newRouter(dependencies Dependencies) chi.Router {
+func newRouter(dependencies Dependencies, serverMetrics *metrics.Metrics) chi.Router {
 	router := chi.NewRouter()
 	router.Use(
 		middleware.RequestID,
-		httpapi.LogRequests(dependencies.Logger),
+		httpapi.RecordRequests(dependencies.Logger, serverMetrics),
 		httpapi.RecoverPanics,
 		httpapi.ResolveClientAddress(dependencies.Config.TrustedProxies),
 		httpapi.ResolveBaseURL(dependencies.Config.PublicURL),

@@ -3,7 +3,7 @@ INSERT INTO uploads (id, owner_id, content_type, thumbnail_content_type, file_na
 VALUES (@id, @owner_id, @content_type, @thumbnail_content_type, @file_name, @byte_count, @width, @height)
 ON CONFLICT (id) DO UPDATE
 SET content_type = excluded.content_type, thumbnail_content_type = excluded.thumbnail_content_type,
-    byte_count = excluded.byte_count, width = excluded.width, height = excluded.height;
+    byte_count = excluded.byte_count, width = excluded.width, height = excluded.height, created_at = now();
 
 -- name: GetVisibleUpload :one
 SELECT * FROM uploads

@@ -1,0 +1,9 @@
+-- Every row that an import has added. A rerun skips these, so it never restores what was deleted here.
+CREATE TABLE legacy_ids (
+    file_name text COLLATE "C" NOT NULL,
+    legacy_id text COLLATE "C" NOT NULL,
+    id uuid NOT NULL,
+    -- The old site's flag at the last import. Only a change of it overrides a moderator's decision here.
+    hidden boolean NOT NULL DEFAULT false,
+    PRIMARY KEY (file_name, legacy_id)
+);
