@@ -1,3 +1,9 @@
+-- Lower-cases every alphabet, whatever the database's locale.
+CREATE FUNCTION fold_name(name text) RETURNS text
+LANGUAGE sql IMMUTABLE AS $$
+    SELECT lower(name COLLATE "und-x-icu")
+$$;
+
 CREATE TABLE teams (
     id uuid PRIMARY KEY,
     name text NOT NULL,
@@ -6,8 +12,12 @@ CREATE TABLE teams (
     color text NOT NULL DEFAULT 'slate'
         CHECK (color IN ('blue', 'ember', 'slate', 'violet', 'teal', 'amber', 'green', 'crimson')),
     logo_id uuid REFERENCES uploads ON DELETE SET NULL,
-    created_at timestamptz NOT NULL DEFAULT now()
+    created_at timestamptz NOT NULL DEFAULT now(),
+    name_key text NOT NULL GENERATED ALWAYS AS (fold_name(name)) STORED,
+    -- Each edit increments revision, and is refused unless it names the current value.
+    revision integer NOT NULL DEFAULT 1
 );
+CREATE INDEX ON teams (name_key, id);
 
 CREATE FUNCTION visible_teams(viewer_id uuid) RETURNS SETOF teams
 LANGUAGE sql STABLE AS $$
@@ -19,10 +29,13 @@ CREATE TABLE players (
     id uuid PRIMARY KEY,
     nickname text NOT NULL,
     user_id uuid UNIQUE REFERENCES users,
-    country text NOT NULL DEFAULT ''
+    country text NOT NULL DEFAULT '',
+    name_key text NOT NULL GENERATED ALWAYS AS (fold_name(nickname)) STORED,
+    revision integer NOT NULL DEFAULT 1
 );
+CREATE INDEX ON players (name_key, id);
 
--- Lineup history. The rows with no to_date are the current roster.
+-- Lineup history. to_date is exclusive, and the rows without one are the current roster.
 CREATE TABLE team_members (
     id uuid PRIMARY KEY,
     team_id uuid NOT NULL REFERENCES teams,

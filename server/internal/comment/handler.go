@@ -1,4 +1,4 @@
-// Package comment implements api/comment.yaml.
+// Package comment implements the comments on rows of any target type.
 package comment
 
 import (

@@ -1,4 +1,4 @@
-// Package esport implements api/esport.yaml.
+// Package esport implements matches, teams, players, transfers, maps, rankings and tournament records.
 package esport
 
 import (

@@ -1,4 +1,4 @@
-// Package prediction implements api/prediction.yaml.
+// Package prediction implements picks on matches, their scoring and the leaderboard.
 package prediction
 
 import (
