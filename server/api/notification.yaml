@@ -92,13 +92,6 @@ paths:
       responses:
         "204": { description: The token is stored. }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
-    delete:
-      operationId: unregisterPushToken
-      summary: Removes the device token of the current session.
-      security: [{ bearerAuth: [] }]
-      responses:
-        "204": { description: The session has no token. }
-        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
 components:
   schemas:
     NotificationType:

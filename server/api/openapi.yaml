@@ -20,6 +20,8 @@ tags:
     x-displayName: other
   - name: media_other
     x-displayName: other
+  - name: message_other
+    x-displayName: other
   - name: notification_other
     x-displayName: other
   - name: points_other
@@ -1788,6 +1790,221 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - media_other
+  /conversations:
+    servers: []
+    get:
+      operationId: listConversations
+      summary: Lists the viewer's conversations by their last message, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: filter
+          in: query
+          schema:
+            $ref: '#/components/schemas/ConversationFilter'
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /unread-message-count:
+    servers: []
+    get:
+      operationId: countUnreadMessages
+      summary: Counts the unread messages in the viewer's inbox.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessageCount'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /users/{id}/conversation:
+    servers: []
+    get:
+      operationId: getConversation
+      summary: Returns the viewer's conversation with a user, also before its first message.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The conversation.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /users/{id}/conversation/archive:
+    servers: []
+    put:
+      operationId: archiveConversation
+      summary: Archives a conversation for the viewer, until its next message.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The conversation is archived.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+    delete:
+      operationId: unarchiveConversation
+      summary: Returns a conversation to the viewer's inbox.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The conversation is in the inbox.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /users/{id}/conversation/read:
+    servers: []
+    put:
+      operationId: setConversationReadPosition
+      summary: Advances the viewer's read position. It never moves back.
+      security:
+        - bearerAuth: []
+      x-rate-limit: none
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversationReadInput'
+      responses:
+        '204':
+          description: The position is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /users/{id}/conversation/messages:
+    servers: []
+    get:
+      operationId: listMessages
+      summary: Lists the 20 messages after a message number, in ascending order.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: after
+          in: query
+          schema:
+            type: integer
+            format: int32
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /messages:
+    servers: []
+    post:
+      operationId: sendMessage
+      summary: Sends text, an image or both to a friend.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInput'
+      responses:
+        '201':
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /messages/{id}:
+    servers: []
+    get:
+      operationId: getMessage
+      summary: Returns a message that the viewer sent or received.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
+  /message-search:
+    servers: []
+    get:
+      operationId: searchMessages
+      summary: Searches all of the viewer's conversations, newest match first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: min=2,max=100
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageMatchPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - message_other
   /notifications:
     servers: []
     get:
@@ -1947,18 +2164,6 @@ paths:
       responses:
         '204':
           description: The token is stored.
-        default:
-          $ref: '#/components/responses/ErrorResponse'
-      tags:
-        - notification_other
-    delete:
-      operationId: unregisterPushToken
-      summary: Removes the device token of the current session.
-      security:
-        - bearerAuth: []
-      responses:
-        '204':
-          description: The session has no token.
         default:
           $ref: '#/components/responses/ErrorResponse'
       tags:
@@ -3932,6 +4137,250 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    ConversationFilter:
+      type: string
+      enum:
+        - inbox
+        - unread
+        - archived
+    Conversation:
+      type: object
+      required:
+        - user
+        - canSend
+        - isArchived
+        - lastMessageNumber
+        - lastReadMessageNumber
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        canSend:
+          type: boolean
+          description: True while the two users are friends.
+        isArchived:
+          type: boolean
+        lastMessageNumber:
+          type: integer
+          format: int32
+          description: 0 before the first message.
+        lastReadMessageNumber:
+          type: integer
+          format: int32
+    ConversationSummary:
+      type: object
+      required:
+        - id
+        - user
+        - isArchived
+        - unreadCount
+        - lastMessage
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        isArchived:
+          type: boolean
+        unreadCount:
+          type: integer
+          format: int32
+        lastMessage:
+          $ref: '#/components/schemas/MessagePreview'
+    MessagePreview:
+      type: object
+      required:
+        - isOwn
+        - text
+        - hasImage
+        - createdAt
+      properties:
+        isOwn:
+          type: boolean
+        text:
+          type: string
+          description: The start of the message's plain text.
+        hasImage:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    ConversationReadInput:
+      type: object
+      required:
+        - messageNumber
+      properties:
+        messageNumber:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+    UnreadMessageCount:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+          format: int64
+    MessageInput:
+      type: object
+      required:
+        - recipientId
+        - body
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+          description: Markup as in a post. May be empty when imageId is set.
+        imageId:
+          type: string
+          format: uuid
+    Message:
+      type: object
+      required:
+        - id
+        - messageNumber
+        - isOwn
+        - bodyNodes
+        - plainText
+        - images
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        messageNumber:
+          type: integer
+          format: int32
+        isOwn:
+          type: boolean
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        plainText:
+          type: string
+        images:
+          type: array
+          maxItems: 1
+          items:
+            $ref: '#/components/schemas/Image'
+        idempotencyKey:
+          type: string
+          description: For the sender only, who matches it to a pending message.
+        createdAt:
+          type: string
+          format: date-time
+    SnippetPart:
+      type: object
+      description: A run of a search result's excerpt.
+      x-go-type: tokenizer.SnippetPart
+      x-go-type-import:
+        path: homespawn/internal/tokenizer
+      required:
+        - text
+        - isMatch
+      properties:
+        text:
+          type: string
+        isMatch:
+          type: boolean
+    MessageMatch:
+      type: object
+      required:
+        - id
+        - user
+        - isOwn
+        - snippet
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The message's ID.
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        isOwn:
+          type: boolean
+        snippet:
+          type: array
+          items:
+            $ref: '#/components/schemas/SnippetPart'
+        createdAt:
+          type: string
+          format: date-time
+    MessageNewEvent:
+      type: object
+      required:
+        - id
+        - senderId
+        - recipientId
+        - messageNumber
+      properties:
+        id:
+          type: string
+          format: uuid
+        senderId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+        messageNumber:
+          type: integer
+          format: int32
+    ConversationStateEvent:
+      type: object
+      description: The data of message:archived and message:read.
+      required:
+        - userId
+      properties:
+        userId:
+          type: string
+          format: uuid
+          description: The conversation's other user.
+    ConversationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversationSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    MessagePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
+    MessageMatchPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageMatch'
+        nextCursor:
+          type: string
+          nullable: true
     NotificationType:
       type: string
       enum:

@@ -121,5 +121,8 @@ func insertPost(ctx context.Context, tx pgx.Tx, post newPost) (postRow, error) {
 		HasImages:    params.HasImages,
 		CreatedAt:    createdAt,
 	}
+	if err := enqueuePostNotifications(ctx, tx, row.ID); err != nil {
+		return postRow{}, err
+	}
 	return row, media.AttachUploads(ctx, tx, buildPostTarget(row.ID), post.content.imageIDs)
 }

@@ -1,4 +1,4 @@
-// Package message implements api/message.yaml.
+// Package message implements private conversations between friends.
 package message
 
 import (

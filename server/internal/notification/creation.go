@@ -18,7 +18,7 @@ import (
 
 // NewNotification is one event to report to its recipients.
 type NewNotification struct {
-	// ID is optional. A job sets it, so that its retry notifies nobody twice.
+	// ID is optional. Calls with the same ID, such as the retries of a job, notify each recipient once.
 	ID           uuid.UUID
 	Type         notificationapi.NotificationType
 	RecipientIDs []uuid.UUID
@@ -43,6 +43,9 @@ func CreateNotification(ctx context.Context, tx pgx.Tx, notification NewNotifica
 
 // StoreNotification is CreateNotification for a caller that publishes the returned event itself.
 func StoreNotification(ctx context.Context, tx pgx.Tx, notification NewNotification) (realtime.Event, error) {
+	if len(notification.RecipientIDs) == 0 {
+		return realtime.Event{}, nil
+	}
 	id, target := cmp.Or(notification.ID, database.GenerateID()), notification.Target
 	recipients, err := notificationdb.New(tx).UpsertNotifications(ctx, notificationdb.UpsertNotificationsParams{
 		ID:           id,

@@ -26,9 +26,3 @@ func (h *Handler) RegisterPushToken(ctx context.Context, request notificationapi
 	})
 	return notificationapi.RegisterPushToken204Response{}, err
 }
-
-// UnregisterPushToken removes the device token of the viewer's session.
-func (h *Handler) UnregisterPushToken(ctx context.Context, _ notificationapi.UnregisterPushTokenRequestObject) (notificationapi.UnregisterPushTokenResponseObject, error) {
-	err := notificationdb.New(h.pool).DeleteSessionPushToken(ctx, viewer.FromContext(ctx).SessionID)
-	return notificationapi.UnregisterPushToken204Response{}, err
-}

@@ -8,9 +8,9 @@ WITH notification AS (
       AND recipient.id IS DISTINCT FROM sqlc.narg(actor_id)::uuid
       AND NOT has_block_between(recipient.id, sqlc.narg(actor_id)::uuid)
       AND NOT EXISTS (SELECT FROM disabled_notification_types disabled WHERE disabled.user_id = recipient.id AND disabled.type = @type::text)
+      AND NOT EXISTS (SELECT FROM notifications existing WHERE existing.user_id = recipient.id AND existing.id = @id::uuid)
     ON CONFLICT (user_id, target_id, type, actor_id) DO UPDATE
     SET id = excluded.id, subject = excluded.subject, created_at = excluded.created_at, read_at = NULL
-    WHERE notifications.id <> excluded.id
     RETURNING user_id
 )
 SELECT notification.user_id, ARRAY(

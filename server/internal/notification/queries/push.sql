@@ -6,9 +6,6 @@ WITH replaced AS (
 INSERT INTO push_tokens (device_token, session_id, platform) VALUES (@device_token, @session_id, @platform)
 ON CONFLICT (device_token) DO UPDATE SET session_id = excluded.session_id, platform = excluded.platform;
 
--- name: DeleteSessionPushToken :exec
-DELETE FROM push_tokens WHERE session_id = @session_id;
-
 -- name: DeletePushToken :exec
 DELETE FROM push_tokens WHERE device_token = @device_token;
 
