@@ -1,1 +1,2 @@
+export { CommentList } from "./components/CommentList";
 export { commentRoutes } from "./routes";

@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { mapPageItems, queryClient, usePaginatedQuery } from "@shared/query";
+import { buildCommentKey, buildCommentListKey } from "../services/commentQueryKeys";
+import {
+  deleteComment,
+  fetchComment,
+  fetchCommentPage,
+  updateComment,
+} from "../services/commentRequests";
+
+export function useCommentList(target) {
+  return usePaginatedQuery({
+    queryKey: buildCommentListKey(target),
+    fetchPage: (after) => fetchCommentPage(target, after),
+  });
+}
+
+/** The comment is not cached, so that an edit starts from its current body. */
+export function useEditedComment(commentId) {
+  return useQuery({
+    queryKey: buildCommentKey(commentId),
+    queryFn: () => fetchComment(commentId),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useUpdateComment(commentId) {
+  return useMutation({
+    mutationFn: ({ body }) => updateComment(commentId, body),
+    onSuccess: (comment) =>
+      queryClient.setQueryData(buildCommentListKey(comment), (data) =>
+        mapPageItems(data, (item) => (item.id === commentId ? comment : item)),
+      ),
+    meta: { isErrorShownInline: true },
+  });
+}
+
+export function useDeleteComment() {
+  return useMutation({
+    mutationFn: (comment) => deleteComment(comment.id),
+    onSuccess: (result, comment) =>
+      queryClient.invalidateQueries({ queryKey: buildCommentListKey(comment) }),
+  });
+}
