@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { App } from "@app/App";
 import { createCrashReporter } from "@shared/native/crashReporter";
 import { imagePicker } from "@shared/native/imagePicker";
+import { pushGateway } from "@shared/native/pushGateway";
 import { shareService } from "@shared/native/shareService";
 import { createSocketClass } from "@shared/native/socket";
 import { tokenStorage } from "@shared/native/tokenStorage";
@@ -18,6 +19,7 @@ const services = {
   createSocketClass,
   createUploadPart,
   imagePicker,
+  pushGateway,
   shareService,
   tokenStorage,
 };

@@ -14,6 +14,7 @@ import {
 } from "./fakes/browser";
 import { clipboardShareService } from "./fakes/clipboardShareService";
 import { consoleCrashReporter } from "./fakes/consoleCrashReporter";
+import { toastPushGateway } from "./fakes/toastPushGateway";
 
 const API_PORT = 8080;
 const isBrowser = Platform.OS === "web";
@@ -30,6 +31,11 @@ const services = {
   createSocketClass: isBrowser ? createBrowserSocketClass : createSocketClass,
   createUploadPart: isBrowser ? createBlobUploadPart : createUploadPart,
   imagePicker,
+  // Neither a browser nor Expo Go has a device token of this app.
+  pushGateway:
+    isBrowser || isRunningInExpoGo()
+      ? toastPushGateway
+      : require("@shared/native/pushGateway").pushGateway,
   // react-native-share throws on import where its native module is missing.
   shareService:
     isBrowser || isRunningInExpoGo()

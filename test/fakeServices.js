@@ -1,7 +1,8 @@
+import { createFakePushGateway } from "./fakePushGateway";
 import { FakeWebSocket } from "./fakeSocket";
 
 /** Returns services whose functions are Jest mocks or keep their state in memory. */
-export function createFakeServices({ apiUrl = "http://api.test", token = null }) {
+export function createFakeServices({ apiUrl = "http://api.test", token = null, pushOptions }) {
   let storedToken = token;
   return {
     apiUrl,
@@ -14,6 +15,7 @@ export function createFakeServices({ apiUrl = "http://api.test", token = null })
         { uri: "file:///image.jpeg", name: "image.jpeg", mimeType: "image/jpeg" },
       ]),
     },
+    pushGateway: createFakePushGateway(pushOptions),
     shareService: { shareLink: jest.fn(async () => {}) },
     tokenStorage: {
       getToken: async () => storedToken,

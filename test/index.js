@@ -1,3 +1,4 @@
+export { setAppState } from "./appState";
 export {
   buildCurrentUser,
   buildImage,

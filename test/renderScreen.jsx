@@ -40,13 +40,16 @@ function ScreenHost({ component, params, services }) {
 
 /**
  * Renders one screen in the app's providers, against fakeServer. `user: null` is a guest.
- * A second call in one test is a restart of the app.
+ * A second call in one test is a restart of the app. `pushOptions` go to createFakePushGateway.
  */
-export async function renderScreen(component, { params, user = buildCurrentUser() } = {}) {
+export async function renderScreen(
+  component,
+  { params, pushOptions, user = buildCurrentUser() } = {},
+) {
   await prepareLaunch(user);
   requestedRoutes.length = 0;
   httpClient.defaults.adapter = fakeServer.handleRequest;
-  const services = createFakeServices({ token: user && "test-token" });
+  const services = createFakeServices({ token: user && "test-token", pushOptions });
   await renderAsync(<ScreenHost component={component} params={params} services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return { services };

@@ -1,4 +1,7 @@
 import { useEffect } from "react";
+import { useFriendEvents } from "@features/friend";
+import { useMessageEvents } from "@features/message";
+import { NotificationEffects } from "@features/notification";
 import { useRealtimeConnection } from "@shared/realtime";
 import { useServices } from "@shared/services";
 import { useCurrentUser, useCurrentUserRefresh } from "@shared/session";
@@ -10,9 +13,11 @@ export function SessionEffects() {
 
   useCurrentUserRefresh();
   useRealtimeConnection();
+  useFriendEvents();
+  useMessageEvents();
   useEffect(() => {
     crashReporter.setUserId(userId);
   }, [crashReporter, userId]);
 
-  return null;
+  return userId && <NotificationEffects key={userId} />;
 }

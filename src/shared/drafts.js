@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { useShallow } from "zustand/react/shallow";
 import { showErrorToast } from "./feedback";
 import { createIdempotencyKey } from "./http";
 import { getCurrentUser, useCurrentUser } from "./session";
@@ -76,4 +77,16 @@ export function useDraft(draftKey) {
 export function useDrafts() {
   const userId = useCurrentUser()?.id;
   return useDraftStore((state) => state.draftsByUserId[userId] ?? NO_DRAFTS);
+}
+
+/** @returns {Draft[]} The signed-in user's drafts whose key starts with keyPrefix, oldest first. */
+export function useDraftsWithPrefix(keyPrefix) {
+  const userId = useCurrentUser()?.id;
+  return useDraftStore(
+    useShallow((state) =>
+      Object.entries(state.draftsByUserId[userId] ?? NO_DRAFTS)
+        .filter(([draftKey]) => draftKey.startsWith(keyPrefix))
+        .map(([, draft]) => draft),
+    ),
+  );
 }

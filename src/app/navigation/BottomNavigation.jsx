@@ -1,5 +1,6 @@
 import Menu from "lucide-react-native/icons/menu";
 import { View } from "react-native";
+import { NotificationBell } from "@features/notification";
 import { Icon, IconButton, LogoMark, PressableArea, Typography } from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { useIsTablet } from "@shared/hooks";
@@ -42,6 +43,7 @@ export function BottomNavigation({ state, navigation, insets }) {
         <View role="tablist" className="w-full flex-1 gap-3">
           {tabButtons}
         </View>
+        <NotificationBell tone="textMuted" />
         <IconButton
           icon={Menu}
           label="All sections"

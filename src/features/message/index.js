@@ -1,1 +1,3 @@
+export { UnreadMessageBadge } from "./components/UnreadMessageBadge";
+export { useMessageEvents } from "./hooks/useMessageEvents";
 export { messageRoutes } from "./routes";

@@ -1,4 +1,5 @@
 import { ConversationListScreen } from "./screens/ConversationListScreen";
+import { ConversationScreen } from "./screens/ConversationScreen";
 
 export const messageRoutes = [
   {
@@ -7,4 +8,5 @@ export const messageRoutes = [
     path: "messages",
     tab: "MessagesTab",
   },
+  { name: "Conversation", component: ConversationScreen, path: "messages/:userId" },
 ];

@@ -1,4 +1,5 @@
 export { mapPageItems, usePaginatedQuery } from "./pagination";
 export { clearQueryCache, queryClient } from "./queryClient";
+export { restartQueries } from "./restartQueries";
 export { useIdempotentMutation } from "./useIdempotentMutation";
 export { useRefetchOnFocus } from "./useRefetchOnFocus";

@@ -1,5 +1,6 @@
 import Menu from "lucide-react-native/icons/menu";
 import { View } from "react-native";
+import { NotificationBell } from "@features/notification";
 import { IconButton, LogoMark, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 
@@ -13,7 +14,7 @@ export function HomeHeader() {
           HOMESPAWN
         </Typography>
       </View>
-      <View className="size-11" />
+      <NotificationBell />
     </View>
   );
 }

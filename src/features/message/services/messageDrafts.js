@@ -1,0 +1,34 @@
+import { deleteDraft, getDraft, saveDraft } from "@shared/drafts";
+import { createIdempotencyKey } from "@shared/http";
+
+/**
+ * @typedef {object} PendingMessage A message that the server has not confirmed. It is stored as a draft,
+ *   so it outlives the app, and keeps its idempotencyKey for a retry.
+ * @property {string} draftKey
+ * @property {string} body
+ * @property {object[]} images
+ * @property {string} idempotencyKey
+ * @property {number} savedAt
+ */
+
+export const buildPendingKeyPrefix = (userId) => `message:pending:${userId}:`;
+export const buildComposerKey = (userId) => `message:composer:${userId}`;
+
+/** @returns {PendingMessage} The composer's content, which this removes from the composer. */
+export function createPendingMessage(userId) {
+  const { body = "", images = [] } = getDraft(buildComposerKey(userId));
+  const draftKey = buildPendingKeyPrefix(userId) + createIdempotencyKey();
+  saveDraft(draftKey, { draftKey, body: body.trim(), images });
+  deleteDraft(buildComposerKey(userId));
+  return getDraft(draftKey);
+}
+
+/** Moves a failed message back into the composer, before any text that is there. */
+export function editPendingMessage(userId, pendingMessage) {
+  const { body, images = [] } = getDraft(buildComposerKey(userId)) ?? {};
+  saveDraft(buildComposerKey(userId), {
+    body: [pendingMessage.body, body].filter(Boolean).join("\n"),
+    images: images.length > 0 ? images : pendingMessage.images,
+  });
+  deleteDraft(pendingMessage.draftKey);
+}
