@@ -18,6 +18,7 @@ const dayAndYearFormat = new Intl.DateTimeFormat(locale, {
   month: "short",
   year: "numeric",
 });
+const monthFormat = new Intl.DateTimeFormat(locale, { month: "long", year: "numeric" });
 const timeFormat = new Intl.DateTimeFormat(locale, {
   hour: "2-digit",
   minute: "2-digit",
@@ -47,6 +48,11 @@ export function formatTime(value) {
 export function formatDate(value) {
   const date = parseDate(value);
   return (isThisYear(date) ? dayFormat : dayAndYearFormat).format(date);
+}
+
+/** Returns such as "January 2027". value may also be a month, as in "2027-01". */
+export function formatMonth(value) {
+  return monthFormat.format(parseDate(value));
 }
 
 /** Returns "Yesterday", "Today", "Tomorrow" or the date. */

@@ -1,1 +1,45 @@
-export const esportRoutes = [];
+import { SLIDE_UP_OPTIONS } from "@shared/navigation";
+import { EsportAdminScreen } from "./screens/EsportAdminScreen";
+import { EsportHubScreen } from "./screens/EsportHubScreen";
+import { GameMapEditorScreen } from "./screens/GameMapEditorScreen";
+import { GameMapListScreen } from "./screens/GameMapListScreen";
+import { GameMapScreen } from "./screens/GameMapScreen";
+import { LiveScoreScreen } from "./screens/LiveScoreScreen";
+import { MatchEditorScreen } from "./screens/MatchEditorScreen";
+import { MatchScreen } from "./screens/MatchScreen";
+import { PlayerEditorScreen } from "./screens/PlayerEditorScreen";
+import { PlayerScreen } from "./screens/PlayerScreen";
+import { PredictionsScreen } from "./screens/PredictionsScreen";
+import { RankingEditorScreen } from "./screens/RankingEditorScreen";
+import { ResultEditorScreen } from "./screens/ResultEditorScreen";
+import { TeamEditorScreen } from "./screens/TeamEditorScreen";
+import { TeamScreen } from "./screens/TeamScreen";
+import { TournamentEditorScreen } from "./screens/TournamentEditorScreen";
+import { TournamentScreen } from "./screens/TournamentScreen";
+import { TransferEditorScreen } from "./screens/TransferEditorScreen";
+
+// Without its record's ID as a parameter, an editor creates a record.
+const editorRoutes = [
+  { name: "MatchEditor", component: MatchEditorScreen, path: "esport/edit/match" },
+  { name: "ResultEditor", component: ResultEditorScreen, path: "matches/:matchId/result" },
+  { name: "TeamEditor", component: TeamEditorScreen, path: "esport/edit/team" },
+  { name: "PlayerEditor", component: PlayerEditorScreen, path: "esport/edit/player" },
+  { name: "TransferEditor", component: TransferEditorScreen, path: "esport/edit/transfer" },
+  { name: "GameMapEditor", component: GameMapEditorScreen, path: "esport/edit/map" },
+  { name: "RankingEditor", component: RankingEditorScreen, path: "esport/edit/ranking" },
+  { name: "TournamentEditor", component: TournamentEditorScreen, path: "esport/edit/tournament" },
+];
+
+export const esportRoutes = [
+  { name: "EsportHub", component: EsportHubScreen, path: "esport", tab: "HomeTab" },
+  { name: "Predictions", component: PredictionsScreen, path: "predictions", tab: "HomeTab" },
+  { name: "Team", component: TeamScreen, path: "teams/:teamId", tab: "HomeTab" },
+  { name: "Player", component: PlayerScreen, path: "players/:playerId", tab: "HomeTab" },
+  { name: "GameMapList", component: GameMapListScreen, path: "maps", tab: "HomeTab" },
+  { name: "GameMap", component: GameMapScreen, path: "maps/:mapId", tab: "HomeTab" },
+  { name: "Match", component: MatchScreen, path: "matches/:matchId" },
+  { name: "Tournament", component: TournamentScreen, path: "tournaments/:tournamentId" },
+  { name: "EsportAdmin", component: EsportAdminScreen, path: "esport/edit" },
+  { name: "LiveScore", component: LiveScoreScreen, path: "matches/:matchId/live-score" },
+  ...editorRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
+];

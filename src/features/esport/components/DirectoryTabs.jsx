@@ -1,0 +1,108 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { View } from "react-native";
+import { Card, PaginatedList, QueryBoundary, SearchField } from "@shared/components";
+import { joinDetails } from "@shared/format";
+import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { openScreen } from "@shared/navigation";
+import { useRecordSearch, useTransferList } from "../hooks/useEsportQueries";
+import { PlayerRow, TeamRow } from "./RecordRows";
+import { TeamCrest } from "./TeamCrest";
+import { TournamentSummary } from "./TournamentSummary";
+import { TransferCard } from "./TransferCard";
+
+/** @param {{ collectionName: "teams" | "players" | "tournaments" }} props */
+function SearchableList({ collectionName, renderRecord }) {
+  const [searchText, setSearchText] = useState("");
+  const searchQuery = useSearchQuery(searchText);
+  const recordsQuery = useRecordSearch(`/${collectionName}`, searchQuery);
+  const emptyState = searchQuery
+    ? {
+        icon: Search,
+        title: `No ${collectionName} found`,
+        message: "Check the spelling or try a shorter name.",
+      }
+    : { title: `No ${collectionName} yet`, message: "They appear here once the editors add them." };
+  return (
+    <>
+      <SearchField
+        className="mx-4 mb-2 mt-3"
+        placeholder={`Search ${collectionName}`}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryBoundary query={recordsQuery}>
+        <PaginatedList
+          query={recordsQuery}
+          emptyState={emptyState}
+          renderItem={({ item }) => renderRecord(item)}
+        />
+      </QueryBoundary>
+    </>
+  );
+}
+
+export function TeamsTab() {
+  return (
+    <SearchableList
+      collectionName="teams"
+      renderRecord={(team) => (
+        <TeamRow team={team} description={joinDetails(team.tag, team.game)} />
+      )}
+    />
+  );
+}
+
+export function PlayersTab() {
+  return (
+    <SearchableList
+      collectionName="players"
+      renderRecord={(player) => (
+        <PlayerRow
+          player={player}
+          description={joinDetails(player.team?.name ?? "No team", player.country)}
+          trailing={player.team && <TeamCrest team={player.team} />}
+        />
+      )}
+    />
+  );
+}
+
+export function TournamentsTab() {
+  return (
+    <SearchableList
+      collectionName="tournaments"
+      renderRecord={(tournament) => (
+        <Card
+          className="mx-4 my-1"
+          onPress={() => openScreen("Tournament", { tournamentId: tournament.id })}
+        >
+          <TournamentSummary tournament={tournament} titleVariant="score" className="p-2.5" />
+        </Card>
+      )}
+    />
+  );
+}
+
+export function TransfersTab() {
+  const transfersQuery = useTransferList();
+  return (
+    <QueryBoundary query={transfersQuery}>
+      <PaginatedList
+        query={transfersQuery}
+        emptyState={{
+          icon: ArrowLeftRight,
+          title: "No transfers yet",
+          message: "Signings and departures appear here.",
+        }}
+        ListHeaderComponent={<View className="h-3.5" />}
+        renderItem={({ item }) => (
+          <View className="px-4 pb-2.5">
+            <TransferCard transfer={item} />
+          </View>
+        )}
+      />
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { Card, StatusBadge, Typography } from "@shared/components";
+import { openScreen } from "@shared/navigation";
+import { describeCurrentMap, formatEventName, summarizeMatch } from "../services/matchText";
+import { LargeScore, Scoreboard } from "./Scoreboard";
+import { TeamGlows } from "./TeamGlows";
+
+export function LiveMatchCard({ match }) {
+  const { title, roundsA, roundsB } = describeCurrentMap(match);
+  return (
+    <Card
+      className="gap-3 px-3.5 pb-5 pt-3.5"
+      onPress={() => openScreen("Match", { matchId: match.id })}
+    >
+      <TeamGlows match={match} y="50%" radius={220} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <StatusBadge variant="live" label="Live" />
+        <Typography variant="label" className="shrink grow">
+          {formatEventName(match)}
+        </Typography>
+        <Typography variant="metadata" tone="textSecondary">
+          Best of {match.bestOf}
+        </Typography>
+      </View>
+      <Scoreboard match={match}>
+        <Typography variant="metadata" tone="textSecondary" className="text-center">
+          {title}
+        </Typography>
+        <LargeScore scoreA={roundsA} scoreB={roundsB} />
+        <Typography variant="metadata" tone="textSecondary">
+          {summarizeMatch(match).caption}
+        </Typography>
+      </Scoreboard>
+    </Card>
+  );
+}

@@ -1,0 +1,121 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useController, useFieldArray, useFormState } from "react-hook-form";
+import { View } from "react-native";
+import {
+  ActionButton,
+  Card,
+  ChipGroup,
+  FieldError,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
+import { FormSelectField, FormTextField } from "@shared/forms";
+import { useGameMapList } from "../hooks/useEsportQueries";
+import { buildMapScoreValues } from "../services/formValues";
+import { FormNumberInput } from "./FormNumberInput";
+import { RoundFormatFields } from "./RoundFormatFields";
+import { TeamCrest } from "./TeamCrest";
+
+const PERIODS = [
+  { fieldPrefix: "h1", heading: "1st", name: "first half" },
+  { fieldPrefix: "h2", heading: "2nd", name: "second half" },
+  { fieldPrefix: "overtime", heading: "OT", name: "overtime" },
+];
+
+/** Edits the form's `maps`, whose schema is mapScoresSchema. */
+export function MapScoreFields({ match }) {
+  const { fields, append, remove } = useFieldArray({ name: "maps" });
+  const sideOptions = [
+    { value: "ct", label: match.teamA.name },
+    { value: "t", label: match.teamB.name },
+    { value: "", label: "Not known" },
+  ];
+  return (
+    <>
+      {fields.map((field, index) => (
+        <View key={field.id} className="gap-2">
+          <SectionHeader
+            title={`Map ${index + 1}`}
+            linkLabel="Remove"
+            onLinkPress={() => remove(index)}
+          />
+          <MapNameField name={`maps.${index}.mapName`} />
+          <ScoreTable match={match} index={index} />
+          <FormSelectField
+            name={`maps.${index}.startingSideA`}
+            label="Starts as CT"
+            options={sideOptions}
+          />
+          <RoundFormatFields namePrefix={`maps.${index}.`} />
+        </View>
+      ))}
+      {fields.length < match.bestOf && (
+        <ActionButton
+          variant="secondary"
+          icon={Plus}
+          label="Add map"
+          onPress={() => append(buildMapScoreValues(match), { shouldFocus: false })}
+        />
+      )}
+    </>
+  );
+}
+
+function MapNameField({ name }) {
+  const { field } = useController({ name });
+  const gameMaps = useGameMapList().data ?? [];
+  return (
+    <View>
+      <FormTextField name={name} label="Map name" autoCorrect={false} />
+      <View className="-mx-4">
+        <ChipGroup
+          options={gameMaps.map((gameMap) => ({ value: gameMap.name, label: gameMap.name }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </View>
+    </View>
+  );
+}
+
+function ScoreTable({ match, index }) {
+  const mapErrors = useFormState().errors.maps?.[index] ?? {};
+  const scoreError = PERIODS.map(
+    ({ fieldPrefix }) => mapErrors[`${fieldPrefix}A`] ?? mapErrors[`${fieldPrefix}B`],
+  ).find(Boolean);
+  return (
+    <Card className="gap-2 p-3">
+      <View aria-hidden className="flex-row justify-end gap-2">
+        {PERIODS.map(({ heading }) => (
+          <Typography
+            key={heading}
+            variant="overline"
+            tone="textMuted"
+            className="w-14 text-center"
+          >
+            {heading}
+          </Typography>
+        ))}
+      </View>
+      {Object.entries({ A: match.teamA, B: match.teamB }).map(([side, team]) => (
+        <View key={side} className="flex-row items-center gap-2">
+          <TeamCrest team={team} />
+          <Typography variant="label" numberOfLines={1} className="flex-1">
+            {team.name}
+          </Typography>
+          {PERIODS.map(({ fieldPrefix, name }) => (
+            <FormNumberInput
+              key={name}
+              name={`maps.${index}.${fieldPrefix}${side}`}
+              label={`Map ${index + 1}, ${team.name}, ${name}`}
+              placeholder="0"
+              maxLength={3}
+              className="w-14"
+            />
+          ))}
+        </View>
+      ))}
+      <FieldError message={scoreError?.message} />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import Swords from "lucide-react-native/icons/swords";
+import { EmptyPlaceholder, GroupLabel, RowCard } from "@shared/components";
+import { formatDate } from "@shared/format";
+import { colors } from "@shared/theme/tokens";
+import { MatchRow } from "./MatchRow";
+import { ShareBar } from "./ShareBar";
+import { StatisticTiles } from "./StatisticTiles";
+import { getTeamColor } from "./TeamGlows";
+
+export function MatchHistoryTab({ match, headToHead }) {
+  const { winCountA, winCountB, drawCount, recentMatches } = headToHead;
+  if (recentMatches.length === 0) {
+    return (
+      <EmptyPlaceholder
+        isCompact
+        icon={Swords}
+        title="Their first meeting"
+        message="These teams have no earlier result against each other."
+      />
+    );
+  }
+  return (
+    <>
+      <StatisticTiles
+        statistics={[
+          [`${match.teamA.tag} wins`, winCountA],
+          ["Draws", drawCount],
+          [`${match.teamB.tag} wins`, winCountB],
+        ]}
+      />
+      <ShareBar
+        shares={[
+          { count: winCountA, color: getTeamColor(match.teamA) },
+          { count: drawCount, color: colors.textMuted },
+          { count: winCountB, color: getTeamColor(match.teamB) },
+        ]}
+      />
+      <GroupLabel title="Earlier meetings" className="-my-2" />
+      <RowCard>
+        {recentMatches.map((meeting) => (
+          <MatchRow key={meeting.id} match={meeting} caption={formatDate(meeting.startsAt)} />
+        ))}
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import Shield from "lucide-react-native/icons/shield";
+import Trophy from "lucide-react-native/icons/trophy";
+import { useMemo } from "react";
+import { View } from "react-native";
+import {
+  EmptyPlaceholder,
+  Icon,
+  PaginatedList,
+  QueryBoundary,
+  RowCard,
+  Typography,
+} from "@shared/components";
+import { formatDay, joinDetails } from "@shared/format";
+import { useNow } from "@shared/hooks";
+import { useMatchList } from "../hooks/useMatchQueries";
+import { formatEventName } from "../services/matchText";
+import { CardSkeleton } from "./CardSkeleton";
+import { LiveMatchCard } from "./LiveMatchCard";
+import { MatchRow } from "./MatchRow";
+import { PickRow } from "./PickRow";
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+/** Groups consecutive matches of one event, format, status and day. */
+function groupMatches(matches, featuresLiveMatch) {
+  const groups = [];
+  for (const match of matches) {
+    const groupKey = [
+      formatEventName(match),
+      match.bestOf,
+      match.status,
+      formatDay(match.startsAt),
+    ].join();
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.groupKey === groupKey && !lastGroup.isFeatured) {
+      lastGroup.matches.push(match);
+    } else {
+      groups.push({
+        id: match.id,
+        groupKey,
+        matches: [match],
+        isFeatured: featuresLiveMatch && !lastGroup && match.status === "live",
+      });
+    }
+  }
+  return groups;
+}
+
+/** The matches of the API's `path`, kept live. `header` scrolls with them, and stays while they load. */
+export function MatchList({ path, header, emptyState, featuresLiveMatch = false }) {
+  const matchesQuery = useMatchList(path);
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const groups = useMemo(
+    () => groupMatches(matchesQuery.data ?? [], featuresLiveMatch),
+    [matchesQuery.data, featuresLiveMatch],
+  );
+  return (
+    <PaginatedList
+      query={matchesQuery}
+      data={groups}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-3">
+          {item.isFeatured ? (
+            <LiveMatchCard match={item.matches[0]} />
+          ) : (
+            <MatchGroupCard matches={item.matches} now={now} />
+          )}
+        </View>
+      )}
+      ListHeaderComponent={<View className="pb-3.5">{header}</View>}
+      ListEmptyComponent={
+        <QueryBoundary query={matchesQuery} skeleton={<CardSkeleton />}>
+          <EmptyPlaceholder {...emptyState} />
+        </QueryBoundary>
+      }
+    />
+  );
+}
+
+function MatchGroupCard({ matches, now }) {
+  const [firstMatch] = matches;
+  const isOver = ["finished", "cancelled"].includes(firstMatch.status);
+  return (
+    <RowCard>
+      <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-1.5">
+        <View className="shrink flex-row items-center gap-2">
+          <Icon icon={firstMatch.tournament ? Trophy : Shield} size={14} tone="gold" />
+          <Typography role="heading" variant="label" className="shrink">
+            {formatEventName(firstMatch)}
+          </Typography>
+        </View>
+        <Typography variant="metadata" tone="textMuted">
+          {joinDetails(isOver && formatDay(firstMatch.startsAt), `Best of ${firstMatch.bestOf}`)}
+        </Typography>
+      </View>
+      {matches.map((match) => (
+        <View key={match.id}>
+          <MatchRow match={match} now={now} />
+          <PickRow match={match} now={now} />
+        </View>
+      ))}
+    </RowCard>
+  );
+}

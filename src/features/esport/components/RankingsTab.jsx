@@ -1,0 +1,90 @@
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import { useState } from "react";
+import { View } from "react-native";
+import {
+  ActionButton,
+  ChipRow,
+  EmptyPlaceholder,
+  QueryBoundary,
+  SelectChip,
+  TileGrid,
+} from "@shared/components";
+import { formatMonth } from "@shared/format";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { useRankingSelection } from "../hooks/useEsportQueries";
+import { RankingLeaderCard } from "./RankingLeaderCard";
+import { RankingTable } from "./RankingTable";
+import { RefreshablePage } from "./RefreshablePage";
+
+export function RankingsTab() {
+  const [filters, setFilters] = useState({});
+  const selectionQuery = useRankingSelection(filters);
+  const isModerator = useIsModerator();
+
+  function renderSelection(selection) {
+    if (!selection.ranking?.entries.length) {
+      return (
+        <EmptyPlaceholder
+          icon={ListOrdered}
+          title="No rankings yet"
+          message="They appear here once the editors publish one."
+        />
+      );
+    }
+    const [leader, ...otherEntries] = selection.ranking.entries;
+    return (
+      <RefreshablePage
+        onRefresh={selectionQuery.refetch}
+        header={<RankingFilters {...selection} onChange={setFilters} />}
+      >
+        <RankingLeaderCard
+          entry={leader}
+          lineup={selection.leaderLineup}
+          history={selection.leaderHistory}
+        />
+        {otherEntries.length > 0 && <RankingTable entries={otherEntries} />}
+        {isModerator && <RankingActions rankingId={selection.ranking.id} />}
+      </RefreshablePage>
+    );
+  }
+
+  return <QueryBoundary query={selectionQuery}>{renderSelection}</QueryBoundary>;
+}
+
+function RankingFilters({ ranking: { game, region, period }, games, regions, periods, onChange }) {
+  const filters = { game, region, period };
+  const buildChipProps = (name, values, formatLabel = String) => ({
+    value: filters[name],
+    options: values.map((value) => ({ value, label: formatLabel(value) })),
+    onChange: (value) => onChange({ ...filters, [name]: value }),
+  });
+  return (
+    <View className="-mb-1.5 pt-2">
+      <ChipRow>
+        <SelectChip title="Game" {...buildChipProps("game", games)} />
+        <SelectChip title="Region" {...buildChipProps("region", regions)} />
+        <SelectChip title="Period" {...buildChipProps("period", periods, formatMonth)} />
+      </ChipRow>
+    </View>
+  );
+}
+
+function RankingActions({ rankingId }) {
+  return (
+    <TileGrid columnCount={2}>
+      <ActionButton
+        isWrite
+        variant="secondary"
+        label="Edit ranking"
+        onPress={() => openScreen("RankingEditor", { rankingId })}
+      />
+      <ActionButton
+        isWrite
+        variant="secondary"
+        label="Start next month"
+        onPress={() => openScreen("RankingEditor", { rankingId, isCopy: true })}
+      />
+    </TileGrid>
+  );
+}

@@ -1,0 +1,67 @@
+import { View } from "react-native";
+import Animated, { FadeInDown, LayoutAnimationConfig } from "react-native-reanimated";
+import { PressableArea, Typography } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
+import { openScreen } from "@shared/navigation";
+import { TeamCrest } from "./TeamCrest";
+
+const SCORE_ENTRANCE = FadeInDown.duration(240);
+
+/** Two teams on either side of children. With large text, the teams are above and below them. */
+export function Scoreboard({ match, captions = [], isLinked = false, children }) {
+  const isLargeText = useIsLargeText();
+  const Container = isLinked ? PressableArea : View;
+  const [teamA, teamB] = [match.teamA, match.teamB].map((team, index) => (
+    <Container
+      key={team.id}
+      className={
+        isLargeText ? "flex-row items-center justify-center gap-3" : "flex-1 items-center gap-1.5"
+      }
+      onPress={isLinked ? () => openScreen("Team", { teamId: team.id }) : undefined}
+    >
+      <TeamCrest team={team} size={isLargeText ? 44 : 64} />
+      <View className="shrink items-center">
+        <Typography variant="bodyBold" className="text-center" numberOfLines={2}>
+          {team.name}
+        </Typography>
+        {Boolean(captions[index]) && (
+          <Typography variant="metadata" tone="textSecondary">
+            {captions[index]}
+          </Typography>
+        )}
+      </View>
+    </Container>
+  ));
+  return (
+    <View className={isLargeText ? "gap-2" : "flex-row items-center gap-1"}>
+      {teamA}
+      <View className="min-w-24 items-center">{children}</View>
+      {teamB}
+    </View>
+  );
+}
+
+/** A number that slides up when it changes. */
+export function AnimatedScore({ value, tone }) {
+  return (
+    <LayoutAnimationConfig skipEntering>
+      <Animated.View key={value} entering={SCORE_ENTRANCE}>
+        <Typography variant="scoreLarge" tone={tone}>
+          {value}
+        </Typography>
+      </Animated.View>
+    </LayoutAnimationConfig>
+  );
+}
+
+export function LargeScore({ scoreA, scoreB }) {
+  return (
+    <View accessible aria-label={`Score ${scoreA} to ${scoreB}`} className="flex-row gap-1.5">
+      <AnimatedScore value={scoreA} tone={scoreA < scoreB ? "textMuted" : "text"} />
+      <Typography variant="scoreLarge" tone="textMuted">
+        :
+      </Typography>
+      <AnimatedScore value={scoreB} tone={scoreB < scoreA ? "textMuted" : "text"} />
+    </View>
+  );
+}

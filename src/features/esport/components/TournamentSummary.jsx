@@ -1,0 +1,36 @@
+import Trophy from "lucide-react-native/icons/trophy";
+import { View } from "react-native";
+import { Icon, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import { formatDate, joinDetails } from "@shared/format";
+import { useIsLargeText } from "@shared/hooks";
+import { TOURNAMENT_STATUS_LABELS } from "../services/options";
+
+const BADGE_VARIANTS = { upcoming: "accent", live: "live", finished: "neutral" };
+
+export function TournamentSummary({ tournament, titleVariant, className }) {
+  const { name, game, status, format, location, startsAt, coverUrl } = tournament;
+  return (
+    <View className={`gap-3 ${useIsLargeText() ? "" : "flex-row items-center"} ${className}`}>
+      <RemoteImage
+        uri={coverUrl}
+        className="h-[76px] w-28 items-center justify-center rounded-control bg-controlBackground"
+      >
+        {!coverUrl && <Icon icon={Trophy} size={28} tone="gold" />}
+      </RemoteImage>
+      <View className="shrink gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Typography variant={titleVariant} className="shrink">
+            {name}
+          </Typography>
+          <StatusBadge variant={BADGE_VARIANTS[status]} label={TOURNAMENT_STATUS_LABELS[status]} />
+        </View>
+        <Typography variant="footnote" tone="textSecondary">
+          {joinDetails(formatDate(startsAt), location)}
+        </Typography>
+        <Typography variant="footnote" tone="textSecondary">
+          {joinDetails(game, format)}
+        </Typography>
+      </View>
+    </View>
+  );
+}

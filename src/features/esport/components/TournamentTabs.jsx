@@ -1,0 +1,134 @@
+import Swords from "lucide-react-native/icons/swords";
+import UsersRound from "lucide-react-native/icons/users-round";
+import { View } from "react-native";
+import { CommentList } from "@features/comment";
+import {
+  EmptyPlaceholder,
+  QueryBoundary,
+  RowCard,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
+import { formatCount, formatNumber, joinDetails } from "@shared/format";
+import { useTournamentStatistics } from "../hooks/useEsportQueries";
+import { MatchList } from "./MatchList";
+import { TeamRow } from "./RecordRows";
+import { RefreshablePage } from "./RefreshablePage";
+import { RatioRow } from "./ShareBar";
+import { StatisticTiles } from "./StatisticTiles";
+
+// Each tab takes the tournament and the screen's header, which it scrolls with its own content.
+
+export function TournamentMatchesTab({ tournament, header }) {
+  return (
+    <MatchList
+      path={`/tournaments/${tournament.id}/matches`}
+      header={header}
+      emptyState={{
+        isCompact: true,
+        icon: Swords,
+        title: "No matches yet",
+        message: "The schedule appears here.",
+      }}
+    />
+  );
+}
+
+export function TournamentTeamsTab({ tournament, header }) {
+  return <StatisticsPage tournament={tournament} header={header} Content={TeamTable} />;
+}
+
+export function TournamentStatisticsTab({ tournament, header }) {
+  return <StatisticsPage tournament={tournament} header={header} Content={Totals} />;
+}
+
+export function TournamentCommentsTab({ tournament, header }) {
+  return <CommentList targetType="tournament" targetId={tournament.id} header={header} />;
+}
+
+function StatisticsPage({ tournament, header, Content }) {
+  const statisticsQuery = useTournamentStatistics(tournament.id);
+  return (
+    <RefreshablePage header={header} onRefresh={statisticsQuery.refetch}>
+      <QueryBoundary query={statisticsQuery}>
+        {(statistics) => <Content {...statistics} />}
+      </QueryBoundary>
+    </RefreshablePage>
+  );
+}
+
+function TeamTable({ teams }) {
+  if (teams.length === 0) {
+    return (
+      <EmptyPlaceholder
+        isCompact
+        icon={UsersRound}
+        title="No teams yet"
+        message="Teams appear with their first match."
+      />
+    );
+  }
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-3 px-4">
+        <Typography variant="overline" tone="textMuted">
+          Team
+        </Typography>
+        <Typography variant="overline" tone="textMuted">
+          Rounds +/−
+        </Typography>
+      </View>
+      <RowCard>
+        {teams.map(({ team, winCount, drawCount, lossCount, roundDifference }) => (
+          <TeamRow
+            key={team.id}
+            team={team}
+            hasChevron={false}
+            description={joinDetails(
+              `${winCount} won`,
+              drawCount > 0 && `${drawCount} drawn`,
+              `${lossCount} lost`,
+            )}
+            trailing={
+              <Typography variant="score" tone={roundDifference > 0 ? "textAccent" : "textMuted"}>
+                {`${roundDifference > 0 ? "+" : ""}${formatNumber(roundDifference)}`}
+              </Typography>
+            }
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
+function Totals({ matchCount, mapCount, roundCount, overtimeCount, maps }) {
+  return (
+    <>
+      <StatisticTiles
+        columnCount={2}
+        statistics={[
+          ["Matches played", matchCount],
+          ["Maps played", mapCount],
+          ["Rounds", roundCount],
+          ["Overtimes", overtimeCount],
+        ]}
+      />
+      {maps.length > 0 && (
+        <View>
+          <SectionHeader title="Most played maps" />
+          <RowCard>
+            {maps.map(({ mapName, playedCount }) => (
+              <RatioRow
+                key={mapName}
+                label={mapName}
+                detail={formatCount(playedCount, "time")}
+                count={playedCount}
+                total={mapCount}
+              />
+            ))}
+          </RowCard>
+        </View>
+      )}
+    </>
+  );
+}

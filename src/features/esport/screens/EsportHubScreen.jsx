@@ -1,0 +1,77 @@
+import MapIcon from "lucide-react-native/icons/map";
+import Radio from "lucide-react-native/icons/radio";
+import Swords from "lucide-react-native/icons/swords";
+import Target from "lucide-react-native/icons/target";
+import { ActionButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { PlayersTab, TeamsTab, TournamentsTab, TransfersTab } from "../components/DirectoryTabs";
+import { EditButton } from "../components/EditButton";
+import { MatchList } from "../components/MatchList";
+import { RankingsTab } from "../components/RankingsTab";
+import { useRouteTabs } from "../hooks/useRouteTabs";
+
+const TABS = [
+  { value: "live", label: "Live", Content: LiveTab },
+  { value: "results", label: "Results", Content: ResultsTab },
+  { value: "rankings", label: "Rankings", Content: RankingsTab },
+  { value: "teams", label: "Teams", Content: TeamsTab },
+  { value: "players", label: "Players", Content: PlayersTab },
+  { value: "transfers", label: "Transfers", Content: TransfersTab },
+  { value: "tournaments", label: "Tournaments", Content: TournamentsTab },
+];
+
+export function EsportHubScreen() {
+  const { selectedTab, tabProps } = useRouteTabs(TABS);
+  return (
+    <Screen glow="violet" header={<HubHeader />}>
+      <SegmentTabs {...tabProps} />
+      <selectedTab.Content />
+    </Screen>
+  );
+}
+
+function HubHeader() {
+  const isLargeText = useIsLargeText();
+  const isModerator = useIsModerator();
+  const picksProps = { icon: Target, label: "My picks", onPress: () => openScreen("Predictions") };
+  return (
+    <ScreenHeader title="Esport">
+      <EditButton label="Manage esport" onPress={() => openScreen("EsportAdmin")} />
+      <IconButton icon={MapIcon} size={20} label="Maps" onPress={() => openScreen("GameMapList")} />
+      {isLargeText || isModerator ? (
+        <IconButton size={20} {...picksProps} />
+      ) : (
+        <ActionButton isCompact variant="outline" className="ml-1 mr-2" {...picksProps} />
+      )}
+    </ScreenHeader>
+  );
+}
+
+function LiveTab() {
+  return (
+    <MatchList
+      featuresLiveMatch
+      path="/matches"
+      emptyState={{
+        icon: Radio,
+        title: "No matches right now",
+        message: "Live and upcoming matches appear here.",
+      }}
+    />
+  );
+}
+
+function ResultsTab() {
+  return (
+    <MatchList
+      path="/match-results"
+      emptyState={{
+        icon: Swords,
+        title: "No results yet",
+        message: "Finished matches appear here.",
+      }}
+    />
+  );
+}

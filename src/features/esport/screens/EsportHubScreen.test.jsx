@@ -1,0 +1,60 @@
+import { screen } from "@testing-library/react-native";
+import { buildPage, fakeServer, fakeSocket, pressButton, pressControl, renderScreen } from "@test";
+import { buildMatch, buildMatchMap, buildTeam } from "@test/builders/esport";
+import { EsportHubScreen } from "./EsportHubScreen";
+
+test("updates a live match from its event", async () => {
+  const match = buildMatch();
+  fakeServer.setResponse("GET /matches", buildPage([match]));
+  await renderScreen(EsportHubScreen);
+  await screen.findByLabelText("Score 0 to 0");
+
+  await fakeSocket.emitEvent("match:update", {
+    isScoreOnly: true,
+    score: { id: match.id, revision: 2, maps: [buildMatchMap({ h1B: 1 })] },
+  });
+
+  expect(await screen.findByLabelText("Score 0 to 1")).toBeOnTheScreen();
+});
+
+test("drops a match from Live when it ends", async () => {
+  const match = buildMatch();
+  fakeServer.setResponse("GET /matches", buildPage([match]));
+  await renderScreen(EsportHubScreen);
+  await screen.findByText("Northpack");
+  fakeServer.setResponse("GET /matches", buildPage([]));
+
+  await fakeSocket.emitEvent("match:update", {
+    isScoreOnly: false,
+    score: { id: match.id, revision: 2, status: "cancelled" },
+  });
+
+  expect(await screen.findByText("No matches right now")).toBeOnTheScreen();
+});
+
+test("shows the ranking of the selected region", async () => {
+  fakeServer.setResponse("GET /rankings", ({ params: { region = "National" } }) => ({
+    games: ["CS2"],
+    regions: ["National", "North"],
+    periods: ["2024-05"],
+    ranking: {
+      game: "CS2",
+      region,
+      period: "2024-05",
+      entries: [
+        {
+          team: buildTeam({ name: `${region} leader` }),
+          position: 1,
+          rating: 1900,
+          recentForm: [],
+        },
+      ],
+    },
+  }));
+  await renderScreen(EsportHubScreen, { params: { tab: "rankings" } });
+
+  await pressButton("Region: National");
+  await pressControl("radio", "North");
+
+  expect(await screen.findByText("North leader")).toBeOnTheScreen();
+});

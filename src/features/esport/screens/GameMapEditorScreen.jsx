@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { FormImageField, FormTextField } from "@shared/forms";
+import { RecordEditor } from "../components/RecordEditor";
+import { buildImageValue, imageSchema } from "../services/formValues";
+
+const GAME_MAP_TYPE = {
+  noun: "map",
+  collectionPath: "/maps",
+  responseField: "map",
+  schema: z.object({
+    name: z.string().trim().min(1, "Enter the map’s name"),
+    artworkId: imageSchema,
+  }),
+  buildValues: ({ name = "", artworkId, artworkUrl }) => ({
+    name,
+    artworkId: buildImageValue(artworkId, artworkUrl),
+  }),
+};
+
+export function GameMapEditorScreen({ route }) {
+  return (
+    <RecordEditor type={GAME_MAP_TYPE} recordId={route.params?.mapId}>
+      <FormTextField name="name" label="Name" autoCorrect={false} />
+      <FormImageField name="artworkId" label="Artwork" />
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { Typography } from "@shared/components";
+import { FormDateTimeField, FormSelectField, FormSwitchField, FormTextField } from "@shared/forms";
+import { FormRecordField } from "../components/FormRecordField";
+import { RecordEditor } from "../components/RecordEditor";
+import { RoundFormatFields } from "../components/RoundFormatFields";
+import {
+  buildRecordSchema,
+  buildRoundFormatValues,
+  optionalRecordSchema,
+  roundFormatShape,
+} from "../services/formValues";
+
+const BEST_OF_OPTIONS = [1, 2, 3, 5].map((value) => ({ value, label: `Best of ${value}` }));
+
+const MATCH_TYPE = {
+  noun: "match",
+  collectionPath: "/matches",
+  responseField: "match",
+  schema: z.object({
+    teamAId: buildRecordSchema("Choose a team"),
+    teamBId: buildRecordSchema("Choose a team"),
+    tournamentId: optionalRecordSchema,
+    stage: z.string(),
+    startsAt: z.date("Choose the start time"),
+    bestOf: z.number(),
+    ...roundFormatShape,
+    allowsDraw: z.boolean(),
+    allowsAllRounds: z.boolean(),
+    isClanMatch: z.boolean(),
+  }),
+  buildValues: (match) => ({
+    teamAId: match.teamA ?? null,
+    teamBId: match.teamB ?? null,
+    tournamentId: match.tournament ?? null,
+    stage: match.stage ?? "",
+    startsAt: match.startsAt ? new Date(match.startsAt) : null,
+    bestOf: match.bestOf ?? 3,
+    ...buildRoundFormatValues(match),
+    allowsDraw: match.allowsDraw ?? false,
+    allowsAllRounds: match.allowsAllRounds ?? false,
+    isClanMatch: match.isClanMatch ?? false,
+  }),
+};
+
+export function MatchEditorScreen({ route }) {
+  const matchId = route.params?.matchId;
+  return (
+    <RecordEditor type={MATCH_TYPE} recordId={matchId}>
+      {matchId && (
+        <Typography variant="footnote" tone="textSecondary">
+          Changing a team or the format voids the picks made so far.
+        </Typography>
+      )}
+      <FormRecordField name="teamAId" label="First team" collectionPath="/teams" />
+      <FormRecordField name="teamBId" label="Second team" collectionPath="/teams" />
+      <FormDateTimeField name="startsAt" label="Start" />
+      <FormRecordField
+        name="tournamentId"
+        label="Tournament"
+        collectionPath="/tournaments"
+        noneLabel="No tournament"
+      />
+      <FormTextField name="stage" label="Stage" placeholder="Such as Semi-final" />
+      <FormSelectField name="bestOf" label="Format" options={BEST_OF_OPTIONS} />
+      <RoundFormatFields />
+      <FormSwitchField
+        name="allowsDraw"
+        label="Draws"
+        description="A level map ends without overtime"
+      />
+      <FormSwitchField
+        name="allowsAllRounds"
+        label="All rounds played"
+        description="For old results such as 20:10"
+      />
+      <FormSwitchField name="isClanMatch" label="Clan match" description="Takes no picks" />
+    </RecordEditor>
+  );
+}

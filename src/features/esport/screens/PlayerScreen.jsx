@@ -1,0 +1,91 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import { View } from "react-native";
+import {
+  Card,
+  ListRow,
+  QueryBoundary,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+  UserIdentity,
+} from "@shared/components";
+import { joinDetails } from "@shared/format";
+import { openScreen } from "@shared/navigation";
+import { CardSkeleton } from "../components/CardSkeleton";
+import { EditButton } from "../components/EditButton";
+import { PlayerAvatar, TeamRow } from "../components/RecordRows";
+import { RefreshablePage } from "../components/RefreshablePage";
+import { TransferCard } from "../components/TransferCard";
+import { usePlayer } from "../hooks/useEsportQueries";
+import { formatMembershipDates } from "../services/recordText";
+import { ROLE_LABELS } from "../services/options";
+
+export function PlayerScreen({ route }) {
+  const { playerId } = route.params;
+  const playerQuery = usePlayer(playerId);
+  const header = (
+    <ScreenHeader isCompact title="Player">
+      <EditButton
+        icon={ArrowLeftRight}
+        label="Transfer player"
+        onPress={() => openScreen("TransferEditor", { player: playerQuery.data?.player })}
+      />
+      <EditButton label="Edit player" onPress={() => openScreen("PlayerEditor", { playerId })} />
+    </ScreenHeader>
+  );
+  return (
+    <Screen glow="violet" header={header}>
+      <QueryBoundary query={playerQuery} skeleton={<CardSkeleton />}>
+        {(detail) => (
+          <RefreshablePage onRefresh={playerQuery.refetch}>
+            <PlayerCareer {...detail} />
+          </RefreshablePage>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function PlayerCareer({ player, memberships, transfers }) {
+  return (
+    <>
+      <View className="flex-row items-center gap-4 pb-2">
+        <PlayerAvatar player={player} size={80} />
+        <View className="flex-1">
+          <Typography role="heading" variant="display">
+            {player.nickname}
+          </Typography>
+          <Typography variant="footnote" tone="textSecondary">
+            {joinDetails(player.team?.name ?? "No team", player.country)}
+          </Typography>
+        </View>
+      </View>
+      {player.user && (
+        <Card>
+          <UserIdentity user={player.user} detail="View member profile" className="p-4" />
+        </Card>
+      )}
+      <View>
+        <SectionHeader title="Teams" />
+        <RowCard>
+          {memberships.map((member) => (
+            <TeamRow
+              key={member.id}
+              team={member.team}
+              description={joinDetails(ROLE_LABELS[member.role], formatMembershipDates(member))}
+            />
+          ))}
+          {memberships.length === 0 && (
+            <ListRow label="Hasn’t played for a team yet" tone="textMuted" />
+          )}
+        </RowCard>
+      </View>
+      {transfers.length > 0 && <SectionHeader title="Transfers" className="-mb-2.5" />}
+      {transfers.map((transfer) => (
+        <TransferCard key={transfer.id} transfer={transfer} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { useFormContext } from "react-hook-form";
+import { z } from "zod";
+import { ActionButton, confirmAction } from "@shared/components";
+import { FormDateTimeField, FormSelectField } from "@shared/forms";
+import { FormRecordField } from "../components/FormRecordField";
+import { RecordEditor } from "../components/RecordEditor";
+import { useDeleteTransfer } from "../hooks/useEsportMutations";
+import { buildRecordSchema, optionalRecordSchema } from "../services/formValues";
+import { buildOptions, ROLE_LABELS } from "../services/options";
+
+const TRANSFER_TYPE = {
+  noun: "transfer",
+  collectionPath: "/transfers",
+  schema: z.object({
+    playerId: buildRecordSchema("Choose a player"),
+    fromTeamId: optionalRecordSchema,
+    toTeamId: optionalRecordSchema,
+    role: z.string(),
+    date: z.date().transform((date) => formatISO(date, { representation: "date" })),
+  }),
+  buildValues: ({ player = null, fromTeam = null, toTeam = null, role = "player", date }) => ({
+    playerId: player,
+    fromTeamId: fromTeam,
+    toTeamId: toTeam,
+    role,
+    date: date ? parseISO(date) : new Date(),
+  }),
+};
+
+export function TransferEditorScreen({ route }) {
+  const { transferId, player } = route.params ?? {};
+  return (
+    <RecordEditor
+      type={TRANSFER_TYPE}
+      recordId={transferId}
+      initialRecord={{ player, fromTeam: player?.team }}
+    >
+      {(transfer) => <TransferFields transfer={transfer} />}
+    </RecordEditor>
+  );
+}
+
+function TransferFields({ transfer }) {
+  const { setValue } = useFormContext();
+  return (
+    <>
+      <FormRecordField
+        name="playerId"
+        label="Player"
+        collectionPath="/players"
+        onSelect={(player) => setValue("fromTeamId", player.team ?? null)}
+      />
+      <FormRecordField
+        name="fromTeamId"
+        label="Leaves"
+        collectionPath="/teams"
+        noneLabel="No team"
+      />
+      <FormRecordField name="toTeamId" label="Joins" collectionPath="/teams" noneLabel="No team" />
+      <FormSelectField
+        name="role"
+        label="Role in the new team"
+        options={buildOptions(ROLE_LABELS)}
+      />
+      <FormDateTimeField name="date" label="Date" mode="date" />
+      {transfer.id && <DeleteButton transfer={transfer} />}
+    </>
+  );
+}
+
+function DeleteButton({ transfer }) {
+  const navigation = useNavigation();
+  const { mutate: deleteTransfer, isPending } = useDeleteTransfer();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: "Delete this transfer?",
+      message: "Both lineups go back to how they were before it.",
+      confirmLabel: "Delete",
+    });
+    if (isConfirmed) deleteTransfer(transfer, { onSuccess: () => navigation.goBack() });
+  }
+
+  return (
+    <ActionButton
+      isWrite
+      variant="destructive"
+      label="Delete transfer"
+      className="mt-4"
+      isLoading={isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}

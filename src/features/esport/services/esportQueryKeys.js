@@ -1,0 +1,14 @@
+export const ESPORT_ROOT_KEY = ["esport"];
+
+/** path and params are those of the GET request. */
+export function buildEsportKey(path, params = {}) {
+  return [...ESPORT_ROOT_KEY, path, params];
+}
+
+export function buildMatchKey(matchId) {
+  return buildEsportKey(`/matches/${matchId}`);
+}
+
+export function buildEditedRecordKey(path) {
+  return [...ESPORT_ROOT_KEY, "editedRecord", path];
+}
