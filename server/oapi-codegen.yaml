@@ -12,6 +12,7 @@ output-options:
   additional-initialisms: [IDs]
 import-mapping:
   ./common.yaml: homespawn/internal/commonapi
+  ./auth.yaml: homespawn/internal/auth/authapi
   ./forum.yaml: homespawn/internal/forum/forumapi
   ./notification.yaml: homespawn/internal/notification/notificationapi
   ./friend.yaml: homespawn/internal/friend/friendapi

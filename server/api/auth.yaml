@@ -35,6 +35,33 @@ paths:
           description: The user.
           content: { application/json: { schema: { $ref: "#/components/schemas/CurrentUser" } } }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /me/sessions:
+    get:
+      operationId: listSessions
+      summary: Lists the viewer's sessions, newest first.
+      security: [{ bearerAuth: [] }]
+      parameters: [{ $ref: "./common.yaml#/components/parameters/After" }]
+      responses:
+        "200":
+          description: One page.
+          content: { application/json: { schema: { $ref: "#/components/schemas/DeviceSessionPage" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+    delete:
+      operationId: revokeOtherSessions
+      summary: Revokes the viewer's sessions except the current one.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The sessions are revoked. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /me/sessions/{id}:
+    delete:
+      operationId: revokeSession
+      summary: Revokes one of the viewer's sessions.
+      security: [{ bearerAuth: [] }]
+      parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      responses:
+        "204": { description: The viewer has no such session. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
 components:
   schemas:
     SignInInput:
@@ -68,3 +95,17 @@ components:
         avatarUrl: { type: string }
         hatUrl: { type: string }
         goldNick: { type: boolean }
+    DeviceSession:
+      type: object
+      required: [id, deviceName, createdAt, isCurrent]
+      properties:
+        id: { type: string, format: uuid }
+        deviceName: { type: string }
+        createdAt: { type: string, format: date-time }
+        isCurrent: { type: boolean }
+    DeviceSessionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/DeviceSession" } }
+        nextCursor: { type: string, nullable: true }

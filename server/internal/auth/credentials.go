@@ -7,11 +7,27 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"homespawn/internal/apierror"
 	"homespawn/internal/auth/authdb"
 	"homespawn/internal/database"
 	"homespawn/internal/password"
 	"homespawn/internal/user"
 )
+
+var errWrongPassword = apierror.NewInvalidField("password", "wrong_password", "This isn’t your current password")
+
+// RequirePassword returns a 422 for the request field "password" unless typedPassword is that of userID.
+func RequirePassword(ctx context.Context, db database.Executor, userID uuid.UUID, typedPassword string) error {
+	row, err := authdb.New(db).GetCredential(ctx, userID)
+	if err != nil {
+		return database.ReplaceNoRows(err, errWrongPassword)
+	}
+	isMatch, err := password.VerifyPassword(ctx, buildCredential(row), typedPassword)
+	if err == nil && !isMatch {
+		return errWrongPassword
+	}
+	return err
+}
 
 // SetCredential stores a credential from password.CreateCredential and clears the legacy flag of userID.
 func SetCredential(ctx context.Context, db database.Executor, userID uuid.UUID, credential password.Credential) error {
@@ -29,7 +45,7 @@ func verifyCredential(ctx context.Context, tx pgx.Tx, usernameKey, typedPassword
 	if err != nil {
 		return uuid.Nil, database.ReplaceNoRows(err, errWrongCredentials)
 	}
-	stored := password.Credential{Scheme: row.Scheme, Hash: row.Hash, Salt: row.Salt, Charset: row.Charset, InputTransform: row.InputTransform}
+	stored := buildCredential(row)
 	isMatch, err := password.VerifyPassword(ctx, stored, typedPassword)
 	switch {
 	case err != nil:
@@ -44,4 +60,8 @@ func verifyCredential(ctx context.Context, tx pgx.Tx, usernameKey, typedPassword
 		return uuid.Nil, err
 	}
 	return row.UserID, SetCredential(ctx, tx, row.UserID, migrated)
+}
+
+func buildCredential(row authdb.Credential) password.Credential {
+	return password.Credential{Scheme: row.Scheme, Hash: row.Hash, Salt: row.Salt, Charset: row.Charset, InputTransform: row.InputTransform}
 }

@@ -1,4 +1,4 @@
-// Package guestbook implements api/guestbook.yaml.
+// Package guestbook implements the entries that users write on profiles.
 package guestbook
 
 import (

@@ -1,4 +1,4 @@
-// Package medal implements api/medal.yaml.
+// Package medal defines medals and awards them to users.
 package medal
 
 import (

@@ -1,4 +1,4 @@
-// Package profile implements api/profile.yaml.
+// Package profile implements profiles, their life story, gear, favourites and beers.
 package profile
 
 import (

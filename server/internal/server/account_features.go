@@ -17,6 +17,6 @@ func (s *Server) registerAccountFeatures() {
 		shop.New(pool),
 		guestbook.New(pool),
 		profile.New(pool),
-		account.New(pool),
+		account.New(pool, s.Sessions, s.dependencies.MailSender),
 	)
 }

@@ -1,4 +1,4 @@
-// Package shop implements api/shop.yaml.
+// Package shop sells hats, profile covers and the gold nickname for points.
 package shop
 
 import (

@@ -24,3 +24,6 @@ FOR UPDATE OF credentials;
 -- name: SetCredential :exec
 INSERT INTO credentials (user_id, scheme, hash) VALUES (@user_id, @scheme, @hash)
 ON CONFLICT (user_id) DO UPDATE SET scheme = excluded.scheme, hash = excluded.hash, salt = '', charset = '', input_transform = '';
+
+-- name: GetCredential :one
+SELECT * FROM credentials WHERE user_id = @user_id;

@@ -12,3 +12,12 @@ FROM users
 LEFT JOIN shop_items hat ON hat.id = users.active_hat_id
 LEFT JOIN teams team ON team.id = users.label_team_id
 WHERE users.id = ANY (@ids::uuid[]);
+
+-- name: FindUserID :one
+SELECT id FROM users WHERE username_key = @username_key AND deleted_at IS NULL;
+
+-- name: SetRole :exec
+UPDATE users SET role = @role WHERE id = @id;
+
+-- name: SetAvatar :exec
+UPDATE users SET avatar_id = @avatar_id WHERE id = @id;

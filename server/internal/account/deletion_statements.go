@@ -1,0 +1,45 @@
+package account
+
+// detachUploads starts a statement that makes uploads unreadable. The media cleanup job then deletes their files.
+const detachUploads = `UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL WHERE `
+
+// personalDataStatements run in order for every deleted account. $1 is the user's ID.
+// Every table that holds a user's data has an entry here or in contentStatements.
+var personalDataStatements = []string{
+	// The credential goes first: its lock waits for a concurrent sign-in, whose session is then revoked too.
+	`DELETE FROM credentials WHERE user_id = $1`,
+	`DELETE FROM sessions WHERE user_id = $1`,
+	// auth_id stays, so that an import does not restore the account.
+	`UPDATE users SET deleted_at = now(), username = 'Former member', username_key = 'deleted:' || id, search_vector = '',
+		email = NULL, email_verified_at = NULL, role = 'member', legacy = false, points = 0, gold_nick = false,
+		avatar_id = NULL, active_hat_id = NULL, active_cover_id = NULL WHERE id = $1`,
+	`DELETE FROM verification_codes WHERE subject_id = $1`,
+	`DELETE FROM idempotency_keys WHERE user_id = $1`,
+	detachUploads + `(target_type = 'user' AND target_id = $1) OR (target_id IS NULL AND owner_id = $1)`,
+	`DELETE FROM profiles WHERE user_id = $1`,
+	`DELETE FROM gear WHERE user_id = $1`,
+	`DELETE FROM favourites WHERE user_id = $1`,
+	`DELETE FROM user_medals WHERE user_id = $1`,
+	`DELETE FROM point_entries WHERE user_id = $1`,
+	`DELETE FROM purchases WHERE user_id = $1`,
+	`DELETE FROM beer_gifts WHERE to_id = $1`,
+	`DELETE FROM guestbook_entries WHERE profile_id = $1`,
+	`DELETE FROM topic_reads WHERE user_id = $1`,
+	`DELETE FROM topic_follows WHERE user_id = $1`,
+	`DELETE FROM friendships WHERE $1 IN (user_a, user_b)`,
+	`DELETE FROM user_blocks WHERE $1 IN (user_id, blocked_user_id)`,
+	`DELETE FROM notifications WHERE user_id = $1`,
+	`DELETE FROM disabled_notification_types WHERE user_id = $1`,
+	`DELETE FROM predictions WHERE user_id = $1`,
+	`DELETE FROM prediction_scores WHERE user_id = $1`,
+	`UPDATE team_members SET to_date = greatest(from_date, current_date)
+		WHERE to_date IS NULL AND player_id = (SELECT id FROM players WHERE user_id = $1)`,
+	`UPDATE players SET user_id = NULL, nickname = 'Former member', country = '' WHERE user_id = $1`,
+}
+
+// contentStatements run in order, after the posts are erased, for a user who chose erasure. $1 is the user's ID.
+var contentStatements = []string{
+	`UPDATE topics SET title = 'Deleted topic', search_vector = '' WHERE author_id = $1 AND post_count = 0`,
+	`DELETE FROM guestbook_entries WHERE author_id = $1`,
+	`DELETE FROM comments WHERE author_id = $1`,
+}

@@ -1,0 +1,21 @@
+-- name: LockTopicsWithPosts :many
+-- The batch is small, because replies to these topics wait for the transaction.
+SELECT id FROM topics
+WHERE id = ANY (ARRAY(SELECT topic_id FROM posts WHERE posts.author_id = @user_id AND deleted_at IS NULL LIMIT 200))
+ORDER BY id FOR NO KEY UPDATE;
+
+-- name: ErasePosts :exec
+WITH erased AS (
+    UPDATE posts
+    SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL, reaction_counts = DEFAULT,
+        edited_at = NULL, deleted_at = now()
+    WHERE author_id = @user_id AND topic_id = ANY (@topic_ids::uuid[]) AND deleted_at IS NULL
+    RETURNING id
+), deleted_reactions AS (
+    DELETE FROM reactions WHERE post_id IN (SELECT id FROM erased)
+)
+UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL
+WHERE target_type = 'post' AND target_id IN (SELECT id FROM erased);
+
+-- name: UpdateTopicCounters :exec
+SELECT update_topic_counters(@topic_ids::uuid[]);
