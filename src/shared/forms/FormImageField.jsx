@@ -5,6 +5,11 @@ import { FieldError, Typography } from "../components";
 import { AttachmentStrip, useImageAttachments } from "../images";
 import { SetPendingUploadCountContext } from "./FormScreen";
 
+/** Returns the value of a FormImageField for a row's optional image. */
+export function buildImageFieldValue(id, thumbnailUrl) {
+  return id ? [{ id, thumbnailUrl }] : [];
+}
+
 /** A field whose value is an array of up to maxCount uploaded images, each with `id` and `thumbnailUrl`. */
 export function FormImageField({ name, label, maxCount = 1 }) {
   const { field, fieldState } = useController({ name });

@@ -12,6 +12,7 @@ export const SetPendingUploadCountContext = createContext(() => {});
 /**
  * A full-screen form of Form*Field children. It shows the errors of `onSubmit(values)`, asks before
  * changes are discarded, and then calls `onSuccess(result)`, which by default goes back.
+ * `confirmation` is a confirmAction request that the user must accept first.
  * The mutation behind onSubmit sets `meta: { isErrorShownInline: true }`.
  */
 export function FormScreen({
@@ -21,6 +22,7 @@ export function FormScreen({
   glow,
   submitLabel = "Save",
   isSessionRequired = true,
+  confirmation,
   onSubmit,
   onSuccess,
   children,
@@ -38,6 +40,9 @@ export function FormScreen({
   });
 
   async function submitValues(values) {
+    if (confirmation && !(await confirmAction(confirmation))) {
+      return;
+    }
     try {
       const result = await onSubmit(values);
       isSavedRef.current = true;

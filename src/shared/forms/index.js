@@ -1,6 +1,8 @@
 export { FormDateTimeField } from "./FormDateTimeField";
-export { FormImageField } from "./FormImageField";
+export { buildImageFieldValue, FormImageField } from "./FormImageField";
 export { FormMarkupField } from "./FormMarkupField";
+export { FORM_QUERY_OPTIONS, FormQueryBoundary } from "./FormQueryBoundary";
+export { FormRadioField } from "./FormRadioField";
 export { FormScreen } from "./FormScreen";
 export { FormSelectField } from "./FormSelectField";
 export { FormSwitchField } from "./FormSwitchField";

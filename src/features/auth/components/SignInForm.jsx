@@ -1,10 +1,8 @@
-import Lock from "lucide-react-native/icons/lock";
-import UserRound from "lucide-react-native/icons/user-round";
-import { FormProvider } from "react-hook-form";
 import { z } from "zod";
 import { ActionButton, FieldError } from "@shared/components";
-import { FormTextField, setRequestErrors, useSchemaForm } from "@shared/forms";
+import { setRequestErrors, useSchemaForm } from "@shared/forms";
 import { useSignIn } from "../hooks/useSignIn";
+import { CurrentPasswordField, UsernameField } from "./CredentialFields";
 
 const credentialsSchema = z.object({
   username: z.string().trim().min(1, "Enter your username"),
@@ -22,26 +20,12 @@ export function SignInForm({ onSignedIn }) {
 
   return (
     <FormProvider {...form}>
-      <FormTextField
-        name="username"
-        label="Username"
-        icon={UserRound}
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
+      <UsernameField
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormTextField
-        isPassword
-        name="password"
-        label="Password"
-        icon={Lock}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <CurrentPasswordField label="Password" enterKeyHint="go" onSubmitEditing={submitForm} />
       <FieldError message={errors.root?.message} className="px-1" />
       <ActionButton
         label={lockSeconds > 0 ? `Try again in ${lockSeconds} s` : "Sign in"}

@@ -3,6 +3,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import VeteranMedal from "@shared/assets/medal-veteran.svg";
 import { ActionButton, LogoMark, Screen, Typography } from "@shared/components";
 import { continueAsGuest } from "@shared/session";
+import { AccountLinks } from "../components/AccountLinks";
 import { SignInBackdrop } from "../components/SignInBackdrop";
 import { SignInForm } from "../components/SignInForm";
 
@@ -37,7 +38,8 @@ export function SignInScreen({ navigation }) {
           </View>
           <SignInForm onSignedIn={leaveScreen} />
           <ActionButton variant="secondary" label="Look around as a guest" onPress={enterAsGuest} />
-          <View className="mt-4 flex-row items-center gap-3">
+          <AccountLinks />
+          <View className="flex-row items-center gap-3">
             <VeteranMedal width={40} height={40} />
             <View className="flex-1">
               <Typography variant="label">Been away for years?</Typography>

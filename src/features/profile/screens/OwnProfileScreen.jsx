@@ -1,20 +1,15 @@
-import { useSignOut } from "@features/auth";
-import { EmptyPlaceholder, Screen, ScreenHeader, SignInPlaceholder } from "@shared/components";
+import { Screen, ScreenHeader, SignInPlaceholder } from "@shared/components";
 import { useCurrentUser } from "@shared/session";
+import { ProfileView } from "../components/ProfileView";
 
 export function OwnProfileScreen() {
   const user = useCurrentUser();
-  const { mutate: signOut } = useSignOut();
+  if (user) {
+    return <ProfileView key={user.id} isTabRoot userId={user.id} />;
+  }
   return (
     <Screen glow="gold" header={<ScreenHeader title="Profile" leading="none" />}>
-      {user ? (
-        <EmptyPlaceholder title={user.username} action={{ label: "Sign out", onPress: signOut }} />
-      ) : (
-        <SignInPlaceholder
-          title="Your profile is waiting"
-          message="Your old password still works."
-        />
-      )}
+      <SignInPlaceholder title="Your profile is waiting" message="Your old password still works." />
     </Screen>
   );
 }

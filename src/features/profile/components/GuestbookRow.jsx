@@ -1,0 +1,88 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Flag from "lucide-react-native/icons/flag";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+import { ActionSheet, confirmAction, IconButton, UserIdentity } from "@shared/components";
+import { formatDateTime, joinDetails } from "@shared/format";
+import { useDisclosure } from "@shared/hooks";
+import { MarkupBody } from "@shared/markup";
+import { openScreen } from "@shared/navigation";
+import { useCurrentUser } from "@shared/session";
+import { useDeleteGuestbookEntry, useHideGuestbookEntry } from "../hooks/useGuestbook";
+/** @import * as Api from "@shared/http/schema" */
+
+/** @param {{ item: Api.GuestbookEntry }} props */
+export function GuestbookRow({ item: entry }) {
+  return (
+    <View className="gap-2 border-b border-borderSubtle px-4 py-3.5">
+      <View className="-mr-2 flex-row items-center justify-between">
+        <UserIdentity
+          user={entry.author}
+          detail={joinDetails(formatDateTime(entry.createdAt), entry.editedAt && "edited")}
+        />
+        <EntryMenu key={entry.id} entry={entry} />
+      </View>
+      <MarkupBody nodes={entry.bodyNodes} />
+    </View>
+  );
+}
+
+function EntryMenu({ entry }) {
+  const sheet = useDisclosure();
+  const viewerId = useCurrentUser()?.id;
+  const isAuthor = viewerId === entry.author.id;
+  const { mutate: deleteEntry } = useDeleteGuestbookEntry();
+  const hideEntry = useHideGuestbookEntry();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: "Delete your entry?",
+      message: "This can’t be undone.",
+      confirmLabel: "Delete",
+    });
+    if (isConfirmed) deleteEntry(entry.id);
+  }
+
+  const actions = [
+    isAuthor && {
+      icon: Pencil,
+      label: "Edit entry",
+      isWrite: true,
+      onPress: () => openScreen("GuestbookEditor", { userId: entry.profileId, entryId: entry.id }),
+    },
+    isAuthor && {
+      icon: Trash,
+      label: "Delete entry",
+      tone: "danger",
+      isWrite: true,
+      onPress: confirmDeletion,
+    },
+    !isAuthor &&
+      viewerId === entry.profileId && {
+        icon: EyeOff,
+        label: "Hide from my guestbook",
+        isWrite: true,
+        onPress: () => hideEntry(entry.id),
+      },
+    !isAuthor && {
+      icon: Flag,
+      label: "Report",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("Report", { targetType: "guestbook_entry", targetId: entry.id }),
+    },
+  ];
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={`Actions for the entry by ${entry.author.username}`}
+        tone="textMuted"
+        onPress={sheet.onOpen}
+      />
+      <ActionSheet {...sheet} actions={actions} />
+    </>
+  );
+}

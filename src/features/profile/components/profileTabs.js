@@ -1,0 +1,52 @@
+import BookOpen from "lucide-react-native/icons/book-open";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import UsersRound from "lucide-react-native/icons/users-round";
+import { DetailsPanel } from "./DetailsPanel";
+import { FriendRow } from "./FriendRow";
+import { GuestbookPanel } from "./GuestbookPanel";
+import { GuestbookRow } from "./GuestbookRow";
+import { StoryPanel } from "./StoryPanel";
+import { UserPostRow } from "./UserPostRow";
+
+/**
+ * A tab has a `Panel`, which receives `user`, a list, or both. The list loads `/users/{id}/{listName}`,
+ * passes each `item` to `Row`, and otherwise shows `emptyState`.
+ */
+export const PROFILE_TABS = [
+  { value: "gear", label: "Gear", Panel: DetailsPanel },
+  { value: "story", label: "Story", Panel: StoryPanel },
+  {
+    value: "guestbook",
+    label: "Guestbook",
+    Panel: GuestbookPanel,
+    listName: "guestbook-entries",
+    Row: GuestbookRow,
+    emptyState: {
+      icon: BookOpen,
+      title: "No entries yet",
+      message: "The first page is still blank.",
+    },
+  },
+  {
+    value: "friends",
+    label: "Friends",
+    listName: "friends",
+    Row: FriendRow,
+    emptyState: {
+      icon: UsersRound,
+      title: "No friends yet",
+      message: "Add friend is on every member’s profile.",
+    },
+  },
+  {
+    value: "posts",
+    label: "Posts",
+    listName: "posts",
+    Row: UserPostRow,
+    emptyState: {
+      icon: MessageSquare,
+      title: "No posts to show",
+      message: "Forum posts appear here.",
+    },
+  },
+];

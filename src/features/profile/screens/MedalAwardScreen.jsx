@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { ActionButton } from "@shared/components";
+import {
+  FormDateTimeField,
+  FormQueryBoundary,
+  FormRadioField,
+  FormScreen,
+  useSchemaForm,
+} from "@shared/forms";
+import { openScreen } from "@shared/navigation";
+import { MedalIcon } from "../components/Thumbnail";
+import { useAwardMedal, useMedals } from "../hooks/useMedals";
+
+const TITLE = "Award a medal";
+const awardSchema = z.object({ medalId: z.string("Choose a medal"), awardedAt: z.date() });
+
+export function MedalAwardScreen({ route }) {
+  const { userId, username } = route.params;
+  const form = useSchemaForm(awardSchema, { medalId: null, awardedAt: new Date() });
+  const { mutateAsync: submitAward } = useAwardMedal();
+  return (
+    <FormQueryBoundary query={useMedals()} title={TITLE} glow="gold">
+      {(medals) => (
+        <FormScreen
+          form={form}
+          title={TITLE}
+          subtitle={username}
+          glow="gold"
+          submitLabel="Award"
+          onSubmit={(values) => submitAward({ userId, ...values })}
+        >
+          <FormDateTimeField name="awardedAt" label="Date" mode="date" />
+          <FormRadioField name="medalId" label="Medal" options={medals.map(buildOption)} />
+          <ActionButton
+            variant="outline"
+            label="Manage medals"
+            onPress={() => openScreen("MedalList")}
+          />
+        </FormScreen>
+      )}
+    </FormQueryBoundary>
+  );
+}
+
+function buildOption(medal) {
+  return {
+    value: medal.id,
+    label: medal.name,
+    description: medal.description,
+    trailing: <MedalIcon medal={medal} size={40} />,
+  };
+}

@@ -1,0 +1,58 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { View } from "react-native";
+import { IconButton, PressableArea, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import { formatCount } from "@shared/format";
+import { useDisclosure } from "@shared/hooks";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { ItemSheet } from "../components/ItemSheet";
+import { PointAmount } from "../components/PriceLabel";
+import { ShopCatalog, ShopSkeleton } from "../components/ShopCatalog";
+import { useBalance, useShopItems } from "../hooks/useShopQueries";
+
+export function ShopScreen() {
+  const itemsQuery = useShopItems();
+  const balance = useBalance();
+  const isModerator = useIsModerator();
+  const sheet = useDisclosure();
+  const [selectedItemId, setSelectedItemId] = useState(null);
+  const selectedItem = itemsQuery.data?.find((item) => item.id === selectedItemId);
+
+  function selectItem(item) {
+    setSelectedItemId(item.id);
+    sheet.onOpen();
+  }
+
+  const header = (
+    <ScreenHeader title="Shop">
+      {isModerator && (
+        <IconButton
+          isWrite
+          icon={Plus}
+          label="New item"
+          onPress={() => openScreen("ShopItemEditor")}
+        />
+      )}
+      {balance !== undefined && (
+        <PressableArea
+          aria-label={`You have ${formatCount(balance, "point")}. Open the history`}
+          className="mr-2 min-h-11 justify-center"
+          onPress={() => openScreen("PointHistory")}
+        >
+          <View className="min-h-[34px] justify-center rounded-full border border-borderStrong px-3.5">
+            <PointAmount amount={balance} />
+          </View>
+        </PressableArea>
+      )}
+    </ScreenHeader>
+  );
+  return (
+    <Screen glow="gold" header={header}>
+      <QueryBoundary query={itemsQuery} skeleton={<ShopSkeleton />}>
+        <ShopCatalog query={itemsQuery} onSelect={selectItem} />
+      </QueryBoundary>
+      {selectedItem && <ItemSheet {...sheet} item={selectedItem} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { QueryBoundary, Screen, ScreenHeader } from "../components";
+
+/** For a query that only a form uses: it is loaded anew each time the form opens. */
+export const FORM_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+
+/**
+ * Renders `children(data)`, a FormScreen, once query has current data. A form reads its
+ * default values once, so starting from a cached copy would save stale values.
+ */
+export function FormQueryBoundary({ query, title, glow, children }) {
+  const isAwaitingRefresh = query.isFetching && !query.isFetchedAfterMount;
+  if (query.data !== undefined && !isAwaitingRefresh) {
+    return children(query.data);
+  }
+  const { error, isPaused, refetch } = query;
+  return (
+    <Screen glow={glow} header={<ScreenHeader isCompact title={title} leading="close" />}>
+      <QueryBoundary query={{ error, isPaused, refetch }} />
+    </Screen>
+  );
+}
