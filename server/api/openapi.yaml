@@ -4,6 +4,8 @@ info:
   version: 1.0.0
   description: The HTTP API of the Homespawn community. docs/api.md describes its conventions.
 tags:
+  - name: account_other
+    x-displayName: other
   - name: auth_other
     x-displayName: other
   - name: comment_other
@@ -14,9 +16,13 @@ tags:
     x-displayName: other
   - name: friend_other
     x-displayName: other
+  - name: guestbook_other
+    x-displayName: other
   - name: health_other
     x-displayName: other
   - name: home_other
+    x-displayName: other
+  - name: medal_other
     x-displayName: other
   - name: media_other
     x-displayName: other
@@ -28,9 +34,245 @@ tags:
     x-displayName: other
   - name: prediction_other
     x-displayName: other
+  - name: profile_other
+    x-displayName: other
   - name: realtime_other
     x-displayName: other
+  - name: shop_other
+    x-displayName: other
 paths:
+  /account-options:
+    servers: []
+    get:
+      operationId: getAccountOptions
+      summary: Tells whether this server sends the mail that registration and password reset need.
+      security:
+        - {}
+      responses:
+        '200':
+          description: The options.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountOptions'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /registrations:
+    servers: []
+    post:
+      operationId: createRegistration
+      summary: Mails a code. The account exists once the code is confirmed.
+      security:
+        - {}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationInput'
+      responses:
+        '201':
+          description: The pending registration.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Registration'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /registrations/{id}/confirmation:
+    servers: []
+    post:
+      operationId: confirmRegistration
+      summary: Creates the account and opens a session.
+      security:
+        - {}
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationConfirmationInput'
+      responses:
+        '200':
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /password-resets:
+    servers: []
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a code to the account's verified address. The answer is the same for every username.
+      security:
+        - {}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+      responses:
+        '204':
+          description: The request is accepted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /password-resets/confirmation:
+    servers: []
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets a new password, revokes every session and opens a new one.
+      security:
+        - {}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmationInput'
+      responses:
+        '200':
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /me/password:
+    servers: []
+    put:
+      operationId: changePassword
+      summary: Sets a new password and revokes the viewer's other sessions.
+      security:
+        - bearerAuth: []
+      x-rate-limit: address
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+      responses:
+        '204':
+          description: The password is changed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /me/email:
+    servers: []
+    get:
+      operationId: getOwnEmail
+      summary: Returns the viewer's email address.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The address.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnEmail'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+    put:
+      operationId: confirmEmailChange
+      summary: Stores the address to which the code was mailed as verified.
+      security:
+        - bearerAuth: []
+      x-rate-limit: address
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailConfirmationInput'
+      responses:
+        '204':
+          description: The address is verified.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /me/email-changes:
+    servers: []
+    post:
+      operationId: requestEmailChange
+      summary: Mails a code to a new or unverified address.
+      security:
+        - bearerAuth: []
+      x-rate-limit: address
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailChangeInput'
+      responses:
+        '204':
+          description: The code is being sent.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /me/export:
+    servers: []
+    post:
+      operationId: exportAccount
+      summary: Returns the viewer's data.
+      security:
+        - bearerAuth: []
+      x-rate-limit: address
+      x-streaming: true
+      responses:
+        '200':
+          description: Lists of rows by subject.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountExport'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
+  /me/deletion:
+    servers: []
+    post:
+      operationId: deleteAccount
+      summary: Erases the viewer's personal data and revokes every session.
+      security:
+        - bearerAuth: []
+      x-rate-limit: address
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionInput'
+      responses:
+        '204':
+          description: The account is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - account_other
   /auth/login:
     servers: []
     post:
@@ -86,6 +328,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - auth_other
+  /me/sessions:
+    servers: []
+    get:
+      operationId: listSessions
+      summary: Lists the viewer's sessions, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSessionPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - auth_other
+    delete:
+      operationId: revokeOtherSessions
+      summary: Revokes the viewer's sessions except the current one.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: The sessions are revoked.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - auth_other
+  /me/sessions/{id}:
+    servers: []
+    delete:
+      operationId: revokeSession
+      summary: Revokes one of the viewer's sessions.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The viewer has no such session.
         default:
           $ref: '#/components/responses/ErrorResponse'
       tags:
@@ -1667,6 +1957,134 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - friend_other
+  /users/{id}/guestbook-entries:
+    servers: []
+    get:
+      operationId: listGuestbookEntries
+      summary: Lists a profile's guestbook, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestbookEntryPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
+    post:
+      operationId: createGuestbookEntry
+      summary: Signs a profile's guestbook.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestbookEntryInput'
+      responses:
+        '201':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestbookEntry'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
+  /guestbook-entries/{id}:
+    servers: []
+    get:
+      operationId: getGuestbookEntry
+      summary: Returns one entry.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestbookEntry'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
+    put:
+      operationId: updateGuestbookEntry
+      summary: Replaces the body of the viewer's own entry.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestbookEntryInput'
+      responses:
+        '200':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestbookEntry'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
+    delete:
+      operationId: deleteGuestbookEntry
+      summary: Deletes the viewer's own entry.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The entry is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
+  /guestbook-entries/{id}/visibility:
+    servers: []
+    put:
+      operationId: setGuestbookEntryVisibility
+      summary: Hides or restores an entry in the viewer's own guestbook.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestbookVisibilityInput'
+      responses:
+        '204':
+          description: The choice is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - guestbook_other
   /healthz:
     servers: []
     get:
@@ -1714,6 +2132,163 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - home_other
+  /medals:
+    servers: []
+    get:
+      operationId: listMedals
+      summary: Lists every medal.
+      security:
+        - {}
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The medals by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MedalList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+    post:
+      operationId: createMedal
+      summary: Adds a medal.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedalInput'
+      responses:
+        '201':
+          description: The medal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medal'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+  /medals/{id}:
+    servers: []
+    put:
+      operationId: updateMedal
+      summary: Replaces a medal's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedalInput'
+      responses:
+        '200':
+          description: The medal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medal'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+    delete:
+      operationId: deleteMedal
+      summary: Deletes a medal that nobody holds.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The medal is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+  /users/{id}/medals:
+    servers: []
+    get:
+      operationId: listUserMedals
+      summary: Lists a user's medals.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The medals from the oldest award.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AwardedMedalList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+  /users/{id}/medals/{medalId}:
+    servers: []
+    put:
+      operationId: awardUserMedal
+      summary: Awards a medal. A user who holds it keeps the first date.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: medalId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedalAwardInput'
+      responses:
+        '204':
+          description: The user holds the medal.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
+    delete:
+      operationId: revokeUserMedal
+      summary: Takes a medal back.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: medalId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The user does not hold the medal.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - medal_other
   /uploads:
     servers: []
     post:
@@ -2305,6 +2880,186 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - prediction_other
+  /user-lookup:
+    servers: []
+    get:
+      operationId: findUserByName
+      summary: Returns the user with a username, compared as at sign-in.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: username
+          in: query
+          required: true
+          schema:
+            type: string
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserSummary'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /users/{id}:
+    servers: []
+    get:
+      operationId: getProfile
+      summary: Returns the header of a profile.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /users/{id}/details:
+    servers: []
+    get:
+      operationId: getProfileDetails
+      summary: Returns a profile's gear and favourites.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The details.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileDetails'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /users/{id}/story:
+    servers: []
+    get:
+      operationId: getProfileStory
+      summary: Returns a user's activity and milestones by year.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The story.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileStory'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /users/{id}/posts:
+    servers: []
+    get:
+      operationId: listUserPosts
+      summary: Lists a user's posts, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPostPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /users/{id}/beers:
+    servers: []
+    post:
+      operationId: buyBeer
+      summary: Gives a user a beer. It is free, once per pair and UTC day.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204':
+          description: The beer is recorded.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /me/profile:
+    servers: []
+    put:
+      operationId: updateProfile
+      summary: Replaces the viewer's avatar, bio, gear and favourites.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInput'
+      responses:
+        '204':
+          description: The profile is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
+  /favourite-options:
+    servers: []
+    get:
+      operationId: listFavouriteOptions
+      summary: Lists what can be a favourite of one kind, by name. Games are free text and have no options.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/FavouriteKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - name: q
+          in: query
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=100
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouritePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
   /ws:
     servers: []
     get:
@@ -2320,6 +3075,129 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - realtime_other
+  /shop/items:
+    servers: []
+    get:
+      operationId: listShopItems
+      summary: Lists the items on sale and those that the viewer owns. Moderators see every item.
+      security:
+        - {}
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The items by ascending price.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShopItemList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
+    post:
+      operationId: createShopItem
+      summary: Adds an item. There is at most one gold nickname.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShopItemInput'
+      responses:
+        '201':
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShopItem'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
+  /shop/items/{id}:
+    servers: []
+    put:
+      operationId: updateShopItem
+      summary: Replaces an item's fields. Its kind cannot change.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShopItemInput'
+      responses:
+        '204':
+          description: The item is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
+  /shop/items/{id}/equipment:
+    servers: []
+    put:
+      operationId: equipShopItem
+      summary: Shows an owned hat or cover in place of the current one.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The item is equipped.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
+    delete:
+      operationId: unequipShopItem
+      summary: Stops showing a hat or cover.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The item is not equipped.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
+  /shop/buy:
+    servers: []
+    post:
+      operationId: buyItem
+      summary: Debits the price, records the purchase and equips the item in one transaction.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseInput'
+      responses:
+        '200':
+          description: The balance after the purchase.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseResult'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - shop_other
 components:
   securitySchemes:
     bearerAuth:
@@ -2505,35 +3383,163 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MarkupNode'
-    SignInInput:
+    AccountOptions:
+      type: object
+      required:
+        - isMailAvailable
+      properties:
+        isMailAvailable:
+          type: boolean
+    RegistrationInput:
       type: object
       required:
         - username
+        - email
         - password
+        - acceptsTerms
       properties:
         username:
           type: string
           x-oapi-codegen-extra-tags:
             validate: notblank,max=200
+        email:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=254
         password:
           type: string
           x-oapi-codegen-extra-tags:
-            validate: required,max=4096
+            validate: min=8,max=200
+        acceptsTerms:
+          type: boolean
+    Registration:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+    RegistrationConfirmationInput:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
         deviceName:
           type: string
           x-go-type-skip-optional-pointer: true
           x-oapi-codegen-extra-tags:
             validate: max=200
-    SignInResult:
+    PasswordResetInput:
       type: object
       required:
-        - token
-        - user
+        - username
       properties:
-        token:
+        username:
           type: string
-        user:
-          $ref: '#/components/schemas/CurrentUser'
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=200
+    PasswordResetConfirmationInput:
+      type: object
+      required:
+        - username
+        - code
+        - newPassword
+      properties:
+        username:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=200
+        code:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        newPassword:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: min=8,max=200
+        deviceName:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=200
+    PasswordChangeInput:
+      type: object
+      required:
+        - password
+        - newPassword
+      properties:
+        password:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,max=4096
+        newPassword:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: min=8,max=200
+    OwnEmail:
+      type: object
+      required:
+        - isVerified
+      properties:
+        email:
+          type: string
+        isVerified:
+          type: boolean
+    EmailChangeInput:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=254
+        password:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,max=4096
+    EmailConfirmationInput:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+    AccountExport:
+      type: object
+      additionalProperties:
+        type: array
+        items:
+          type: object
+        x-go-type: json.RawMessage
+    DeletedContentPolicy:
+      type: string
+      enum:
+        - anonymize
+        - erase
+    AccountDeletionInput:
+      type: object
+      required:
+        - password
+        - contentPolicy
+      properties:
+        password:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,max=4096
+        contentPolicy:
+          allOf:
+            - $ref: '#/components/schemas/DeletedContentPolicy'
+          x-oapi-codegen-extra-tags:
+            validate: enum
     UserRole:
       type: string
       enum:
@@ -2568,6 +3574,66 @@ components:
           type: string
         goldNick:
           type: boolean
+    SignInResult:
+      type: object
+      required:
+        - token
+        - user
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+    SignInInput:
+      type: object
+      required:
+        - username
+        - password
+      properties:
+        username:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=200
+        password:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,max=4096
+        deviceName:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=200
+    DeviceSession:
+      type: object
+      required:
+        - id
+        - deviceName
+        - createdAt
+        - isCurrent
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+    DeviceSessionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceSession'
+        nextCursor:
+          type: string
+          nullable: true
     Comment:
       type: object
       required:
@@ -4128,6 +5194,63 @@ components:
         nextCursor:
           type: string
           nullable: true
+    GuestbookEntry:
+      type: object
+      required:
+        - id
+        - profileId
+        - author
+        - body
+        - bodyNodes
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        profileId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+    GuestbookEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuestbookEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    GuestbookEntryInput:
+      type: object
+      required:
+        - body
+      properties:
+        body:
+          type: string
+    GuestbookVisibilityInput:
+      type: object
+      required:
+        - isHidden
+      properties:
+        isHidden:
+          type: boolean
     HomeFeed:
       type: object
       required:
@@ -4137,6 +5260,97 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    Medal:
+      type: object
+      required:
+        - id
+        - name
+        - description
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        iconId:
+          type: string
+          format: uuid
+        iconUrl:
+          type: string
+    MedalList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medal'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Always null.
+    MedalInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        description:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=150
+        iconId:
+          type: string
+          format: uuid
+    AwardedMedal:
+      type: object
+      required:
+        - id
+        - name
+        - description
+        - awardedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        iconUrl:
+          type: string
+        awardedAt:
+          type: string
+          format: date-time
+    AwardedMedalList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AwardedMedal'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Always null.
+    MedalAwardInput:
+      type: object
+      properties:
+        awardedAt:
+          type: string
+          format: date-time
+          description: The default is now.
     ConversationFilter:
       type: string
       enum:
@@ -4652,6 +5866,295 @@ components:
           nullable: true
         ownEntry:
           $ref: '#/components/schemas/LeaderboardEntry'
+    Profile:
+      type: object
+      required:
+        - user
+        - bio
+        - joinedAt
+        - isModerator
+        - points
+        - postCount
+        - friendCount
+        - beerCount
+        - medalCount
+        - medals
+        - hasBeerFromViewerToday
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        avatarId:
+          type: string
+          format: uuid
+        coverUrl:
+          type: string
+        bio:
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        isModerator:
+          type: boolean
+        points:
+          type: integer
+          format: int32
+        postCount:
+          type: integer
+          format: int32
+          description: Public posts that are neither hidden nor deleted.
+        friendCount:
+          type: integer
+          format: int32
+        beerCount:
+          type: integer
+          format: int32
+        medalCount:
+          type: integer
+          format: int32
+        medals:
+          type: array
+          items:
+            $ref: '#/components/schemas/AwardedMedal'
+          description: The first four.
+        hasBeerFromViewerToday:
+          type: boolean
+    GearKind:
+      type: string
+      enum:
+        - mouse
+        - keyboard
+        - monitor
+        - sensitivity
+        - headset
+        - mousepad
+        - computer
+    GearItem:
+      type: object
+      required:
+        - kind
+        - name
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/GearKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=60
+    FavouriteKind:
+      type: string
+      enum:
+        - team
+        - player
+        - map
+        - game
+    Favourite:
+      type: object
+      required:
+        - kind
+        - name
+      properties:
+        kind:
+          $ref: '#/components/schemas/FavouriteKind'
+        refId:
+          type: string
+          format: uuid
+          description: Absent for a game.
+        name:
+          type: string
+        imageUrl:
+          type: string
+    FavouritePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Favourite'
+        nextCursor:
+          type: string
+          nullable: true
+    FavouriteInput:
+      type: object
+      required:
+        - kind
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/FavouriteKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        refId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: Read for a game only.
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=60
+    ProfileDetails:
+      type: object
+      required:
+        - gear
+        - favourites
+      properties:
+        gear:
+          type: array
+          items:
+            $ref: '#/components/schemas/GearItem'
+        favourites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Favourite'
+    ProfileInput:
+      type: object
+      required:
+        - bio
+        - gear
+        - favourites
+      properties:
+        avatarId:
+          type: string
+          format: uuid
+        bio:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=160
+        gear:
+          type: array
+          items:
+            $ref: '#/components/schemas/GearItem'
+          x-oapi-codegen-extra-tags:
+            validate: unique=Kind,dive
+        favourites:
+          type: array
+          items:
+            $ref: '#/components/schemas/FavouriteInput'
+          x-oapi-codegen-extra-tags:
+            validate: max=40,dive
+    StoryEventKind:
+      type: string
+      enum:
+        - joined
+        - first_post
+        - medal
+        - team_joined
+        - team_left
+        - first_beer
+    StoryEvent:
+      type: object
+      required:
+        - kind
+        - occurredAt
+        - refId
+        - name
+        - detail
+      properties:
+        kind:
+          $ref: '#/components/schemas/StoryEventKind'
+        occurredAt:
+          type: string
+          format: date-time
+        refId:
+          type: string
+          format: uuid
+          description: The row that the event is about.
+        name:
+          type: string
+          description: The name or title of that row.
+        detail:
+          type: string
+        imageUrl:
+          type: string
+    StoryCountKind:
+      type: string
+      enum:
+        - posts
+        - beers
+    StoryCount:
+      type: object
+      required:
+        - kind
+        - count
+      properties:
+        kind:
+          $ref: '#/components/schemas/StoryCountKind'
+        count:
+          type: integer
+          format: int32
+    StoryYear:
+      type: object
+      required:
+        - year
+        - counts
+        - events
+      properties:
+        year:
+          type: integer
+          format: int32
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryCount'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryEvent'
+    ProfileStory:
+      type: object
+      required:
+        - years
+      properties:
+        years:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryYear'
+          description: The UTC years with any activity in ascending order.
+    UserPost:
+      type: object
+      required:
+        - id
+        - topicId
+        - topicTitle
+        - postNumber
+        - excerpt
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        topicId:
+          type: string
+          format: uuid
+        topicTitle:
+          type: string
+        postNumber:
+          type: integer
+          format: int32
+        excerpt:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    UserPostPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserPost'
+        nextCursor:
+          type: string
+          nullable: true
     RealtimeEventType:
       type: string
       enum:
@@ -4674,3 +6177,105 @@ components:
           type: object
           additionalProperties: true
           description: docs/realtime.md lists each type's fields.
+    ShopItemKind:
+      type: string
+      description: An item of kind other is a profile cover.
+      enum:
+        - hat
+        - gold_nick
+        - other
+    ShopItem:
+      type: object
+      required:
+        - id
+        - kind
+        - name
+        - price
+        - isOnSale
+        - isOwned
+        - isEquipped
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ShopItemKind'
+        name:
+          type: string
+        price:
+          type: integer
+          format: int32
+        imageId:
+          type: string
+          format: uuid
+        imageUrl:
+          type: string
+        isOnSale:
+          type: boolean
+        isOwned:
+          type: boolean
+        isEquipped:
+          type: boolean
+    ShopItemList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShopItem'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Always null.
+    ShopItemInput:
+      type: object
+      required:
+        - kind
+        - name
+        - price
+        - isOnSale
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/ShopItemKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        price:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=0,max=1000000
+        imageId:
+          type: string
+          format: uuid
+        isOnSale:
+          type: boolean
+    PurchaseInput:
+      type: object
+      required:
+        - itemId
+      properties:
+        itemId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        expectedPrice:
+          type: integer
+          format: int32
+          description: The price that the user confirmed. Another price refuses the purchase.
+    PurchaseResult:
+      type: object
+      required:
+        - points
+      properties:
+        points:
+          type: integer
+          format: int32

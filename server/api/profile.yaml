@@ -87,7 +87,13 @@ paths:
       summary: Lists what can be a favourite of one kind, by name. Games are free text and have no options.
       security: [{ bearerAuth: [] }]
       parameters:
-        - { name: kind, in: query, required: true, schema: { $ref: "#/components/schemas/FavouriteKind" }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - {
+            name: kind,
+            in: query,
+            required: true,
+            schema: { $ref: "#/components/schemas/FavouriteKind" },
+            x-oapi-codegen-extra-tags: { validate: enum },
+          }
         - { name: q, in: query, schema: { type: string }, x-oapi-codegen-extra-tags: { validate: "omitnil,max=100" } }
         - $ref: "./common.yaml#/components/parameters/After"
       responses:
@@ -146,7 +152,13 @@ components:
       properties:
         kind: { allOf: [{ $ref: "#/components/schemas/FavouriteKind" }], x-oapi-codegen-extra-tags: { validate: "enum" } }
         refId: { type: string, format: uuid }
-        name: { type: string, description: Read for a game only., x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: "max=60" } }
+        name:
+          {
+            type: string,
+            description: Read for a game only.,
+            x-go-type-skip-optional-pointer: true,
+            x-oapi-codegen-extra-tags: { validate: "max=60" },
+          }
     ProfileDetails:
       type: object
       required: [gear, favourites]
@@ -160,7 +172,8 @@ components:
         avatarId: { type: string, format: uuid }
         bio: { type: string, x-oapi-codegen-extra-tags: { validate: "max=160" } }
         gear: { type: array, items: { $ref: "#/components/schemas/GearItem" }, x-oapi-codegen-extra-tags: { validate: "unique=Kind,dive" } }
-        favourites: { type: array, items: { $ref: "#/components/schemas/FavouriteInput" }, x-oapi-codegen-extra-tags: { validate: "max=40,dive" } }
+        favourites:
+          { type: array, items: { $ref: "#/components/schemas/FavouriteInput" }, x-oapi-codegen-extra-tags: { validate: "max=40,dive" } }
     StoryEventKind:
       type: string
       enum: [joined, first_post, medal, team_joined, team_left, first_beer]
@@ -194,7 +207,12 @@ components:
       type: object
       required: [years]
       properties:
-        years: { type: array, items: { $ref: "#/components/schemas/StoryYear" }, description: The UTC years with any activity in ascending order. }
+        years:
+          {
+            type: array,
+            items: { $ref: "#/components/schemas/StoryYear" },
+            description: The UTC years with any activity in ascending order.,
+          }
     UserPost:
       type: object
       required: [id, topicId, topicTitle, postNumber, excerpt, createdAt]

@@ -3,6 +3,9 @@ package account
 // detachUploads starts a statement that makes uploads unreadable. The media cleanup job then deletes their files.
 const detachUploads = `UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL WHERE `
 
+// sentMessages selects the user's messages through the index on conversation_id.
+const sentMessages = `messages WHERE sender_id = $1 AND conversation_id IN (SELECT conversation_id FROM conversation_members WHERE user_id = $1)`
+
 // personalDataStatements run in order for every deleted account. $1 is the user's ID.
 // Every table that holds a user's data has an entry here or in contentStatements.
 var personalDataStatements = []string{
@@ -28,7 +31,11 @@ var personalDataStatements = []string{
 	`DELETE FROM topic_follows WHERE user_id = $1`,
 	`DELETE FROM friendships WHERE $1 IN (user_a, user_b)`,
 	`DELETE FROM user_blocks WHERE $1 IN (user_id, blocked_user_id)`,
-	`DELETE FROM notifications WHERE user_id = $1`,
+	detachUploads + `target_type = 'message' AND target_id IN (SELECT id FROM ` + sentMessages + `)`,
+	`DELETE FROM ` + sentMessages,
+	`SELECT update_conversation_counters(other_user_id, user_id) FROM conversation_members WHERE user_id = $1`,
+	`DELETE FROM conversation_members WHERE user_id = $1`,
+	`DELETE FROM notifications WHERE $1 IN (user_id, actor_id)`,
 	`DELETE FROM disabled_notification_types WHERE user_id = $1`,
 	`DELETE FROM predictions WHERE user_id = $1`,
 	`DELETE FROM prediction_scores WHERE user_id = $1`,

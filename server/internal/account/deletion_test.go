@@ -57,6 +57,20 @@ func TestDeletionEndsAccessToAccountProfileAndAvatar(t *testing.T) {
 	server.Guest.Get(t, avatar.URL).RequireStatus(t, http.StatusNotFound)
 }
 
+func TestDeletionErasesSentMessagesAndKeepsReplies(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	member := server.createAccount(t)
+	friend := member.CreateFriend(t)
+	member.SendMessage(t, friend, "Private question")
+	friend.SendMessage(t, member, "Private answer")
+
+	deleteAccount(t, member, "anonymize")
+
+	require.Empty(t, listTablesContaining(t, server, "Private question"))
+	require.Contains(t, string(friend.Get(t, "/conversations").Body), "Private answer")
+}
+
 func TestDeletionKeepsLegacyID(t *testing.T) {
 	t.Parallel()
 	server := newMailServer(t)

@@ -34,6 +34,8 @@ var exportQueries = map[string]string{
 	"disabled_notifications": `SELECT type FROM disabled_notification_types WHERE user_id = $1`,
 	"comments":               `SELECT target_type, target_id, body, created_at FROM comments WHERE author_id = $1 ORDER BY created_at`,
 	"predictions":            `SELECT match_id, pick_a, pick_b, points_awarded, created_at FROM predictions WHERE user_id = $1 ORDER BY created_at`,
+	"messages": `SELECT sender_id, recipient_id, body, created_at FROM messages JOIN conversation_members USING (conversation_id)
+		WHERE user_id = $1 AND (sender_id = $1 OR NOT hidden) ORDER BY created_at`,
 	"team_memberships": `SELECT nickname, country, team_id, role, from_date, to_date
 		FROM players LEFT JOIN team_members ON player_id = players.id WHERE user_id = $1 ORDER BY from_date`,
 }

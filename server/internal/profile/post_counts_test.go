@@ -32,7 +32,8 @@ func TestPostCountsEqualPostsVisibleToGuests(t *testing.T) {
 	authorID := server.CreateMember(t).UserID
 
 	testproperty.CheckProperty(t, func(propertyTest *rapid.T) {
-		server.ExecuteSQL(t, `DELETE FROM posts; DELETE FROM topics; DELETE FROM forum_sections; SELECT setval('post_numbers', 1);
+		server.ExecuteSQL(t, `DELETE FROM posts; DELETE FROM user_post_counts; DELETE FROM topics; DELETE FROM forum_sections;
+			SELECT setval('post_numbers', 1);
 			INSERT INTO forum_sections (id, title, kind, "order") SELECT gen_random_uuid(), n, 'general', n FROM generate_series(0, 2) n`)
 		server.ExecuteSQL(t, `INSERT INTO topics (id, section_id, author_id, title, post_count) SELECT id, id, $1, title, 1 FROM forum_sections`, authorID)
 		for _, statement := range rapid.SliceOfN(rapid.SampledFrom(forumChanges), 4, 10).Draw(propertyTest, "statements") {

@@ -44,8 +44,8 @@ export function AccountDeletionScreen() {
       onSuccess={() => showToast("Your account has been deleted")}
     >
       <Typography tone="textSecondary" className="px-1">
-        Your profile, email address, friends, messages, points, items and medals are erased, and
-        your username becomes free. To keep a copy, export your data first.
+        Your profile, email address, friends, sent messages, points, items and medals are erased,
+        and your username becomes free. To keep a copy, export your data first.
       </Typography>
       <FormRadioField name="contentPolicy" label="Your posts" options={CONTENT_POLICIES} />
       <CurrentPasswordField />

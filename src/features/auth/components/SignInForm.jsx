@@ -1,3 +1,4 @@
+import { FormProvider } from "react-hook-form";
 import { z } from "zod";
 import { ActionButton, FieldError } from "@shared/components";
 import { setRequestErrors, useSchemaForm } from "@shared/forms";

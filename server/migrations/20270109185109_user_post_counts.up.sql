@@ -84,7 +84,7 @@ FOR EACH ROW EXECUTE FUNCTION handle_topic_visibility_change();
 CREATE FUNCTION handle_section_kind_change() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-    PERFORM count_topic_posts(ARRAY(SELECT id FROM topics WHERE section_id = NEW.id ORDER BY id FOR NO KEY UPDATE),
+    PERFORM count_topic_posts(ARRAY(SELECT id FROM topics WHERE section_id = NEW.id AND NOT hidden ORDER BY id FOR NO KEY UPDATE),
         OLD.kind <> 'team', NEW.kind <> 'team');
     RETURN NULL;
 END
