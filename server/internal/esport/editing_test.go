@@ -7,8 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
+	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/testserver"
 )
@@ -61,4 +63,22 @@ func TestUserIsLinkedToOnePlayerOnly(t *testing.T) {
 	require.Equal(t, moderator.UserID, player.User.ID)
 
 	moderator.PostJSON(t, "/players", input).RequireError(t, http.StatusUnprocessableEntity, "user_already_linked")
+}
+
+func TestUserOnRosterBecomesCaptainByRole(t *testing.T) {
+	t.Parallel()
+	moderator := createModerator(t)
+	member := moderator.Server.CreateMember(t)
+	change := esport.RosterChange{TeamID: moderator.Server.InsertTeam(t), Date: time.Now()}
+	require.NoError(t, pgx.BeginFunc(t.Context(), moderator.Server.Pool, func(tx pgx.Tx) (err error) {
+		if change.PlayerID, err = esport.EnsureUserPlayer(t.Context(), tx, member.UserID); err != nil {
+			return err
+		}
+		_, err = esport.StartMembership(t.Context(), tx, change, esportapi.TeamRolePlayer)
+		return err
+	}))
+
+	moderator.PutJSON(t, "/teams/"+change.TeamID.String()+"/member-role", esportapi.TeamMemberRoleInput{PlayerID: change.PlayerID, Role: "captain"})
+
+	require.Equal(t, "captain", testserver.DecodeJSON[map[string]any](t, member.Get(t, "/me"))["role"])
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/slice"
 	"homespawn/internal/testserver"
@@ -193,4 +194,23 @@ func TestHeadToHeadCountsEarlierMatchesOnEitherSide(t *testing.T) {
 
 	require.Equal(t, []int32{2, 0}, []int32{record.WinCountA, record.WinCountB})
 	require.Len(t, record.RecentMatches, 2)
+}
+
+func TestListLiveMatchesLeavesOutScheduledOnes(t *testing.T) {
+	t.Parallel()
+	moderator, match := createLiveMatch(t, 1)
+	moderator.CreateMatch(t, moderator.Server.BuildMatchInput(t, 1))
+
+	matches, err := esport.ListLiveMatches(t.Context(), moderator.Server.Pool, 5)
+
+	require.NoError(t, err)
+	require.Equal(t, []uuid.UUID{match.ID}, listMatchIDs(esportapi.MatchPage{Items: matches}))
+}
+
+func TestValidateResultNeedsNoStoredMatch(t *testing.T) {
+	t.Parallel()
+	match := esportapi.Match{BestOf: 3}
+
+	require.NoError(t, esport.ValidateResult(match, testserver.BuildFinishedResult("aa")))
+	require.ErrorContains(t, esport.ValidateResult(match, testserver.BuildFinishedResult("ab")), "series_undecided")
 }

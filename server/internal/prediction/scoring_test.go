@@ -69,6 +69,19 @@ func TestReplacingTeamVoidsPicks(t *testing.T) {
 	require.Zero(t, getBalance(t, f.member))
 }
 
+func TestNewPickReplacesVoidOne(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	postPick(t, f.member, f.match, 2, 1)
+	f.matchInput.BestOf = 5
+	f.moderator.PutJSON(t, testserver.BuildMatchEditPath(f.match, ""), f.matchInput)
+	require.NoError(t, runScoring(t, f.server, f.match.ID))
+
+	postPick(t, f.member, f.match, 3, 1)
+
+	require.Equal(t, esportapi.Prediction{MatchID: f.match.ID, PickA: 3, PickB: 1}, fetchOnlyPrediction(t, f.member))
+}
+
 func TestBalancesFollowTheLastResultInAnyOrderOfChangesAndRuns(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

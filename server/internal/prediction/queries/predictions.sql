@@ -3,10 +3,12 @@
 SELECT pick_generation FROM matches WHERE id = @id FOR SHARE;
 
 -- name: SavePrediction :exec
+-- Replacing a void pick clears its award of 0. Points in the ledger stay until the scoring job takes them back.
 INSERT INTO predictions (match_id, user_id, pick_a, pick_b, pick_generation)
 VALUES (@match_id, @user_id, @pick_a, @pick_b, @pick_generation)
 ON CONFLICT (match_id, user_id) DO UPDATE
-SET pick_a = excluded.pick_a, pick_b = excluded.pick_b, pick_generation = excluded.pick_generation;
+SET pick_a = excluded.pick_a, pick_b = excluded.pick_b, pick_generation = excluded.pick_generation,
+    points_awarded = CASE WHEN predictions.scored_period IS NOT NULL THEN predictions.points_awarded END;
 
 -- name: ListPredictionKeys :many
 SELECT created_at AS time, match_id AS id FROM predictions
