@@ -10,6 +10,9 @@ FROM matches, users,
      ) pick
 WHERE NOT legacy AND starts_at < now() + interval '1 day' AND (best_of > 1 OR seed.pick_number(key || 'takes part', 3) = 0);
 
+UPDATE predictions SET pick_a = 2, pick_b = 1
+WHERE user_id = seed.get_user_id('ecoTom') AND match_id IN (SELECT id FROM matches WHERE best_of = 3);
+
 UPDATE predictions
 SET points_awarded = CASE WHEN (pick_a, pick_b) = (score_a, score_b) THEN 3 WHEN (pick_a > pick_b) = (winner = 'a') THEN 1 ELSE 0 END,
     scored_period = CASE status WHEN 'finished' THEN to_char(starts_at, 'YYYY-MM') END

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Card, Typography } from "@shared/components";
+import { Card, PressableArea, Typography } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
@@ -33,10 +33,7 @@ export function MapScoreCard({ match, index }) {
   const gameMap = useGameMapList().data?.find(({ name }) => name === map.mapName);
   const { isCurrent, caption } = describeProgress(match, index);
   return (
-    <Card
-      className={isLargeText ? "" : "flex-row"}
-      onPress={gameMap && (() => openScreen("GameMap", { mapId: gameMap.id }))}
-    >
+    <Card className={isLargeText ? "" : "flex-row"}>
       <MapArtwork
         artworkUrl={gameMap?.artworkUrl}
         className={`min-h-24 p-2 ${isLargeText ? "" : "w-[28%]"}`}
@@ -47,6 +44,13 @@ export function MapScoreCard({ match, index }) {
         <Typography variant="metadata" tone={isCurrent ? "danger" : "text"}>
           {caption}
         </Typography>
+        {gameMap && (
+          <PressableArea
+            aria-label={`${gameMap.name} statistics`}
+            className="absolute inset-0 active:bg-scrim"
+            onPress={() => openScreen("GameMap", { mapId: gameMap.id })}
+          />
+        )}
       </MapArtwork>
       <View className={`justify-center gap-1 px-3 py-2 ${isLargeText ? "" : "flex-1"}`}>
         <View aria-hidden className="flex-row">

@@ -28,7 +28,7 @@ export function MatchHero({ match, rankA, rankB }) {
         )}
         <StatusBadge variant={isLive ? "live" : "neutral"} label={isLive ? "Live" : caption} />
       </Scoreboard>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-center gap-x-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-3">
         <Typography variant="metadata" tone="textSecondary">
           {formatDateTime(match.startsAt)}
         </Typography>

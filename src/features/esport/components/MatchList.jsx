@@ -82,7 +82,7 @@ function MatchGroupCard({ matches, now }) {
   const isOver = ["finished", "cancelled"].includes(firstMatch.status);
   return (
     <RowCard>
-      <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-1.5">
+      <View className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-3 py-1.5">
         <View className="shrink flex-row items-center gap-2">
           <Icon icon={firstMatch.tournament ? Trophy : Shield} size={14} tone="gold" />
           <Typography role="heading" variant="label" className="shrink">

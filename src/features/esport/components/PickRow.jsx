@@ -18,7 +18,7 @@ export function PickRow({ match, now }) {
   const award = prediction && formatAward(prediction);
   return (
     <Container
-      className={`flex-row flex-wrap items-center justify-center gap-x-2 px-3 ${isOpen ? "-mt-2 min-h-11" : "pb-2.5"}`}
+      className={`flex-row flex-wrap content-center items-center justify-center gap-x-2 px-3 ${isOpen ? "-mt-2 min-h-11" : "pb-2.5"}`}
       onPress={isOpen ? () => openScreen("Match", { matchId: match.id }) : undefined}
     >
       {prediction && (

@@ -28,7 +28,7 @@ export function TransferCard({ transfer }) {
           onPress={() => openScreen("TransferEditor", { transferId: id })}
         />
       </View>
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-3 border-t border-borderSubtle px-4">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 border-t border-borderSubtle px-4">
         <TransferTeam team={fromTeam} direction="From" tone="textMuted" />
         <Icon icon={ArrowRight} size={16} tone="textAccent" />
         <TransferTeam team={toTeam} direction="To" tone="text" />

@@ -49,7 +49,7 @@ export function MatchEditorScreen({ route }) {
     <RecordEditor type={MATCH_TYPE} recordId={matchId}>
       {matchId && (
         <Typography variant="footnote" tone="textSecondary">
-          Changing a team or the format voids the picks made so far.
+          Changing a team or the format voids existing picks.
         </Typography>
       )}
       <FormRecordField name="teamAId" label="First team" collectionPath="/teams" />

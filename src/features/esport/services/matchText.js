@@ -67,7 +67,7 @@ export function summarizeMatch(match, now) {
             headline: match.winner === "a" ? formatScore("W", "L") : formatScore("L", "W"),
             caption: "Forfeit",
           }
-        : { headline: score, caption: match.winner ? "Final" : "Draw" };
+        : { headline: score, caption: match.winner ? "Finished" : "Draw" };
     default:
       return { headline: "vs", caption: match.status === "postponed" ? "Postponed" : "Cancelled" };
   }
