@@ -7,3 +7,7 @@ CREATE TABLE legacy_ids (
     hidden boolean NOT NULL DEFAULT false,
     PRIMARY KEY (file_name, legacy_id)
 );
+
+-- legacy_ids without the former members that stand in for unknown authors.
+CREATE VIEW imported_ids AS
+SELECT * FROM legacy_ids WHERE NOT EXISTS (SELECT FROM users WHERE users.id = legacy_ids.id AND auth_id IS NULL);

@@ -20,8 +20,13 @@ type archiveFile struct {
 // their posts, so that nobody replies to a topic before its first post exists.
 var fileGroups = [][]archiveFile{
 	{usersFile},
+	{teamsFile, playersFile, lineupsFile, matchesFile},
 	{sectionsFile, topicsFile, postsFile},
 	{readPositionsFile},
+	{friendshipsFile},
+	{messagesFile},
+	{guestbookEntriesFile},
+	{medalsFile, userMedalsFile},
 }
 
 func (f archiveFile) readLegacyID(r record) (string, error) {

@@ -63,11 +63,8 @@ func (r *sourceRow) storeMedia(ctx context.Context, fieldName, mediaPath string,
 	run := r.fileImport
 	uploadID := uuid.NewSHA1(uuid.NameSpaceURL, fmt.Appendf(nil, "%s/%q/%s", run.file.name, r.legacyID, mediaPath))
 	var isImported bool
-	err := run.Pool.QueryRow(ctx, `
-		SELECT EXISTS (
-			SELECT FROM legacy_ids WHERE file_name = $1 AND legacy_id = $2
-			AND NOT EXISTS (SELECT FROM users former_member WHERE former_member.id = legacy_ids.id AND auth_id IS NULL)
-		)`, run.file.name, r.legacyID).Scan(&isImported)
+	err := run.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM imported_ids WHERE file_name = $1 AND legacy_id = $2)",
+		run.file.name, r.legacyID).Scan(&isImported)
 	if err != nil {
 		return uploadID, systemError{err}
 	}

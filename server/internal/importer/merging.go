@@ -37,7 +37,7 @@ func (f *fileImport) rejectRows(ctx context.Context) error {
 		if column.referencedFileName != "" {
 			rejections = append(rejections, fmt.Sprintf(`
 				SELECT line_number, '%[1]s ' || %[2]s || ' is not an imported id of %[3]s.jsonl' FROM staged
-				WHERE %[2]s IS NOT NULL AND NOT EXISTS (SELECT FROM legacy_ids WHERE file_name = '%[3]s' AND legacy_id = staged.%[2]s)`,
+				WHERE %[2]s IS NOT NULL AND NOT EXISTS (SELECT FROM imported_ids WHERE file_name = '%[3]s' AND legacy_id = staged.%[2]s)`,
 				column.fieldName, column.getSQLName(), column.referencedFileName))
 		}
 	}

@@ -24,6 +24,7 @@ JOIN changed_topics ON changed_topics.id = topic.id;
 SELECT pg_temp.attach_uploads('post', id, images) FROM new_rows WHERE images IS NOT NULL;
 UPDATE posts SET hidden = is_hidden FROM hidden_changes WHERE id = row_id;
 
+ANALYZE posts (topic_id, post_number);
 UPDATE topics SET max_post_number = (SELECT max(post_number) FROM posts WHERE topic_id = topics.id)
 WHERE id IN (SELECT id FROM changed_topics);
 SELECT update_topic_counters(ARRAY(SELECT id FROM changed_topics));

@@ -62,7 +62,11 @@ BEGIN
 END
 $$;
 
-CREATE FUNCTION pg_temp.attach_uploads(row_type text, row_id uuid, upload_ids uuid[]) RETURNS void
+-- Attaches upload_ids to a row and returns the first. A dry run has stored no uploads, so it inserts them here.
+CREATE FUNCTION pg_temp.attach_uploads(row_type text, row_id uuid, upload_ids uuid[]) RETURNS uuid
 LANGUAGE sql STRICT AS $$
-    UPDATE uploads SET target_type = row_type, target_id = row_id, position = array_position(upload_ids, id) WHERE id = ANY (upload_ids)
+    INSERT INTO uploads (id, content_type, byte_count, target_type, target_id, position)
+    SELECT DISTINCT id, '', 0, row_type, row_id, array_position(upload_ids, id) FROM unnest(upload_ids) id
+    ON CONFLICT (id) DO UPDATE SET target_type = row_type, target_id = row_id, position = excluded.position;
+    SELECT upload_ids[1];
 $$;
