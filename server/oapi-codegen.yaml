@@ -26,3 +26,13 @@ import-mapping:
   ./comment.yaml: homespawn/internal/comment/commentapi
   ./esport.yaml: homespawn/internal/esport/esportapi
   ./prediction.yaml: homespawn/internal/prediction/predictionapi
+  ./clan.yaml: homespawn/internal/clan/clanapi
+  ./tournament.yaml: homespawn/internal/tournament/tournamentapi
+  ./lobby.yaml: homespawn/internal/lobby/lobbyapi
+  ./gallery.yaml: homespawn/internal/gallery/galleryapi
+  ./catalog.yaml: homespawn/internal/catalog/catalogapi
+  ./article.yaml: homespawn/internal/article/articleapi
+  ./marketplace.yaml: homespawn/internal/marketplace/marketplaceapi
+  ./help.yaml: homespawn/internal/help/helpapi
+  ./search.yaml: homespawn/internal/search/searchapi
+  ./moderation.yaml: homespawn/internal/moderation/moderationapi

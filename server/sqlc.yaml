@@ -39,3 +39,13 @@ sql:
   - { <<: *feature, queries: internal/comment/queries, gen: { go: { <<: *go, out: internal/comment/commentdb } } }
   - { <<: *feature, queries: internal/esport/queries, gen: { go: { <<: *go, out: internal/esport/esportdb } } }
   - { <<: *feature, queries: internal/prediction/queries, gen: { go: { <<: *go, out: internal/prediction/predictiondb } } }
+  - { <<: *feature, queries: internal/clan/queries, gen: { go: { <<: *go, out: internal/clan/clandb } } }
+  - { <<: *feature, queries: internal/tournament/queries, gen: { go: { <<: *go, out: internal/tournament/tournamentdb } } }
+  - { <<: *feature, queries: internal/lobby/queries, gen: { go: { <<: *go, out: internal/lobby/lobbydb } } }
+  - { <<: *feature, queries: internal/gallery/queries, gen: { go: { <<: *go, out: internal/gallery/gallerydb } } }
+  - { <<: *feature, queries: internal/catalog/queries, gen: { go: { <<: *go, out: internal/catalog/catalogdb } } }
+  - { <<: *feature, queries: internal/article/queries, gen: { go: { <<: *go, out: internal/article/articledb } } }
+  - { <<: *feature, queries: internal/marketplace/queries, gen: { go: { <<: *go, out: internal/marketplace/marketplacedb } } }
+  - { <<: *feature, queries: internal/help/queries, gen: { go: { <<: *go, out: internal/help/helpdb } } }
+  - { <<: *feature, queries: internal/search/queries, gen: { go: { <<: *go, out: internal/search/searchdb } } }
+  - { <<: *feature, queries: internal/moderation/queries, gen: { go: { <<: *go, out: internal/moderation/moderationdb } } }

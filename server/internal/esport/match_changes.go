@@ -84,7 +84,7 @@ func deriveFields(state *matchState, previous esportdb.Match) error {
 	if invalidatesPicks(state.Match, previous) {
 		state.PickGeneration++
 	}
-	return deriveResult(&state.Match, state.maps)
+	return DeriveResult(&state.Match, state.maps)
 }
 
 func invalidatesPicks(match, previous esportdb.Match) bool {

@@ -64,7 +64,7 @@ func RecordResult(ctx context.Context, tx pgx.Tx, matchID uuid.UUID, result espo
 
 // ValidateResult returns the error with which RecordResult would refuse result, and writes nothing.
 func ValidateResult(match esportapi.Match, result esportapi.MatchResultInput) error {
-	return deriveResult(&esportdb.Match{
+	return DeriveResult(&esportdb.Match{
 		BestOf: match.BestOf, AllowsDraw: match.AllowsDraw, AllowsAllRounds: match.AllowsAllRounds, IsClanMatch: match.IsClanMatch,
 		Status: string(result.Status), ForfeitedBy: (*string)(result.ForfeitedBy),
 	}, slices.Clone(result.Maps))

@@ -96,8 +96,8 @@ func evaluateMaps(match esportdb.Match, maps []esportapi.MatchMap) (err error) {
 	return nil
 }
 
-// deriveResult validates the status of match against maps, and sets its score and winner.
-func deriveResult(match *esportdb.Match, maps []esportapi.MatchMap) error {
+// DeriveResult validates the status of match against maps, and sets its score and winner.
+func DeriveResult(match *esportdb.Match, maps []esportapi.MatchMap) error {
 	if err := evaluateMaps(*match, maps); err != nil {
 		return err
 	}

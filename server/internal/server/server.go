@@ -79,6 +79,10 @@ func New(dependencies Dependencies) (*Server, error) {
 	s.registerSocialFeatures()
 	s.registerAccountFeatures()
 	s.registerEsportFeatures()
+	s.registerCompetitionFeatures()
+	s.registerLibraryFeatures()
+	s.registerContentFeatures()
+	s.registerModerationFeatures()
 	return s, nil
 }
 

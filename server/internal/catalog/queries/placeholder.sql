@@ -1,0 +1,2 @@
+-- name: SelectOne :one
+SELECT 1;

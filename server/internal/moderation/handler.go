@@ -1,0 +1,30 @@
+// Package moderation implements api/moderation.yaml.
+package moderation
+
+import (
+	"github.com/go-chi/chi/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"homespawn/internal/httpapi"
+	"homespawn/internal/moderation/moderationapi"
+)
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package moderationapi -o moderationapi/api.gen.go ../../api/moderation.yaml
+
+// Handler implements the operations of api/moderation.yaml.
+type Handler struct {
+	pool *pgxpool.Pool
+}
+
+// New returns a Handler that uses pool.
+func New(pool *pgxpool.Pool) *Handler {
+	return &Handler{pool: pool}
+}
+
+// RegisterRoutes adds the feature's operations to router.
+func (h *Handler) RegisterRoutes(router chi.Router) {
+	operations := moderationapi.NewStrictHandlerWithOptions(h, httpapi.OperationMiddlewares, moderationapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc: httpapi.WriteDecodingError, ResponseErrorHandlerFunc: httpapi.WriteError,
+	})
+	moderationapi.HandlerWithOptions(operations, moderationapi.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: httpapi.WriteDecodingError})
+}

@@ -1,0 +1,18 @@
+package server
+
+import (
+	"homespawn/internal/article"
+	"homespawn/internal/help"
+	"homespawn/internal/marketplace"
+	"homespawn/internal/search"
+)
+
+func (s *Server) registerContentFeatures() {
+	pool := s.dependencies.Pool
+	s.registerFeatures(
+		article.New(pool),
+		marketplace.New(pool),
+		help.New(pool),
+		search.New(pool),
+	)
+}

@@ -1,0 +1,1 @@
+export { clanRoutes } from "./routes";

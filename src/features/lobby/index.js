@@ -1,0 +1,1 @@
+export { lobbyRoutes } from "./routes";
