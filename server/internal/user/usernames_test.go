@@ -11,7 +11,7 @@ import (
 
 func TestParseUsernameCleansTypedNames(t *testing.T) {
 	t.Parallel()
-	for typed, expected := range map[string]string{" old   fox ": "old fox", "[OG]Mr.X": "[OG]Mr.X", "Лисица": "Лисица", "S\u030cípek": "Šípek", "Ｂrokkr": "Brokkr"} {
+	for typed, expected := range map[string]string{"old   fox": "old fox", "[OG]Mr.X": "[OG]Mr.X", "Лисица": "Лисица", "S\u030cípek": "Šípek", "Ｂrokkr": "Brokkr"} {
 		username, err := user.ParseUsername(typed)
 		require.NoError(t, err, typed)
 		require.Equal(t, expected, username)

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { QueryBoundary, Screen, ScreenHeader } from "../components";
 
 /** For a query that only a form uses: it is loaded anew each time the form opens. */
@@ -8,8 +9,12 @@ export const FORM_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
  * default values once, so starting from a cached copy would save stale values.
  */
 export function FormQueryBoundary({ query, title, glow, children }) {
-  const isAwaitingRefresh = query.isFetching && !query.isFetchedAfterMount;
-  if (query.data !== undefined && !isAwaitingRefresh) {
+  // Once shown, the form stays mounted during later refetches, so that it keeps its input.
+  const [isFormShown, setIsFormShown] = useState(false);
+  if (!isFormShown && query.data !== undefined && !query.isFetching) {
+    setIsFormShown(true);
+  }
+  if (isFormShown && query.data !== undefined) {
     return children(query.data);
   }
   const { error, isPaused, refetch } = query;

@@ -20,7 +20,7 @@ export function StoryTimeline({ years }) {
   }
 
   const overview = (
-    <View className="gap-1 pb-2">
+    <View className="gap-1 py-2">
       <View className="px-4">
         <PostChart years={years} selectedYear={selectedYear} />
       </View>

@@ -31,7 +31,7 @@ export const FAVOURITE_KINDS = [
     icon: UserRound,
     open: (playerId) => openScreen("Player", { playerId }),
   },
-  { kind: "map", label: "Map", icon: MapPinned },
+  { kind: "map", label: "Map", icon: MapPinned, open: (mapId) => openScreen("GameMap", { mapId }) },
   { kind: "game", label: "Game", icon: Gamepad2 },
 ];
 

@@ -74,7 +74,7 @@ function GoldNicknameCard({ item, onPress }) {
   const username = useCurrentUser()?.username ?? "You";
   return (
     <PressableArea
-      className="min-h-16 flex-row flex-wrap items-center gap-x-3 rounded-card border border-goldBorder bg-goldTint px-4 py-2"
+      className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 rounded-card border border-goldBorder bg-goldTint px-4 py-2"
       onPress={onPress}
     >
       <Typography variant="display" tone="gold" className="max-w-full">
