@@ -36,6 +36,8 @@ export function ConversationList({ filter, selectedUserId, onOpen }) {
 
   const renderConversation = ({ item }) => (
     <SwipeableConversation
+      // FlashList recycles rows, and the next conversation must not start swiped open.
+      key={item.id}
       conversation={item}
       isSelected={item.user.id === selectedUserId}
       onOpen={onOpen}

@@ -24,6 +24,8 @@ export const SwipeableConversation = memo(function SwipeableConversation({
 }) {
   const { user, isArchived, lastMessage, unreadCount } = conversation;
   const swipeableRef = useRef(null);
+  // The release that ends a swipe can also arrive as a press.
+  const isSwipedRef = useRef(false);
   const isLargeText = useIsLargeText();
   const action = getArchiveAction(isArchived);
 
@@ -35,15 +37,15 @@ export const SwipeableConversation = memo(function SwipeableConversation({
 
   return (
     <Swipeable
-      // FlashList recycles this component, and the next conversation must not start swiped open.
-      key={conversation.id}
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH}
       renderRightActions={(progress, translation) => (
         <SwipeAction {...action} translation={translation} />
       )}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
       onSwipeableWillOpen={toggleArchive}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
     >
       <ConversationRow
         user={user}
@@ -52,7 +54,7 @@ export const SwipeableConversation = memo(function SwipeableConversation({
         isSelected={isSelected}
         accessibilityActions={[{ name: "toggleArchive", label: action.label }]}
         onAccessibilityAction={toggleArchive}
-        onPress={() => onOpen({ userId: user.id })}
+        onPress={() => !isSwipedRef.current && onOpen({ userId: user.id })}
       >
         <Typography
           variant="footnote"
