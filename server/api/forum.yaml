@@ -11,6 +11,45 @@ paths:
           description: The sections, in display order.
           content: { application/json: { schema: { $ref: "#/components/schemas/SectionList" } } }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+    post:
+      operationId: createSection
+      summary: Creates a public section.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/SectionInput" } } }
+      responses:
+        "201":
+          description: The section.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Section" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /sections/{id}:
+    put:
+      operationId: updateSection
+      summary: Changes a section. Its kind cannot change to or from team.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/PathID"
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/SectionInput" } } }
+      responses:
+        "204": { description: The section is changed. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+    delete:
+      operationId: deleteSection
+      summary: Deletes a public section that has no topics.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/PathID"
+      responses:
+        "204": { description: The section is deleted. }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
   /topics:
     get:
       operationId: listTopics
@@ -56,6 +95,21 @@ paths:
       summary: Returns a topic with the viewer's read state.
       security: [{}, { bearerAuth: [] }]
       parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      responses:
+        "200":
+          description: The topic.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Topic" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+    put:
+      operationId: updateTopic
+      summary: Renames, moves, pins or locks a topic. It cannot move into or out of a team section.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/PathID"
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/TopicSettingsInput" } } }
       responses:
         "200":
           description: The topic.
@@ -208,13 +262,22 @@ components:
       enum: [general, game, keys, team]
     Section:
       type: object
-      required: [id, title, description, kind]
+      required: [id, title, description, kind, order]
       properties:
         id: { type: string, format: uuid }
         title: { type: string }
         description: { type: string }
         kind: { $ref: "#/components/schemas/SectionKind" }
+        order: { type: integer, format: int32 }
         latestTopic: { $ref: "#/components/schemas/Topic" }
+    SectionInput:
+      type: object
+      required: [title, description, kind, order]
+      properties:
+        title: { type: string, x-oapi-codegen-extra-tags: { validate: "notblank,max=150" } }
+        description: { type: string, x-oapi-codegen-extra-tags: { validate: "max=300" } }
+        kind: { allOf: [{ $ref: "#/components/schemas/SectionKind" }], x-oapi-codegen-extra-tags: { validate: enum } }
+        order: { type: integer, format: int32 }
     SectionList:
       type: object
       required: [items, nextCursor]
@@ -282,6 +345,14 @@ components:
         title: { type: string, x-oapi-codegen-extra-tags: { validate: "notblank,max=150" } }
         body: { type: string, maxLength: 20000 }
         imageIds: { type: array, maxItems: 5, items: { type: string, format: uuid } }
+    TopicSettingsInput:
+      type: object
+      required: [sectionId, title, pinned, locked]
+      properties:
+        sectionId: { type: string, format: uuid }
+        title: { type: string, x-oapi-codegen-extra-tags: { validate: "notblank,max=150" } }
+        pinned: { type: boolean }
+        locked: { type: boolean }
     ReadPositionInput:
       type: object
       required: [postNumber]

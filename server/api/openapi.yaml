@@ -28,6 +28,8 @@ tags:
     x-displayName: other
   - name: message_other
     x-displayName: other
+  - name: moderation_other
+    x-displayName: other
   - name: notification_other
     x-displayName: other
   - name: points_other
@@ -1395,6 +1397,69 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - forum_other
+    post:
+      operationId: createSection
+      summary: Creates a public section.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionInput'
+      responses:
+        '201':
+          description: The section.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - forum_other
+  /sections/{id}:
+    servers: []
+    put:
+      operationId: updateSection
+      summary: Changes a section. Its kind cannot change to or from team.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionInput'
+      responses:
+        '204':
+          description: The section is changed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - forum_other
+    delete:
+      operationId: deleteSection
+      summary: Deletes a public section that has no topics.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The section is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - forum_other
   /topics:
     servers: []
     get:
@@ -1481,6 +1546,31 @@ paths:
         - bearerAuth: []
       parameters:
         - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The topic.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Topic'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - forum_other
+    put:
+      operationId: updateTopic
+      summary: Renames, moves, pins or locks a topic. It cannot move into or out of a team section.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TopicSettingsInput'
       responses:
         '200':
           description: The topic.
@@ -2580,6 +2670,199 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - message_other
+  /reports:
+    servers: []
+    post:
+      operationId: createReport
+      summary: Reports content that the viewer can read. Each user can report a target once.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInput'
+      responses:
+        '201':
+          description: The report.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /moderation-cases:
+    servers: []
+    get:
+      operationId: listModerationCases
+      summary: Lists reported or hidden content, one item per target, most recently changed first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - name: filter
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ModerationCaseFilter'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModerationCasePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /moderation-decisions:
+    servers: []
+    post:
+      operationId: moderateContent
+      summary: Hides or restores content, or closes its open reports.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ModerationDecisionInput'
+      responses:
+        '204':
+          description: The decision is applied.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /bans:
+    servers: []
+    get:
+      operationId: listBans
+      summary: Lists the bans in force, newest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BanPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /users/{id}/ban:
+    servers: []
+    put:
+      operationId: banUser
+      summary: Bans a user and revokes their sessions. It replaces an earlier ban.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BanInput'
+      responses:
+        '204':
+          description: The user is banned.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+    delete:
+      operationId: liftBan
+      summary: Ends a user's ban.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The user can sign in.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /blocked-terms:
+    servers: []
+    get:
+      operationId: getBlockedTerms
+      summary: Returns the words and phrases that members cannot write.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      responses:
+        '200':
+          description: The list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedTermList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+    put:
+      operationId: updateBlockedTerms
+      summary: Adds and removes blocked terms.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockedTermChanges'
+      responses:
+        '204':
+          description: The list is updated.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
+  /audit-entries:
+    servers: []
+    get:
+      operationId: listAuditEntries
+      summary: Lists the moderators' writes, newest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - moderation_other
   /notifications:
     servers: []
     get:
@@ -4796,6 +5079,7 @@ components:
         - title
         - description
         - kind
+        - order
       properties:
         id:
           type: string
@@ -4806,8 +5090,35 @@ components:
           type: string
         kind:
           $ref: '#/components/schemas/SectionKind'
+        order:
+          type: integer
+          format: int32
         latestTopic:
           $ref: '#/components/schemas/Topic'
+    SectionInput:
+      type: object
+      required:
+        - title
+        - description
+        - kind
+        - order
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        description:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=300
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/SectionKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        order:
+          type: integer
+          format: int32
     SectionList:
       type: object
       required:
@@ -4930,6 +5241,25 @@ components:
           items:
             type: string
             format: uuid
+    TopicSettingsInput:
+      type: object
+      required:
+        - sectionId
+        - title
+        - pinned
+        - locked
+      properties:
+        sectionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        pinned:
+          type: boolean
+        locked:
+          type: boolean
     ReadPositionInput:
       type: object
       required:
@@ -5592,6 +5922,259 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MessageMatch'
+        nextCursor:
+          type: string
+          nullable: true
+    ReportInput:
+      type: object
+      required:
+        - targetType
+        - targetId
+        - reason
+      properties:
+        targetType:
+          type: string
+          description: Such as post, comment or ad; see docs/features/moderation.md.
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=1000
+    Report:
+      type: object
+      required:
+        - id
+        - reporter
+        - targetType
+        - targetId
+        - reason
+        - status
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        reporter:
+          $ref: '#/components/schemas/UserSummary'
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+        status:
+          type: string
+          enum:
+            - open
+            - resolved
+            - rejected
+        createdAt:
+          type: string
+          format: date-time
+    ModerationCaseFilter:
+      type: string
+      enum:
+        - open
+        - hidden
+        - closed
+    ReportedContent:
+      type: object
+      required:
+        - title
+        - bodyNodes
+        - images
+        - hidden
+        - contextType
+        - contextId
+      properties:
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        title:
+          type: string
+          description: The content's title, or that of its topic or profile.
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        hidden:
+          type: boolean
+        contextType:
+          type: string
+          description: The target type of the page that shows the content. It is empty for a message.
+        contextId:
+          type: string
+          format: uuid
+    ModerationCase:
+      type: object
+      required:
+        - targetType
+        - targetId
+        - openReportCount
+        - latestReports
+      properties:
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        openReportCount:
+          type: integer
+          format: int64
+        latestReports:
+          type: array
+          maxItems: 5
+          items:
+            $ref: '#/components/schemas/Report'
+        content:
+          $ref: '#/components/schemas/ReportedContent'
+    ModerationCasePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModerationCase'
+        nextCursor:
+          type: string
+          nullable: true
+    ModerationDecisionInput:
+      type: object
+      required:
+        - targetType
+        - targetId
+        - decision
+      properties:
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        decision:
+          type: string
+          enum:
+            - hide
+            - restore
+            - resolve
+            - reject
+          x-oapi-codegen-extra-tags:
+            validate: enum
+    BanInput:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=500
+        expiresAt:
+          type: string
+          format: date-time
+          description: Absent for a permanent ban.
+    Ban:
+      type: object
+      required:
+        - user
+        - reason
+        - createdAt
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        reason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+    BanPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ban'
+        nextCursor:
+          type: string
+          nullable: true
+    BlockedTermList:
+      type: object
+      required:
+        - terms
+      properties:
+        terms:
+          type: array
+          items:
+            type: string
+    BlockedTermChanges:
+      type: object
+      required:
+        - addedTerms
+        - removedTerms
+      properties:
+        addedTerms:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=1000
+        removedTerms:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=1000
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - moderator
+        - operationId
+        - path
+        - details
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        moderator:
+          $ref: '#/components/schemas/UserSummary'
+        operationId:
+          type: string
+        path:
+          type: string
+        details:
+          type: object
+          description: The request's fields, each shortened to 120 characters.
+          additionalProperties:
+            type: string
+        createdAt:
+          type: string
+          format: date-time
+    AuditEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
         nextCursor:
           type: string
           nullable: true

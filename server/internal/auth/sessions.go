@@ -37,6 +37,9 @@ func NewSessions(pool *pgxpool.Pool, jwtSecret string) *Sessions {
 
 // CreateSession opens a session for userID and returns its token with the user.
 func (s *Sessions) CreateSession(ctx context.Context, db database.Executor, userID uuid.UUID, deviceName string) (authapi.SignInResult, error) {
+	if err := requireNoBan(ctx, db, userID); err != nil {
+		return authapi.SignInResult{}, err
+	}
 	params := authdb.CreateSessionParams{
 		ID: database.GenerateID(), UserID: userID, DeviceName: deviceName, ExpiresAt: time.Now().Add(sessionLifetime),
 	}

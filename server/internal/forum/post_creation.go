@@ -14,6 +14,7 @@ import (
 	"homespawn/internal/forum/forumdb"
 	"homespawn/internal/markup"
 	"homespawn/internal/media"
+	"homespawn/internal/points"
 	"homespawn/internal/tokenizer"
 	"homespawn/internal/viewer"
 )
@@ -120,6 +121,9 @@ func insertPost(ctx context.Context, tx pgx.Tx, post newPost) (postRow, error) {
 		QuotedPostID: params.QuotedPostID,
 		HasImages:    params.HasImages,
 		CreatedAt:    createdAt,
+	}
+	if err := points.CreditDailyPost(ctx, tx, row.AuthorID); err != nil {
+		return postRow{}, err
 	}
 	if err := enqueuePostNotifications(ctx, tx, row.ID); err != nil {
 		return postRow{}, err

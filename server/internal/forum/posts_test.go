@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"homespawn/internal/auth/authapi"
 	"homespawn/internal/commonapi"
 	"homespawn/internal/forum/forumapi"
 	"homespawn/internal/slice"
@@ -126,4 +127,13 @@ func TestPreviewMarkupReturnsNodesOfStoredPost(t *testing.T) {
 	preview := testserver.DecodeJSON[forumapi.MarkupPreview](t, author.PostJSON(t, "/markup/preview", forumapi.MarkupInput{Body: body}))
 
 	require.Equal(t, author.CreatePost(t, topicID, body).BodyNodes, preview.BodyNodes)
+}
+
+func TestOnlyFirstPostOfDayEarnsPoint(t *testing.T) {
+	t.Parallel()
+	author := testserver.New(t).CreateMember(t)
+
+	author.CreateThread(t, 3)
+
+	require.EqualValues(t, 1, testserver.DecodeJSON[authapi.CurrentUser](t, author.Get(t, "/me")).Points)
 }

@@ -36,6 +36,7 @@ func (h *Handler) ListSections(ctx context.Context, _ forumapi.ListSectionsReque
 			Title:       row.Title,
 			Description: row.Description,
 			Kind:        forumapi.SectionKind(row.Kind),
+			Order:       row.Order,
 			LatestTopic: latestTopics[row.ID],
 		}
 	})

@@ -35,7 +35,7 @@ type AuthenticateFunc func(ctx context.Context, token string) (viewer.Viewer, er
 // Guard enforces the security and limits that the OpenAPI document declares for each operation.
 type Guard struct {
 	config            config.Config
-	policies          map[string]operationPolicy
+	policies          map[string]OperationPolicy
 	authenticateToken AuthenticateFunc
 	addressLimiter    *httprate.RateLimiter
 	writeLimiter      *httprate.RateLimiter
@@ -85,7 +85,7 @@ func (g *Guard) AuthorizeRequest(next http.Handler) http.Handler {
 }
 
 // applyTimeout returns the operation's timeout, and extends the connection's deadlines for a streaming one.
-func applyTimeout(w http.ResponseWriter, policy operationPolicy) time.Duration {
+func applyTimeout(w http.ResponseWriter, policy OperationPolicy) time.Duration {
 	if !policy.IsStreaming {
 		return requestTimeout
 	}
@@ -96,7 +96,7 @@ func applyTimeout(w http.ResponseWriter, policy operationPolicy) time.Duration {
 	return streamingTimeout
 }
 
-func (g *Guard) authorizeViewer(ctx context.Context, authorization string, policy operationPolicy) (sender viewer.Viewer, err error) {
+func (g *Guard) authorizeViewer(ctx context.Context, authorization string, policy OperationPolicy) (sender viewer.Viewer, err error) {
 	if authorization != "" && policy.acceptsToken() {
 		scheme, token, _ := strings.Cut(authorization, " ")
 		if !strings.EqualFold(scheme, "Bearer") {
@@ -116,7 +116,7 @@ func (g *Guard) authorizeViewer(ctx context.Context, authorization string, polic
 	}
 }
 
-func (g *Guard) checkRateLimit(w http.ResponseWriter, r *http.Request, policy operationPolicy) error {
+func (g *Guard) checkRateLimit(w http.ResponseWriter, r *http.Request, policy OperationPolicy) error {
 	sender := viewer.FromContext(r.Context())
 	switch {
 	case r.Method == http.MethodGet || policy.RateLimit == "none":

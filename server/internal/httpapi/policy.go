@@ -15,9 +15,10 @@ import (
 
 type securityRequirement map[string][]string
 
-// operationPolicy holds the keys of an OpenAPI operation that Guard enforces.
-type operationPolicy struct {
-	Security []securityRequirement `yaml:"security"`
+// OperationPolicy holds the keys of an OpenAPI operation that Guard enforces.
+type OperationPolicy struct {
+	OperationID string                `yaml:"operationId"`
+	Security    []securityRequirement `yaml:"security"`
 	// Role is "moderator" or empty.
 	Role string `yaml:"x-role"`
 	// RateLimit is "address", "none", or empty for the per-user limit on writes.
@@ -28,26 +29,26 @@ type operationPolicy struct {
 	IsStreaming bool `yaml:"x-streaming"`
 }
 
-func (p operationPolicy) allowsGuests() bool {
+func (p OperationPolicy) allowsGuests() bool {
 	return slices.ContainsFunc(p.Security, func(requirement securityRequirement) bool { return len(requirement) == 0 })
 }
 
-func (p operationPolicy) acceptsToken() bool {
+func (p OperationPolicy) acceptsToken() bool {
 	return slices.ContainsFunc(p.Security, func(requirement securityRequirement) bool { return len(requirement) > 0 })
 }
 
 // loadPolicies returns the policy of each operation of the embedded OpenAPI document, by route name.
-var loadPolicies = sync.OnceValues(func() (map[string]operationPolicy, error) {
+var loadPolicies = sync.OnceValues(func() (map[string]OperationPolicy, error) {
 	var document struct {
 		Paths map[string]struct {
 			Servers    []any                      `yaml:"servers"` // Written by `redocly join`; not an operation.
-			Operations map[string]operationPolicy `yaml:",inline"`
+			Operations map[string]OperationPolicy `yaml:",inline"`
 		} `yaml:"paths"`
 	}
 	if err := yaml.Unmarshal(api.Document, &document); err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
-	policies := make(map[string]operationPolicy)
+	policies := make(map[string]OperationPolicy)
 	for path, pathItem := range document.Paths {
 		for method, policy := range pathItem.Operations {
 			policies[strings.ToUpper(method)+" "+path] = policy
@@ -55,6 +56,12 @@ var loadPolicies = sync.OnceValues(func() (map[string]operationPolicy, error) {
 	}
 	return policies, nil
 })
+
+// GetPolicy returns the policy of a request that Guard has admitted.
+func GetPolicy(r *http.Request) OperationPolicy {
+	policies, _ := loadPolicies() // NewGuard has reported any error.
+	return policies[GetRouteName(r)]
+}
 
 // GetRouteName returns the method and route pattern of a routed request, such as "GET /topics/{id}".
 func GetRouteName(r *http.Request) string {

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"homespawn/internal/moderation/moderationapi"
 	"homespawn/internal/testserver"
 )
 
@@ -52,5 +53,19 @@ func TestMemberIsRefusedExactlyWhereOperationRequiresRole(t *testing.T) {
 
 		isRefused := response.Status == http.StatusUnauthorized || response.Status == http.StatusForbidden
 		require.Equal(t, requiresRole, isRefused, "status %d", response.Status)
+	})
+}
+
+func TestBannedMemberIsRefusedExactlyWhereOperationReadsToken(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	member := server.CreateMember(t)
+	server.CreateModerator(t).PutJSON(t, "/users/"+member.UserID.String()+"/ban", moderationapi.BanInput{Reason: "Spam"})
+	runForEachOperation(t, func(t *testing.T, method, path string, operation *openapi3.Operation) {
+		readsToken := slices.ContainsFunc(*operation.Security, func(requirement openapi3.SecurityRequirement) bool { return len(requirement) > 0 })
+
+		response := member.SendRequest(t, method, path, "", nil)
+
+		require.Equal(t, readsToken, response.Status == http.StatusUnauthorized, "status %d", response.Status)
 	})
 }

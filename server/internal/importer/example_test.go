@@ -30,15 +30,15 @@ func TestExampleArchiveIsServedByEachFeature(t *testing.T) {
 	oldfox := signInOldfox(t, server)
 	// A variable such as $users is the ID of the row with the legacy ID 1 in that file.
 	for pathTemplate, expectedText := range map[string]string{
-		"/me":                     `"points":120`,
-		"/sections":               "Old Guard",
-		"/topics/$topics":         `"unreadCount":1`,
-		"/users/$users/friends":   "[OG]Šípek",
-		"/users/$users/guestbook": "What a last round!",
-		"/users/$users/medals":    "Champion",
-		"/conversations":          "Already in the car.",
-		"/teams/$teams":           "oldfox",
-		"/matches/$matches":       `"scoreA":16,"scoreB":14`,
+		"/me":                             `"points":120`,
+		"/sections":                       "Old Guard",
+		"/topics/$topics":                 `"unreadCount":1`,
+		"/users/$users/friends":           "[OG]Šípek",
+		"/users/$users/guestbook-entries": "What a last round!",
+		"/users/$users/medals":            "Champion",
+		"/conversations":                  "Already in the car.",
+		"/teams/$teams":                   "oldfox",
+		"/matches/$matches":               `"scoreA":16,"scoreB":14`,
 	} {
 		t.Run(pathTemplate, func(t *testing.T) {
 			response := oldfox.Get(t, os.Expand(pathTemplate, func(fileName string) string { return getImportedID(t, server, fileName, "1").String() }))

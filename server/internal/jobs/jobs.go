@@ -58,6 +58,8 @@ func AddPeriodicJob[T river.JobArgs](registry *Registry, cronExpression string, 
 // NewClient returns a River client that runs the registered jobs once started.
 func (r *Registry) NewClient(pool *pgxpool.Pool, logger *slog.Logger) (*river.Client[pgx.Tx], error) {
 	return river.NewClient(riverpgxv5.New(pool), &river.Config{
+		// The default of 100 ms would limit a process to 10 × maxConcurrentJobs jobs a second.
+		FetchCooldown:        10 * time.Millisecond,
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: rescueDelay,
 		Logger:               logger,

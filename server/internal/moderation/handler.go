@@ -1,4 +1,4 @@
-// Package moderation implements api/moderation.yaml.
+// Package moderation implements reports, the moderators' queue, bans, blocked terms and the audit log.
 package moderation
 
 import (

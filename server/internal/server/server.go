@@ -17,6 +17,7 @@ import (
 	"homespawn/internal/jobs"
 	"homespawn/internal/mail"
 	"homespawn/internal/metrics"
+	"homespawn/internal/moderation"
 	"homespawn/internal/push"
 )
 
@@ -67,13 +68,14 @@ func New(dependencies Dependencies) (*Server, error) {
 	}
 	serverMetrics := metrics.New(dependencies.Pool)
 	router := newRouter(dependencies, serverMetrics)
+	moderationHandler := moderation.New(dependencies.Pool)
 	s := &Server{
 		Handler:       router,
 		Jobs:          jobs.NewRegistry(),
 		Sessions:      sessions,
 		metrics:       serverMetrics,
 		dependencies:  dependencies,
-		guardedRouter: router.With(guard.AuthorizeRequest),
+		guardedRouter: router.With(guard.AuthorizeRequest, moderationHandler.InspectWrites),
 	}
 	s.registerCoreFeatures()
 	s.registerSocialFeatures()
@@ -82,7 +84,7 @@ func New(dependencies Dependencies) (*Server, error) {
 	s.registerCompetitionFeatures()
 	s.registerLibraryFeatures()
 	s.registerContentFeatures()
-	s.registerModerationFeatures()
+	s.registerFeatures(moderationHandler)
 	return s, nil
 }
 

@@ -10,6 +10,8 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
+
+	"homespawn/internal/slice"
 )
 
 const (
@@ -64,6 +66,11 @@ func BuildQuery(query string) string {
 		}
 	}
 	return strings.Join(operands, " & ")
+}
+
+// FoldWords returns the words of text without case and accents, separated by single spaces.
+func FoldWords(text string) string {
+	return strings.Join(slice.Map(splitWords(text), func(word Token) string { return word.Term }), " ")
 }
 
 func splitWords(text string) []Token {

@@ -46,13 +46,15 @@ export function ActionButton({
         {gradient && <GradientFill colors={gradient} />}
         {isLoading && <ActivityIndicator color={colors[tone]} />}
         {icon && !isLoading && <Icon icon={icon} size={isCompact ? 16 : 20} tone={tone} />}
-        <Typography
-          variant={isCompact ? "label" : "bodyBold"}
-          tone={tone}
-          className="shrink text-center"
-        >
-          {label}
-        </Typography>
+        {Boolean(label) && (
+          <Typography
+            variant={isCompact ? "label" : "bodyBold"}
+            tone={tone}
+            className="shrink text-center"
+          >
+            {label}
+          </Typography>
+        )}
       </View>
     </PressableArea>
   );

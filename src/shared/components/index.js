@@ -7,6 +7,7 @@ export { Chip, ChipRow, ChipGroup, SelectChip } from "./ChipGroup";
 export { confirmAction, ConfirmationSheet } from "./ConfirmationSheet";
 export { EmptyPlaceholder } from "./EmptyPlaceholder";
 export { Glow, GlowBackdrop } from "./GlowBackdrop";
+export { GlowTile } from "./GlowTile";
 export { GradientFill } from "./GradientFill";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";

@@ -1,6 +1,6 @@
 -- name: ListSections :many
 -- latest_topic_id is the nil UUID for a section without topics.
-SELECT section.id, section.title, section.description, section.kind,
+SELECT section.id, section.title, section.description, section.kind, section."order",
        coalesce((
            SELECT topic.id FROM visible_topics(@viewer_id::uuid) topic WHERE topic.section_id = section.id
            ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 1

@@ -7,9 +7,12 @@ SET content_type = excluded.content_type, thumbnail_content_type = excluded.thum
 
 -- name: GetVisibleUpload :one
 SELECT * FROM uploads
-WHERE id = @id AND CASE
-    WHEN target_id IS NULL THEN owner_id = @viewer_id::uuid
-    ELSE is_target_visible(@viewer_id::uuid, target_type, target_id)
+WHERE uploads.id = @id AND CASE
+    WHEN uploads.target_id IS NULL THEN owner_id = @viewer_id::uuid
+    WHEN is_target_visible(@viewer_id::uuid, uploads.target_type, uploads.target_id) THEN true
+    -- Moderators also read the uploads of reported and hidden content.
+    ELSE EXISTS (SELECT FROM users WHERE users.id = @viewer_id::uuid AND role = 'moderator')
+        AND EXISTS (SELECT FROM moderation_cases WHERE moderation_cases.target_id = uploads.target_id)
 END;
 
 -- name: DetachOtherUploads :exec

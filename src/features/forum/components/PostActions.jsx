@@ -1,4 +1,5 @@
 import Copy from "lucide-react-native/icons/copy";
+import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Quote from "lucide-react-native/icons/quote";
 import Reply from "lucide-react-native/icons/reply";
@@ -64,6 +65,13 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
       tone: "danger",
       isWrite: true,
       onPress: confirmDeletion,
+    },
+    !isOwnPost && {
+      icon: Flag,
+      label: "Report post",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("Report", { targetType: "post", targetId: post.id }),
     },
   ];
   return (

@@ -1,18 +1,23 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flag from "lucide-react-native/icons/flag";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Share from "lucide-react-native/icons/share";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { ActionSheet, IconButton, ScreenHeader } from "@shared/components";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { useCurrentUser, useIsModerator } from "@shared/session";
 import { invalidateTopic } from "../services/forumCache";
 import { FollowButton } from "./FollowButton";
 
 export function ThreadHeader({ topic }) {
   const menu = useDisclosure();
   const shareLink = useShareLink();
+  const userId = useCurrentUser()?.id;
+  const isModerator = useIsModerator();
   if (!topic) {
     return <ScreenHeader isCompact title="Topic" />;
   }
@@ -28,6 +33,18 @@ export function ThreadHeader({ topic }) {
       icon: MessagesSquare,
       label: `Go to ${topic.sectionTitle}`,
       onPress: () => openScreen("TopicList", { sectionId: topic.sectionId }),
+    },
+    isModerator && {
+      icon: ShieldCheck,
+      label: "Rename, move, pin or lock",
+      onPress: () => openScreen("TopicSettings", { topicId: topic.id }),
+    },
+    topic.author.id !== userId && {
+      icon: Flag,
+      label: "Report topic",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("Report", { targetType: "topic", targetId: topic.id }),
     },
   ];
   return (

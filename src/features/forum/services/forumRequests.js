@@ -6,6 +6,17 @@ export function fetchSections() {
   return fetchJson("/sections");
 }
 
+/** @param {Api.SectionInput} input Without a sectionId it creates a section. */
+export function saveSection(sectionId, input, idempotencyKey) {
+  return sectionId
+    ? sendJson("PUT", `/sections/${sectionId}`, input)
+    : sendJson("POST", "/sections", input, idempotencyKey);
+}
+
+export function deleteSection(sectionId) {
+  return sendJson("DELETE", `/sections/${sectionId}`);
+}
+
 /** @returns {Promise<Api.TopicPage>} */
 export function fetchTopicPage({ sectionId, filter, after }) {
   return fetchJson("/topics", { sectionId, filter, after });
@@ -22,6 +33,11 @@ export function fetchTopic(topicId) {
  */
 export function createTopic(input, idempotencyKey) {
   return sendJson("POST", "/topics", input, idempotencyKey);
+}
+
+/** @param {Api.TopicSettingsInput} input */
+export function updateTopic(topicId, input) {
+  return sendJson("PUT", `/topics/${topicId}`, input);
 }
 
 export function setReadPosition(topicId, postNumber) {

@@ -1,0 +1,69 @@
+package moderation
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/jackc/pgx/v5"
+
+	"homespawn/internal/apierror"
+	"homespawn/internal/database"
+	"homespawn/internal/markup"
+	"homespawn/internal/moderation/moderationapi"
+	"homespawn/internal/moderation/moderationdb"
+	"homespawn/internal/slice"
+	"homespawn/internal/tokenizer"
+)
+
+const maxTermLength = 100
+
+// checkedFieldNames are the request fields whose text other members read.
+var checkedFieldNames = []string{"title", "body", "name", "tag", "description", "bio", "game", "note"}
+
+// GetBlockedTerms returns all blocked terms.
+func (h *Handler) GetBlockedTerms(ctx context.Context, _ moderationapi.GetBlockedTermsRequestObject) (moderationapi.GetBlockedTermsResponseObject, error) {
+	terms, err := moderationdb.New(h.pool).ListBlockedTerms(ctx)
+	return moderationapi.GetBlockedTerms200JSONResponse{Terms: terms}, err
+}
+
+// UpdateBlockedTerms takes changes rather than a list, so that two moderators do not overwrite each other.
+func (h *Handler) UpdateBlockedTerms(ctx context.Context, request moderationapi.UpdateBlockedTermsRequestObject) (moderationapi.UpdateBlockedTermsResponseObject, error) {
+	addedTerms := slice.Map(request.Body.AddedTerms, markup.CollapseWhitespace)
+	for _, term := range addedTerms {
+		if tokenizer.FoldWords(term) == "" || utf8.RuneCountInString(term) > maxTermLength {
+			return nil, apierror.NewRuleViolation("invalid_term", fmt.Sprintf("“%.30s” must have a letter or digit, and at most %d characters", term, maxTermLength))
+		}
+	}
+	return moderationapi.UpdateBlockedTerms204Response{}, pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error {
+		queries := moderationdb.New(tx)
+		if err := queries.DeleteBlockedTerms(ctx, slice.Map(request.Body.RemovedTerms, tokenizer.FoldWords)); err != nil {
+			return fmt.Errorf("delete blocked terms: %w", err)
+		}
+		return queries.CreateBlockedTerms(ctx, moderationdb.CreateBlockedTermsParams{TermKeys: slice.Map(addedTerms, tokenizer.FoldWords), Terms: addedTerms})
+	})
+}
+
+// checkBlockedTerms returns a 422 when a checked field has a blocked term as whole words.
+func (h *Handler) checkBlockedTerms(ctx context.Context, fields map[string]any) error {
+	var texts []string
+	for fieldName, value := range fields {
+		// encoding/json also ignores the case of field names.
+		isChecked := slices.ContainsFunc(checkedFieldNames, func(name string) bool { return strings.EqualFold(name, fieldName) })
+		if text, isText := value.(string); isText && isChecked {
+			// The source has link addresses and quotes; the plain text joins a word that tags split.
+			texts = append(texts, text, markup.Parse(text).PlainText())
+		}
+	}
+	if len(texts) == 0 {
+		return nil
+	}
+	foldedTexts := slice.Map(slices.Compact(texts), tokenizer.FoldWords)
+	term, err := moderationdb.New(h.pool).FindBlockedTerm(ctx, " "+strings.Join(foldedTexts, " / ")+" ")
+	if err != nil {
+		return database.ReplaceNoRows(err, nil)
+	}
+	return apierror.NewRuleViolation("blocked_term", fmt.Sprintf("“%s” isn’t allowed here. Remove it and try again", term))
+}

@@ -1,0 +1,62 @@
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import { View } from "react-native";
+import {
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  Typography,
+  UserAvatar,
+} from "@shared/components";
+import { formatDateTime, joinDetails } from "@shared/format";
+import { useAuditLog } from "../hooks/useModerationQueries";
+
+const EMPTY_STATE = {
+  icon: ScrollText,
+  title: "Nothing logged yet",
+  message: "Every change that a moderator makes is listed here.",
+};
+
+/** Turns an API name such as "createSection" into "Create section". */
+function formatIdentifier(identifier) {
+  return (
+    identifier.charAt(0).toUpperCase() + identifier.slice(1).replace(/[A-Z]/g, " $&").toLowerCase()
+  );
+}
+
+export function AuditLogScreen() {
+  const entriesQuery = useAuditLog();
+  return (
+    <Screen glow="red" header={<ScreenHeader title="Audit log" />}>
+      <QueryBoundary query={entriesQuery}>
+        <PaginatedList
+          query={entriesQuery}
+          emptyState={EMPTY_STATE}
+          renderItem={({ item }) => <AuditRow entry={item} />}
+        />
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function AuditRow({ entry }) {
+  return (
+    <View className="flex-row gap-3 border-b border-borderSubtle px-4 py-3.5">
+      <UserAvatar user={entry.moderator} size={32} />
+      <View className="flex-1 gap-0.5">
+        <Typography variant="bodyBold">{formatIdentifier(entry.operationId)}</Typography>
+        <Typography variant="metadata" tone="textAccent" className="mb-1">
+          {joinDetails(entry.moderator.username, formatDateTime(entry.createdAt))}
+        </Typography>
+        {Object.entries(entry.details).map(([name, value]) => (
+          <Typography key={name} variant="footnote" tone="textSecondary">
+            {formatIdentifier(name)}: {value}
+          </Typography>
+        ))}
+        <Typography selectable variant="metadata" tone="textMuted">
+          {entry.path}
+        </Typography>
+      </View>
+    </View>
+  );
+}
