@@ -17,11 +17,6 @@ JOIN users ON users.id <> posts.author_id AND users.joined_at < posts.created_at
 JOIN seed.reaction_kinds ON position = 1 + length(body) % 4 + seed.pick_number(username || post_number, 2)
 WHERE seed.pick_number(username || length(body), 3) = 0;
 
-UPDATE posts SET reaction_counts = ARRAY(
-    SELECT (SELECT count(*) FROM reactions WHERE post_id = posts.id AND reactions.kind = kinds.kind)
-    FROM seed.reaction_kinds kinds ORDER BY position
-);
-
 -- Users have read the old topics, and the recent ones up to their own last post.
 INSERT INTO topic_reads (user_id, topic_id, last_read_post_number)
 SELECT users.id, topics.id, last_post_number FROM users, topics WHERE last_post_at < now() - interval '1 year';

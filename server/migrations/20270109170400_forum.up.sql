@@ -38,8 +38,6 @@ CREATE TABLE posts (
     body text NOT NULL,
     quoted_post_id uuid REFERENCES posts,
     has_images boolean NOT NULL DEFAULT false,
-    -- One count per reaction kind, in the order of the reactions.kind constraint.
-    reaction_counts integer[] NOT NULL DEFAULT '{0,0,0,0,0,0,0}',
     hidden boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now(),
     edited_at timestamptz,
@@ -54,7 +52,7 @@ CREATE TABLE reactions (
     user_id uuid NOT NULL REFERENCES users,
     kind text NOT NULL CHECK (kind IN ('thumb', 'laugh', 'fire', 'heart', 'gg', 'wow', 'sad')),
     created_at timestamptz NOT NULL DEFAULT now(),
-    PRIMARY KEY (post_id, user_id)
+    PRIMARY KEY (post_id, user_id) INCLUDE (kind)
 );
 
 CREATE TABLE topic_reads (
@@ -101,18 +99,43 @@ LANGUAGE sql STABLE AS $$
       AND author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
 $$;
 
+-- For a statement that has already checked the topic. It includes the placeholder of a deleted first post.
+CREATE FUNCTION visible_topic_posts(viewer_id uuid) RETURNS SETOF posts
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM posts
+    WHERE NOT hidden AND (deleted_at IS NULL OR post_number = 1)
+      AND author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
+$$;
+
 -- The rows of a thread: visible_posts, plus the placeholder of a deleted first post.
 CREATE FUNCTION visible_thread_posts(viewer_id uuid) RETURNS SETOF posts
 LANGUAGE sql STABLE AS $$
-    SELECT post.* FROM posts post
-    JOIN visible_topics(viewer_id) topic ON topic.id = post.topic_id
-    WHERE NOT post.hidden AND (post.deleted_at IS NULL OR post.post_number = 1)
-      AND post.author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
+    SELECT post.* FROM visible_topic_posts(viewer_id) post JOIN visible_topics(viewer_id) topic ON topic.id = post.topic_id
 $$;
 
 CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts
 LANGUAGE sql STABLE AS $$
     SELECT * FROM visible_thread_posts(viewer_id) WHERE deleted_at IS NULL
+$$;
+
+CREATE VIEW topic_listings AS
+SELECT id, section_id, author_id, title, locked, pinned, post_count, reply_count, last_post_number, last_post_at, created_at,
+       ''::text AS section_title, false::boolean AS is_followed, NULL::integer[] AS unread_post_numbers
+FROM topics WHERE false; -- The view only names the row type of visible_topic_listings.
+
+-- visible_topics with the viewer's own state. The subqueries run only for the rows of a page.
+-- unread_post_numbers is NULL for an unopened topic, and holds at most 100 numbers.
+CREATE FUNCTION visible_topic_listings(viewer_id uuid) RETURNS SETOF topic_listings
+LANGUAGE sql STABLE AS $$
+    SELECT id, section_id, author_id, title, locked, pinned, post_count, reply_count, last_post_number, last_post_at, created_at,
+           (SELECT title FROM forum_sections WHERE id = topic.section_id),
+           (SELECT true FROM topic_follows WHERE user_id = viewer_id AND topic_id = topic.id) IS NOT NULL,
+           (SELECT CASE WHEN last_read_post_number >= topic.last_post_number THEN '{}' ELSE ARRAY(
+                SELECT post_number FROM visible_topic_posts(viewer_id) post
+                WHERE post.topic_id = topic.id AND post_number > last_read_post_number ORDER BY post_number LIMIT 100
+            ) END
+            FROM topic_reads WHERE user_id = viewer_id AND topic_id = topic.id)
+    FROM visible_topics(viewer_id) topic
 $$;
 
 INSERT INTO target_types VALUES ('topic', 'visible_topics'), ('post', 'visible_posts');

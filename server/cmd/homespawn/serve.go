@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
@@ -17,6 +18,10 @@ import (
 	"homespawn/internal/push"
 	"homespawn/internal/server"
 )
+
+// The ballast raises the heap size at which the garbage collector starts. It is never written, so it takes no
+// physical memory. A higher GOGC would do the same, but would also multiply the memory of images and sockets.
+const heapBallastBytes = 32 << 20
 
 func init() {
 	rootCommand.AddCommand(&cobra.Command{
@@ -32,6 +37,8 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	heapBallast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(heapBallast)
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	slog.SetDefault(logger)
 

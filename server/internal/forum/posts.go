@@ -114,6 +114,10 @@ func buildPosts(ctx context.Context, db database.Executor, rows []postRow) ([]fo
 	}
 	return slice.Map(rows, func(row postRow) forumapi.Post {
 		document := markup.Parse(row.Body)
+		var ownReaction *string
+		if row.OwnReaction != "" {
+			ownReaction = new(row.OwnReaction)
+		}
 		return forumapi.Post{
 			ID:           row.ID,
 			TopicID:      row.TopicID,
@@ -123,8 +127,8 @@ func buildPosts(ctx context.Context, db database.Executor, rows []postRow) ([]fo
 			BodyNodes:    document.Nodes,
 			PlainText:    document.PlainText(),
 			Images:       images.GetImages(row.ID),
-			Reactions:    buildReactionCounts(row.ReactionCounts),
-			OwnReaction:  row.OwnReaction,
+			Reactions:    buildReactionCounts(row.ReactionKinds),
+			OwnReaction:  ownReaction,
 			QuotedPostID: row.QuotedPostID,
 			CreatedAt:    row.CreatedAt,
 			EditedAt:     row.EditedAt,

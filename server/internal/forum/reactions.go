@@ -3,10 +3,8 @@ package forum
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"homespawn/internal/database"
 	"homespawn/internal/forum/forumapi"
@@ -17,7 +15,7 @@ import (
 	"homespawn/internal/viewer"
 )
 
-// reactionKinds gives the kind of each element of posts.reaction_counts. Stored rows depend on its order.
+// reactionKinds is the order of the counts in a response.
 var reactionKinds = []string{"thumb", "laugh", "fire", "heart", "gg", "wow", "sad"}
 
 // SetReaction replaces the viewer's reaction to a post.
@@ -60,33 +58,23 @@ func (h *Handler) ListReactions(ctx context.Context, request forumapi.ListReacti
 
 // replaceReaction removes the viewer's reaction and, unless kind is nil, adds one of kind.
 func (h *Handler) replaceReaction(ctx context.Context, postID uuid.UUID, kind *string) (forumapi.ReactionState, error) {
-	userID := viewer.GetUserID(ctx)
-	counts, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) ([]int32, error) {
-		queries := forumdb.New(tx)
-		counts, err := queries.LockReactionCounts(ctx, forumdb.LockReactionCountsParams{PostID: postID, ViewerID: userID})
-		if err != nil {
-			return nil, database.ReplaceNoRows(err, errPostNotFound)
-		}
-		deletedKinds, err := queries.DeleteReaction(ctx, forumdb.DeleteReactionParams{PostID: postID, UserID: userID})
-		if err != nil {
-			return nil, fmt.Errorf("delete reaction to post %s: %w", postID, err)
-		}
-		for _, deletedKind := range deletedKinds {
-			counts[slices.Index(reactionKinds, deletedKind)]--
-		}
-		if kind != nil {
-			counts[slices.Index(reactionKinds, *kind)]++
-		}
-		return counts, queries.SaveReaction(ctx, forumdb.SaveReactionParams{PostID: postID, UserID: userID, Kind: kind, ReactionCounts: counts})
-	})
-	return forumapi.ReactionState{Reactions: buildReactionCounts(counts), OwnReaction: kind}, err
+	kinds, err := forumdb.New(h.pool).ReplaceReaction(ctx, forumdb.ReplaceReactionParams{ViewerID: viewer.GetUserID(ctx), PostID: postID, Kind: kind})
+	if kind != nil {
+		kinds = append(kinds, *kind)
+	}
+	return forumapi.ReactionState{Reactions: buildReactionCounts(kinds), OwnReaction: kind}, database.ReplaceNoRows(err, errPostNotFound)
 }
 
-func buildReactionCounts(counts []int32) []forumapi.ReactionCount {
+// buildReactionCounts takes the kind of each reaction to one post.
+func buildReactionCounts(kinds []string) []forumapi.ReactionCount {
+	countsByKind := map[string]int32{}
+	for _, kind := range kinds {
+		countsByKind[kind]++
+	}
 	reactions := []forumapi.ReactionCount{}
-	for index, count := range counts {
-		if count > 0 {
-			reactions = append(reactions, forumapi.ReactionCount{Kind: forumapi.ReactionKind(reactionKinds[index]), Count: count})
+	for _, kind := range reactionKinds {
+		if count := countsByKind[kind]; count > 0 {
+			reactions = append(reactions, forumapi.ReactionCount{Kind: forumapi.ReactionKind(kind), Count: count})
 		}
 	}
 	return reactions

@@ -1,21 +1,16 @@
 package forum
 
 import (
+	"cmp"
 	"context"
 	"fmt"
-
-	"github.com/google/uuid"
 
 	"homespawn/internal/database"
 	"homespawn/internal/forum/forumapi"
 	"homespawn/internal/forum/forumdb"
 	"homespawn/internal/pagination"
-	"homespawn/internal/slice"
 	"homespawn/internal/viewer"
 )
-
-// topicKey is the row of every statement in queries/topic_lists.sql.
-type topicKey = forumdb.ListTopicKeysRow
 
 // ListTopics returns one page of topics, most recently active first.
 func (h *Handler) ListTopics(ctx context.Context, request forumapi.ListTopicsRequestObject) (forumapi.ListTopicsResponseObject, error) {
@@ -23,49 +18,47 @@ func (h *Handler) ListTopics(ctx context.Context, request forumapi.ListTopicsReq
 	if err != nil {
 		return nil, err
 	}
-	keys, err := listTopicKeys(ctx, h.pool, request.Params, cursor)
+	rows, err := listTopicRows(ctx, h.pool, request.Params, cursor)
 	if err != nil {
-		return nil, fmt.Errorf("list topic keys: %w", err)
+		return nil, fmt.Errorf("list topics: %w", err)
 	}
-	if len(keys) == 0 && request.Params.SectionID != nil {
+	if len(rows) == 0 && request.Params.SectionID != nil {
 		if err := requireSection(ctx, h.pool, *request.Params.SectionID); err != nil {
 			return nil, err
 		}
 	}
-	keys, nextCursor := pagination.TrimPage(keys, func(key topicKey) pagination.TimeCursor {
-		return pagination.TimeCursor{Time: key.LastPostAt, ID: key.ID}
+	rows, nextCursor := pagination.TrimPage(rows, func(row forumdb.TopicListing) pagination.TimeCursor {
+		return pagination.TimeCursor{Time: row.LastPostAt, ID: row.ID}
 	})
-	topics, err := LoadTopics(ctx, h.pool, slice.Map(keys, getTopicID))
+	topics, err := buildTopics(ctx, h.pool, rows)
 	return forumapi.ListTopics200JSONResponse{Items: topics, NextCursor: nextCursor}, err
 }
 
-// ListActiveTopics returns the topicCount most recently active topics. topicCount is at most pagination.PageSize.
-func ListActiveTopics(ctx context.Context, db database.Executor, topicCount int) ([]forumapi.Topic, error) {
-	keys, err := listTopicKeys(ctx, db, forumapi.ListTopicsParams{}, pagination.NewestFirst)
+// ListActiveTopics returns the four most recently active topics.
+func ListActiveTopics(ctx context.Context, db database.Executor) ([]forumapi.Topic, error) {
+	rows, err := forumdb.New(db).ListActiveTopics(ctx, viewer.GetUserID(ctx))
 	if err != nil {
-		return nil, fmt.Errorf("list active topic keys: %w", err)
+		return nil, fmt.Errorf("list active topics: %w", err)
 	}
-	return LoadTopics(ctx, db, slice.Map(keys[:min(topicCount, len(keys))], getTopicID))
+	return buildTopics(ctx, db, rows)
 }
 
-func listTopicKeys(ctx context.Context, db database.Executor, params forumapi.ListTopicsParams, cursor pagination.TimeCursor) ([]topicKey, error) {
+func listTopicRows(ctx context.Context, db database.Executor, params forumapi.ListTopicsParams, cursor pagination.TimeCursor) ([]forumdb.TopicListing, error) {
 	queries, viewerID := forumdb.New(db), viewer.GetUserID(ctx)
-	switch {
-	case params.Filter != nil && *params.Filter != forumapi.TopicFilterAll:
-		rows, err := queries.ListFilteredTopicKeys(ctx, forumdb.ListFilteredTopicKeysParams{
-			ViewerID: viewerID, SectionID: params.SectionID, FilterName: string(*params.Filter), AfterTime: cursor.Time, AfterID: cursor.ID,
+	switch filter := *cmp.Or(params.Filter, new(forumapi.TopicFilterAll)); {
+	case filter == forumapi.TopicFilterUnread:
+		return queries.ListUnreadTopics(ctx, forumdb.ListUnreadTopicsParams{
+			ViewerID: viewerID, SectionID: params.SectionID, AfterTime: cursor.Time, AfterID: cursor.ID,
 		})
-		return slice.Map(rows, func(row forumdb.ListFilteredTopicKeysRow) topicKey { return topicKey(row) }), err
+	case filter != forumapi.TopicFilterAll:
+		return queries.ListFilteredTopics(ctx, forumdb.ListFilteredTopicsParams{
+			ViewerID: viewerID, SectionID: params.SectionID, FilterName: string(filter), AfterTime: cursor.Time, AfterID: cursor.ID,
+		})
 	case params.SectionID != nil:
-		rows, err := queries.ListSectionTopicKeys(ctx, forumdb.ListSectionTopicKeysParams{
+		return queries.ListSectionTopics(ctx, forumdb.ListSectionTopicsParams{
 			ViewerID: viewerID, SectionID: *params.SectionID, AfterTime: cursor.Time, AfterID: cursor.ID,
 		})
-		return slice.Map(rows, func(row forumdb.ListSectionTopicKeysRow) topicKey { return topicKey(row) }), err
 	default:
-		return queries.ListTopicKeys(ctx, forumdb.ListTopicKeysParams{ViewerID: viewerID, AfterTime: cursor.Time, AfterID: cursor.ID})
+		return queries.ListTopics(ctx, forumdb.ListTopicsParams{ViewerID: viewerID, AfterTime: cursor.Time, AfterID: cursor.ID})
 	}
-}
-
-func getTopicID(key topicKey) uuid.UUID {
-	return key.ID
 }

@@ -71,16 +71,20 @@ func insertTopic(ctx context.Context, tx pgx.Tx, topicID uuid.UUID, input foruma
 
 // LoadTopics returns those of topicIDs that the viewer may read, most recently active first.
 func LoadTopics(ctx context.Context, db database.Executor, topicIDs []uuid.UUID) ([]forumapi.Topic, error) {
-	reader := viewer.FromContext(ctx)
-	rows, err := forumdb.New(db).ListTopicsByID(ctx, forumdb.ListTopicsByIDParams{ViewerID: reader.UserID, TopicIds: topicIDs})
+	rows, err := forumdb.New(db).ListTopicsByID(ctx, forumdb.ListTopicsByIDParams{ViewerID: viewer.GetUserID(ctx), TopicIds: topicIDs})
 	if err != nil {
 		return nil, fmt.Errorf("list %d topics by ID: %w", len(topicIDs), err)
 	}
-	authors, err := user.LoadSummaries(ctx, db, slice.Map(rows, func(row forumdb.ListTopicsByIDRow) uuid.UUID { return row.AuthorID }))
+	return buildTopics(ctx, db, rows)
+}
+
+func buildTopics(ctx context.Context, db database.Executor, rows []forumdb.TopicListing) ([]forumapi.Topic, error) {
+	reader := viewer.FromContext(ctx)
+	authors, err := user.LoadSummaries(ctx, db, slice.Map(rows, func(row forumdb.TopicListing) uuid.UUID { return row.AuthorID }))
 	if err != nil {
 		return nil, err
 	}
-	return slice.Map(rows, func(row forumdb.ListTopicsByIDRow) forumapi.Topic { return buildTopic(row, authors, reader) }), nil
+	return slice.Map(rows, func(row forumdb.TopicListing) forumapi.Topic { return buildTopic(row, authors, reader) }), nil
 }
 
 func loadTopic(ctx context.Context, db database.Executor, topicID uuid.UUID) (forumapi.Topic, error) {
@@ -94,7 +98,7 @@ func loadTopic(ctx context.Context, db database.Executor, topicID uuid.UUID) (fo
 	return topics[0], nil
 }
 
-func buildTopic(row forumdb.ListTopicsByIDRow, authors user.Summaries, reader viewer.Viewer) forumapi.Topic {
+func buildTopic(row forumdb.TopicListing, authors user.Summaries, reader viewer.Viewer) forumapi.Topic {
 	return forumapi.Topic{
 		ID:                    row.ID,
 		SectionID:             row.SectionID,
@@ -108,16 +112,16 @@ func buildTopic(row forumdb.ListTopicsByIDRow, authors user.Summaries, reader vi
 		CreatedAt:             row.CreatedAt,
 		Locked:                row.Locked,
 		Pinned:                row.Pinned,
-		IsNew:                 !reader.IsGuest() && row.LastReadPostNumber == nil,
+		IsNew:                 !reader.IsGuest() && row.UnreadPostNumbers == nil,
 		IsFollowed:            row.IsFollowed,
 		UnreadCount:           int32(len(row.UnreadPostNumbers)),
 		FirstUnreadPostNumber: getFirstUnreadPostNumber(row),
 	}
 }
 
-func getFirstUnreadPostNumber(row forumdb.ListTopicsByIDRow) int32 {
+func getFirstUnreadPostNumber(row forumdb.TopicListing) int32 {
 	switch {
-	case row.LastReadPostNumber == nil:
+	case row.UnreadPostNumbers == nil:
 		return 1
 	case len(row.UnreadPostNumbers) == 0:
 		return row.LastPostNumber

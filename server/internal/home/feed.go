@@ -7,10 +7,8 @@ import (
 	"homespawn/internal/home/homeapi"
 )
 
-const activeTopicCount = 5
-
 // GetHomeFeed returns every section of the Home screen.
 func (h *Handler) GetHomeFeed(ctx context.Context, _ homeapi.GetHomeFeedRequestObject) (homeapi.GetHomeFeedResponseObject, error) {
-	activeTopics, err := forum.ListActiveTopics(ctx, h.pool, activeTopicCount)
+	activeTopics, err := forum.ListActiveTopics(ctx, h.pool)
 	return homeapi.GetHomeFeed200JSONResponse{ActiveTopics: activeTopics}, err
 }

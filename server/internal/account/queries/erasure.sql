@@ -7,7 +7,7 @@ ORDER BY id FOR NO KEY UPDATE;
 -- name: ErasePosts :exec
 WITH erased AS (
     UPDATE posts
-    SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL, reaction_counts = DEFAULT,
+    SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL,
         edited_at = NULL, deleted_at = now()
     WHERE author_id = @user_id AND topic_id = ANY (@topic_ids::uuid[]) AND deleted_at IS NULL
     RETURNING id

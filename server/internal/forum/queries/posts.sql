@@ -1,24 +1,33 @@
 -- name: ListPostsAfter :many
 SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post.quoted_post_id, post.has_images,
-       post.reaction_counts, post.created_at, post.edited_at, post.deleted_at, reaction.kind AS own_reaction
+       post.created_at, post.edited_at, post.deleted_at, reaction.kinds::text[] AS reaction_kinds, reaction.own_kind::text AS own_reaction
 FROM visible_thread_posts(@viewer_id::uuid) post
-LEFT JOIN reactions reaction ON reaction.post_id = post.id AND reaction.user_id = @viewer_id::uuid
+CROSS JOIN LATERAL (
+    SELECT array_agg(kind) AS kinds, coalesce(max(kind) FILTER (WHERE user_id = @viewer_id::uuid), '') AS own_kind
+    FROM reactions WHERE post_id = post.id
+) reaction
 WHERE post.topic_id = @topic_id::uuid AND post.post_number > @post_number::integer
 ORDER BY post.post_number LIMIT 21;
 
 -- name: ListPostsBefore :many
 SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post.quoted_post_id, post.has_images,
-       post.reaction_counts, post.created_at, post.edited_at, post.deleted_at, reaction.kind AS own_reaction
+       post.created_at, post.edited_at, post.deleted_at, reaction.kinds::text[] AS reaction_kinds, reaction.own_kind::text AS own_reaction
 FROM visible_thread_posts(@viewer_id::uuid) post
-LEFT JOIN reactions reaction ON reaction.post_id = post.id AND reaction.user_id = @viewer_id::uuid
+CROSS JOIN LATERAL (
+    SELECT array_agg(kind) AS kinds, coalesce(max(kind) FILTER (WHERE user_id = @viewer_id::uuid), '') AS own_kind
+    FROM reactions WHERE post_id = post.id
+) reaction
 WHERE post.topic_id = @topic_id::uuid AND post.post_number < @post_number::integer
 ORDER BY post.post_number DESC LIMIT 21;
 
 -- name: GetPost :one
 SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post.quoted_post_id, post.has_images,
-       post.reaction_counts, post.created_at, post.edited_at, post.deleted_at, reaction.kind AS own_reaction
+       post.created_at, post.edited_at, post.deleted_at, reaction.kinds::text[] AS reaction_kinds, reaction.own_kind::text AS own_reaction
 FROM visible_posts(@viewer_id::uuid) post
-LEFT JOIN reactions reaction ON reaction.post_id = post.id AND reaction.user_id = @viewer_id::uuid
+CROSS JOIN LATERAL (
+    SELECT array_agg(kind) AS kinds, coalesce(max(kind) FILTER (WHERE user_id = @viewer_id::uuid), '') AS own_kind
+    FROM reactions WHERE post_id = post.id
+) reaction
 WHERE post.id = @post_id::uuid;
 
 -- name: CreatePost :one
@@ -40,6 +49,5 @@ WHERE id = @id AND deleted_at IS NULL;
 -- name: ErasePost :exec
 WITH deleted_reactions AS (DELETE FROM reactions WHERE post_id = @id)
 UPDATE posts
-SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL, reaction_counts = DEFAULT,
-    edited_at = NULL, deleted_at = now()
+SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL, edited_at = NULL, deleted_at = now()
 WHERE posts.id = @id;

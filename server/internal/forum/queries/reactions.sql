@@ -1,19 +1,18 @@
--- name: LockReactionCounts :one
-SELECT reaction_counts FROM posts
-WHERE posts.id = @post_id::uuid AND posts.deleted_at IS NULL
-  AND EXISTS (SELECT FROM visible_posts(@viewer_id::uuid) post WHERE post.id = @post_id::uuid)
-FOR NO KEY UPDATE;
-
--- name: DeleteReaction :many
-DELETE FROM reactions WHERE post_id = @post_id AND user_id = @user_id RETURNING kind;
-
--- name: SaveReaction :exec
--- Stores the post's new counts, and the user's reaction unless kind is NULL.
-WITH inserted_reaction AS (
+-- name: ReplaceReaction :one
+-- Sets the viewer's reaction, or removes it when kind is NULL. It returns the other users' reactions.
+WITH post AS (
+    SELECT visible.id FROM visible_posts(@viewer_id::uuid) visible WHERE visible.id = @post_id::uuid
+), deleted AS (
+    DELETE FROM reactions
+    WHERE reactions.post_id = @post_id::uuid AND reactions.user_id = @viewer_id::uuid AND sqlc.narg(kind)::text IS NULL
+), upserted AS (
     INSERT INTO reactions (post_id, user_id, kind)
-    SELECT @post_id::uuid, @user_id::uuid, sqlc.narg(kind)::text WHERE sqlc.narg(kind)::text IS NOT NULL
+    SELECT post.id, @viewer_id::uuid, sqlc.narg(kind)::text FROM post WHERE sqlc.narg(kind)::text IS NOT NULL
+    ON CONFLICT (post_id, user_id) DO UPDATE SET kind = excluded.kind, created_at = now()
 )
-UPDATE posts SET reaction_counts = @reaction_counts WHERE id = @post_id::uuid;
+SELECT ARRAY(
+    SELECT other.kind FROM reactions other WHERE other.post_id = post.id AND other.user_id <> @viewer_id::uuid
+)::text[] AS other_kinds FROM post;
 
 -- name: ListReactions :many
 SELECT reactions.user_id, kind, reactions.created_at FROM reactions
