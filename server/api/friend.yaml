@@ -30,7 +30,12 @@ paths:
       operationId: sendFriendRequest
       summary: Asks a user to be friends, or accepts when that user has already asked.
       security: [{ bearerAuth: [] }]
-      parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/PathID"
+        - name: adId
+          in: query
+          description: An ad of that user, which the request shows.
+          schema: { type: string, format: uuid }
       responses:
         "200":
           description: The relationship afterwards.
@@ -135,6 +140,7 @@ components:
         id: { type: string, format: uuid, description: The user's ID. }
         user: { $ref: "./common.yaml#/components/schemas/UserSummary" }
         status: { $ref: "#/components/schemas/RelationshipStatus" }
+        adId: { type: string, format: uuid, description: The marketplace ad that a request is about. }
     RelatedUserPage:
       type: object
       required: [items, nextCursor]

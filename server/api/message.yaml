@@ -171,6 +171,7 @@ components:
         recipientId: { type: string, format: uuid }
         body: { type: string, description: Markup as in a post. May be empty when imageId is set. }
         imageId: { type: string, format: uuid }
+        adId: { type: string, format: uuid, description: The marketplace ad that the message is about. }
     Message:
       type: object
       required: [id, messageNumber, isOwn, bodyNodes, plainText, images, createdAt]
@@ -181,6 +182,7 @@ components:
         bodyNodes: { type: array, items: { $ref: "./common.yaml#/components/schemas/MarkupNode" } }
         plainText: { type: string }
         images: { type: array, maxItems: 1, items: { $ref: "./common.yaml#/components/schemas/Image" } }
+        adId: { type: string, format: uuid }
         idempotencyKey: { type: string, description: "For the sender only, who matches it to a pending message." }
         createdAt: { type: string, format: date-time }
     SnippetPart:

@@ -6,6 +6,8 @@ info:
 tags:
   - name: account_other
     x-displayName: other
+  - name: article_other
+    x-displayName: other
   - name: auth_other
     x-displayName: other
   - name: comment_other
@@ -20,7 +22,11 @@ tags:
     x-displayName: other
   - name: health_other
     x-displayName: other
+  - name: help_other
+    x-displayName: other
   - name: home_other
+    x-displayName: other
+  - name: marketplace_other
     x-displayName: other
   - name: medal_other
     x-displayName: other
@@ -39,6 +45,8 @@ tags:
   - name: profile_other
     x-displayName: other
   - name: realtime_other
+    x-displayName: other
+  - name: search_other
     x-displayName: other
   - name: shop_other
     x-displayName: other
@@ -275,6 +283,186 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - account_other
+  /articles:
+    servers: []
+    get:
+      operationId: listArticles
+      summary: Lists the published articles of a kind, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ArticleKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - name: category
+          in: query
+          schema:
+            type: string
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArticlePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+    post:
+      operationId: createArticle
+      summary: Creates a draft or a published article.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArticleInput'
+      responses:
+        '201':
+          description: The article.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+  /articles/{id}:
+    servers: []
+    get:
+      operationId: getArticle
+      summary: Returns an article. Only moderators can read a draft.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The article.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+    put:
+      operationId: updateArticle
+      summary: Replaces an article, which also publishes or withdraws it.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: revision
+          in: query
+          required: true
+          description: The revision that the edit is based on. Any but the current one is refused.
+          schema:
+            type: integer
+            format: int32
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArticleInput'
+      responses:
+        '200':
+          description: The article.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+    delete:
+      operationId: deleteArticle
+      summary: Deletes an article.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The article is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+  /article-drafts:
+    servers: []
+    get:
+      operationId: listArticleDrafts
+      summary: Lists the unpublished articles of a kind, newest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ArticleKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArticlePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
+  /article-categories:
+    servers: []
+    get:
+      operationId: listArticleCategories
+      summary: Lists the 20 most used categories among the newest 500 published articles of a kind.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ArticleKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+      responses:
+        '200':
+          description: The categories.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArticleCategoryList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - article_other
   /auth/login:
     servers: []
     post:
@@ -1893,6 +2081,12 @@ paths:
         - bearerAuth: []
       parameters:
         - $ref: '#/components/parameters/PathID'
+        - name: adId
+          in: query
+          description: An ad of that user, which the request shows.
+          schema:
+            type: string
+            format: uuid
       responses:
         '200':
           description: The relationship afterwards.
@@ -2203,6 +2397,202 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - health_other
+  /faqs:
+    servers: []
+    get:
+      operationId: listFaqs
+      summary: Lists the frequently asked questions by position.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FaqPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+    post:
+      operationId: createFaq
+      summary: Adds a question and its answer.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FaqInput'
+      responses:
+        '201':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Faq'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+  /faqs/{id}:
+    servers: []
+    get:
+      operationId: getFaq
+      summary: Returns a question and its answer.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Faq'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+    put:
+      operationId: updateFaq
+      summary: Replaces a question and its answer.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FaqInput'
+      responses:
+        '200':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Faq'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+    delete:
+      operationId: deleteFaq
+      summary: Deletes a question and its answer.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The entry is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+  /contact-messages:
+    servers: []
+    get:
+      operationId: listContactMessages
+      summary: Lists the contact messages of a status, newest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - name: status
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ContactMessageStatus'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactMessagePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+    post:
+      operationId: sendContactMessage
+      summary: Stores a message for the moderators, and mails it where mail is configured.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactMessageInput'
+      responses:
+        '204':
+          description: The message is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+  /contact-messages/{id}:
+    servers: []
+    delete:
+      operationId: deleteContactMessage
+      summary: Deletes a contact message.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The message is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
+  /contact-messages/{id}/status:
+    servers: []
+    put:
+      operationId: setContactMessageStatus
+      summary: Resolves or reopens a contact message.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactMessageStatusInput'
+      responses:
+        '204':
+          description: The status is stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - help_other
   /home:
     servers: []
     get:
@@ -2222,6 +2612,142 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - home_other
+  /ads:
+    servers: []
+    get:
+      operationId: listAds
+      summary: Lists ads, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: filter
+          in: query
+          schema:
+            $ref: '#/components/schemas/AdFilter'
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
+    post:
+      operationId: createAd
+      summary: Publishes an ad.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdInput'
+      responses:
+        '201':
+          description: The ad.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
+  /ads/{id}:
+    servers: []
+    get:
+      operationId: getAd
+      summary: Returns an ad.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The ad.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
+    put:
+      operationId: updateAd
+      summary: Replaces the content of the viewer's own ad.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdInput'
+      responses:
+        '200':
+          description: The ad.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
+    delete:
+      operationId: deleteAd
+      summary: Deletes the viewer's own ad.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The ad is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
+  /ads/{id}/status:
+    servers: []
+    put:
+      operationId: setAdStatus
+      summary: Marks the viewer's own ad as sold, or as for sale again.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdStatusInput'
+      responses:
+        '200':
+          description: The ad.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ad'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - marketplace_other
   /medals:
     servers: []
     get:
@@ -3358,6 +3884,61 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - realtime_other
+  /search:
+    servers: []
+    get:
+      operationId: searchContent
+      summary: Finds the rows of one type that have every word of a query. Users come by name, the rest newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: type
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/SearchType'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 2
+            maxLength: 100
+        - name: authorId
+          in: query
+          description: Applies to every type but users.
+          schema:
+            type: string
+            format: uuid
+        - name: sectionId
+          in: query
+          description: Applies to topics and posts.
+          schema:
+            type: string
+            format: uuid
+        - name: year
+          in: query
+          description: A UTC year. Applies to every type but users.
+          schema:
+            type: integer
+            format: int32
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=1970,max=9000
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResultPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - search_other
   /shop/items:
     servers: []
     get:
@@ -3867,6 +4448,138 @@ components:
           type: string
         user:
           $ref: '#/components/schemas/CurrentUser'
+    ArticleKind:
+      type: string
+      enum:
+        - news
+        - review
+        - guide
+    ArticleSummary:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - summary
+        - category
+        - isPublished
+        - listedAt
+        - readingMinutes
+        - commentCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ArticleKind'
+        title:
+          type: string
+        summary:
+          type: string
+        category:
+          type: string
+        score:
+          type: integer
+          format: int32
+          description: A review's score out of 100.
+        cover:
+          $ref: '#/components/schemas/Image'
+        isPublished:
+          type: boolean
+        listedAt:
+          type: string
+          format: date-time
+          description: The time of the first publication, or of the creation before that.
+        readingMinutes:
+          type: integer
+          format: int32
+        commentCount:
+          type: integer
+          format: int32
+    Article:
+      allOf:
+        - $ref: '#/components/schemas/ArticleSummary'
+        - type: object
+          required:
+            - author
+            - body
+            - bodyNodes
+            - revision
+          properties:
+            author:
+              $ref: '#/components/schemas/UserSummary'
+            body:
+              type: string
+            bodyNodes:
+              type: array
+              items:
+                $ref: '#/components/schemas/MarkupNode'
+            revision:
+              type: integer
+              format: int32
+    ArticleInput:
+      type: object
+      required:
+        - kind
+        - title
+        - summary
+        - category
+        - body
+        - isPublished
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/ArticleKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        summary:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=300
+        category:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=30
+        body:
+          type: string
+          maxLength: 20000
+        score:
+          type: integer
+          format: int32
+          description: For reviews only. A published review must have one.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=100
+        coverId:
+          type: string
+          format: uuid
+        isPublished:
+          type: boolean
+    ArticleCategoryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            type: string
+    ArticlePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleSummary'
+        nextCursor:
+          type: string
+          nullable: true
     SignInInput:
       type: object
       required:
@@ -5498,6 +6211,10 @@ components:
           $ref: '#/components/schemas/UserSummary'
         status:
           $ref: '#/components/schemas/RelationshipStatus'
+        adId:
+          type: string
+          format: uuid
+          description: The marketplace ad that a request is about.
     RelatedUserPage:
       type: object
       required:
@@ -5581,6 +6298,138 @@ components:
       properties:
         isHidden:
           type: boolean
+    Faq:
+      type: object
+      required:
+        - id
+        - title
+        - body
+        - bodyNodes
+        - position
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          description: The question.
+        body:
+          type: string
+          description: The answer's markup.
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        position:
+          type: integer
+          format: int32
+    FaqInput:
+      type: object
+      required:
+        - title
+        - body
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        body:
+          type: string
+          maxLength: 20000
+        position:
+          type: integer
+          format: int32
+          description: The entry's number in the list. Without it, a new entry comes last and an existing one stays.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=1,max=1000
+    FaqPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Faq'
+        nextCursor:
+          type: string
+          nullable: true
+    ContactMessageStatus:
+      type: string
+      enum:
+        - open
+        - resolved
+    ContactMessage:
+      type: object
+      required:
+        - id
+        - email
+        - subject
+        - message
+        - status
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        sender:
+          $ref: '#/components/schemas/UserSummary'
+        email:
+          type: string
+          description: The unverified address that the sender gave for the answer.
+        subject:
+          type: string
+        message:
+          type: string
+          description: Plain text.
+        status:
+          $ref: '#/components/schemas/ContactMessageStatus'
+        createdAt:
+          type: string
+          format: date-time
+    ContactMessageInput:
+      type: object
+      required:
+        - email
+        - subject
+        - message
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=254
+        subject:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        message:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=20000
+    ContactMessageStatusInput:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          allOf:
+            - $ref: '#/components/schemas/ContactMessageStatus'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+    ContactMessagePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactMessage'
+        nextCursor:
+          type: string
+          nullable: true
     HomeFeed:
       type: object
       required:
@@ -5590,6 +6439,113 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    AdStatus:
+      type: string
+      enum:
+        - active
+        - sold
+    AdFilter:
+      type: string
+      description: The default is active. The filter mine selects the viewer's ads of either status.
+      enum:
+        - active
+        - sold
+        - mine
+    Ad:
+      type: object
+      required:
+        - id
+        - seller
+        - title
+        - body
+        - bodyNodes
+        - price
+        - currency
+        - status
+        - photos
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/UserSummary'
+        title:
+          type: string
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        price:
+          type: string
+          description: An exact decimal with two fraction digits.
+          example: '49.90'
+        currency:
+          type: string
+          description: An ISO 4217 code.
+        status:
+          $ref: '#/components/schemas/AdStatus'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        createdAt:
+          type: string
+          format: date-time
+    AdInput:
+      type: object
+      required:
+        - title
+        - body
+        - price
+        - currency
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        body:
+          type: string
+          maxLength: 20000
+        price:
+          type: string
+          description: Up to nine digits, and up to two more after a point.
+          example: '49.90'
+        currency:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: iso4217
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+    AdStatusInput:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          allOf:
+            - $ref: '#/components/schemas/AdStatus'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+    AdPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ad'
+        nextCursor:
+          type: string
+          nullable: true
     Medal:
       type: object
       required:
@@ -5782,6 +6738,10 @@ components:
         imageId:
           type: string
           format: uuid
+        adId:
+          type: string
+          format: uuid
+          description: The marketplace ad that the message is about.
     Message:
       type: object
       required:
@@ -5812,6 +6772,9 @@ components:
           maxItems: 1
           items:
             $ref: '#/components/schemas/Image'
+        adId:
+          type: string
+          format: uuid
         idempotencyKey:
           type: string
           description: For the sender only, who matches it to a pending message.
@@ -6760,6 +7723,88 @@ components:
           type: object
           additionalProperties: true
           description: docs/realtime.md lists each type's fields.
+    SearchType:
+      type: string
+      enum:
+        - topics
+        - posts
+        - users
+        - news
+        - ads
+    SearchResult:
+      type: object
+      required:
+        - id
+        - title
+        - snippet
+        - titleParts
+        - snippetParts
+        - user
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          description: For a post its topic's title, and for a user the username.
+        snippet:
+          type: string
+          description: A plain-text excerpt. A topic's is from its first post; a user's is empty.
+        titleParts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SnippetPart'
+        snippetParts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SnippetPart'
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        createdAt:
+          type: string
+          format: date-time
+          description: For news the time of publication, and for a user that of joining.
+        category:
+          type: string
+          description: The section title of a topic or post, or the category of news.
+        topicId:
+          type: string
+          format: uuid
+          description: Posts only.
+        postNumber:
+          type: integer
+          format: int32
+          description: Posts only.
+        replyCount:
+          type: integer
+          format: int32
+          description: Topics only.
+        thumbnailUrl:
+          type: string
+          description: News and ads only.
+        price:
+          type: string
+          description: Ads only.
+        currency:
+          type: string
+          description: Ads only.
+        isSold:
+          type: boolean
+          description: Ads only.
+    SearchResultPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        nextCursor:
+          type: string
+          nullable: true
     ShopItemKind:
       type: string
       description: An item of kind other is a profile cover.

@@ -1,4 +1,4 @@
-// Package article implements api/article.yaml.
+// Package article implements news, reviews and guides.
 package article
 
 import (

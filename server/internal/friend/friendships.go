@@ -17,12 +17,18 @@ import (
 
 var (
 	errRequestRefused  = apierror.NewForbidden("friend_request_refused", "You can’t send a friend request to this member")
+	errAdNotFound      = apierror.NewNotFound("ad_not_found", "This ad is no longer available")
 	errRequestNotFound = apierror.NewNotFound("friend_request_not_found", "This friend request was withdrawn")
 )
 
 // SendFriendRequest asks a user to be friends, or accepts when that user has already asked.
 func (h *Handler) SendFriendRequest(ctx context.Context, request friendapi.SendFriendRequestRequestObject) (friendapi.SendFriendRequestResponseObject, error) {
-	status, err := h.updateRelationship(ctx, request.ID, sendRequest)
+	status, err := h.updateRelationship(ctx, request.ID, func(ctx context.Context, tx pgx.Tx, current relationship) error {
+		if err := sendRequest(ctx, tx, current); err != nil || request.Params.AdID == nil {
+			return err
+		}
+		return attachAd(ctx, tx, current.pair, *request.Params.AdID)
+	})
 	return friendapi.SendFriendRequest200JSONResponse{Status: status}, err
 }
 
@@ -51,6 +57,19 @@ func sendRequest(ctx context.Context, tx pgx.Tx, current relationship) error {
 		return fmt.Errorf("create friend request to user %s: %w", current.pair.UserID, err)
 	}
 	return notifyOtherUser(ctx, tx, current.pair, notificationapi.NotificationTypeFriend)
+}
+
+// attachAd shows the other user's ad adID on the pending request of pair. It leaves a friendship unchanged.
+func attachAd(ctx context.Context, tx pgx.Tx, pair userPair, adID uuid.UUID) error {
+	queries := frienddb.New(tx)
+	isSeller, err := queries.IsSellerOfAd(ctx, frienddb.IsSellerOfAdParams{ViewerID: pair.ViewerID, UserID: pair.UserID, AdID: adID})
+	if err != nil {
+		return fmt.Errorf("check seller of ad %s: %w", adID, err)
+	}
+	if !isSeller {
+		return errAdNotFound
+	}
+	return queries.SetFriendRequestAd(ctx, frienddb.SetFriendRequestAdParams{ViewerID: pair.ViewerID, UserID: pair.UserID, AdID: adID})
 }
 
 func acceptRequest(ctx context.Context, tx pgx.Tx, current relationship) error {

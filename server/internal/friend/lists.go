@@ -61,7 +61,7 @@ func (h *Handler) ListFriendRequests(ctx context.Context, request friendapi.List
 		return pagination.TimeCursor{Time: row.CreatedAt, ID: row.ID}
 	})
 	items, err := h.addUserSummaries(ctx, slice.Map(rows, func(row frienddb.ListFriendRequestsRow) friendapi.RelatedUser {
-		return friendapi.RelatedUser{ID: row.ID, Status: friendapi.RelationshipStatus(row.Status)}
+		return friendapi.RelatedUser{ID: row.ID, Status: friendapi.RelationshipStatus(row.Status), AdID: row.AdID}
 	}))
 	return friendapi.ListFriendRequests200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }

@@ -1,4 +1,4 @@
-// Package marketplace implements api/marketplace.yaml.
+// Package marketplace implements users' ads.
 package marketplace
 
 import (

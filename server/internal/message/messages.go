@@ -79,6 +79,7 @@ func buildMessages(ctx context.Context, db database.Executor, rows []messageRow)
 			BodyNodes:     document.Nodes,
 			PlainText:     document.PlainText(),
 			Images:        images.GetImages(row.ID),
+			AdID:          row.AdID,
 			CreatedAt:     row.CreatedAt,
 		}
 		if message.IsOwn {

@@ -23,6 +23,7 @@ import (
 
 var (
 	errNotFriends   = apierror.NewForbidden("not_friends", "You can only message your friends")
+	errAdNotFound   = apierror.NewNotFound("ad_not_found", "The attached ad is no longer available")
 	errEmptyMessage = apierror.NewInvalidField("body", "body_empty", "Message is empty")
 )
 
@@ -68,11 +69,15 @@ func parseMessageBody(input messageapi.MessageInput) (markup.Document, error) {
 
 func insertMessage(ctx context.Context, tx pgx.Tx, request messageapi.SendMessageRequestObject, document markup.Document) (messageRow, error) {
 	input := request.Body
+	if err := requireAd(ctx, tx, input.AdID); err != nil {
+		return messageRow{}, err
+	}
 	row := messageRow{
 		ID:             database.GenerateID(),
 		SenderID:       viewer.GetUserID(ctx),
 		Body:           input.Body,
 		HasImage:       input.ImageID != nil,
+		AdID:           input.AdID,
 		IdempotencyKey: request.Params.IdempotencyKey,
 	}
 	created, err := messagedb.New(tx).CreateMessage(ctx, messagedb.CreateMessageParams{
@@ -82,6 +87,7 @@ func insertMessage(ctx context.Context, tx pgx.Tx, request messageapi.SendMessag
 		RecipientID:       input.RecipientID,
 		Body:              row.Body,
 		HasImage:          row.HasImage,
+		AdID:              row.AdID,
 		IdempotencyKey:    row.IdempotencyKey,
 		SearchTerms:       tokenizer.ListIndexTerms(document.PlainText()),
 	})
@@ -90,6 +96,17 @@ func insertMessage(ctx context.Context, tx pgx.Tx, request messageapi.SendMessag
 	}
 	row.MessageNumber, row.CreatedAt = created.MessageNumber, created.CreatedAt
 	return row, media.AttachUploads(ctx, tx, visibility.Target{Type: "message", ID: row.ID}, media.CollectIDs(input.ImageID))
+}
+
+func requireAd(ctx context.Context, tx pgx.Tx, adID *uuid.UUID) error {
+	if adID == nil {
+		return nil
+	}
+	err := visibility.RequireTarget(ctx, tx, visibility.Target{Type: "ad", ID: *adID})
+	if errors.Is(err, visibility.ErrTargetNotFound) {
+		return errAdNotFound
+	}
+	return err
 }
 
 // storeNotification targets the sender, so each message replaces the conversation's earlier notification.

@@ -1,4 +1,4 @@
-// Package search implements api/search.yaml.
+// Package search finds topics, posts, users, news and ads by their words.
 package search
 
 import (

@@ -12,7 +12,7 @@ func (s *Server) registerContentFeatures() {
 	s.registerFeatures(
 		article.New(pool),
 		marketplace.New(pool),
-		help.New(pool),
+		help.New(pool, s.dependencies.MailSender, s.dependencies.Config.ContactEmail),
 		search.New(pool),
 	)
 }

@@ -32,7 +32,25 @@ func BuildSnippet(text, query string) []SnippetPart {
 		_, byteCount := utf8.DecodeRuneInString(text[endIndex:])
 		endIndex += byteCount
 	}
+	return buildParts(text, matches, startIndex, endIndex)
+}
 
+// HighlightMatches is BuildSnippet for a text that is shown whole, such as a title.
+func HighlightMatches(text, query string) []SnippetPart {
+	return buildParts(text, findMatches(text, query), 0, len(text))
+}
+
+// JoinParts returns the plain text of parts.
+func JoinParts(parts []SnippetPart) string {
+	var builder strings.Builder
+	for _, part := range parts {
+		builder.WriteString(part.Text)
+	}
+	return builder.String()
+}
+
+// buildParts splits text[startIndex:endIndex] at matches, with an ellipsis on each side where text continues.
+func buildParts(text string, matches []Token, startIndex, endIndex int) []SnippetPart {
 	parts := []SnippetPart{}
 	if startIndex > 0 {
 		parts = append(parts, SnippetPart{Text: ellipsis})

@@ -7,7 +7,7 @@ ORDER BY friend.username_key
 LIMIT 21;
 
 -- name: ListFriendRequests :many
-SELECT other.id, friendship.created_at, get_relationship_status(@viewer_id::uuid, other.id)::text AS status
+SELECT other.id, friendship.created_at, get_relationship_status(@viewer_id::uuid, other.id)::text AS status, friendship.ad_id
 FROM user_friendships friendship
 JOIN visible_users(@viewer_id::uuid) other ON other.id = friendship.friend_id
 WHERE friendship.user_id = @viewer_id::uuid AND friendship.status = 'pending'

@@ -11,8 +11,15 @@ FROM visible_users(@viewer_id::uuid) other WHERE other.id = @user_id::uuid;
 INSERT INTO friendships (user_a, user_b, requester_id, status)
 VALUES (least(@viewer_id::uuid, @user_id::uuid), greatest(@viewer_id::uuid, @user_id::uuid), @viewer_id::uuid, 'pending');
 
+-- name: IsSellerOfAd :one
+SELECT EXISTS (SELECT FROM visible_ads(@viewer_id::uuid) ad WHERE ad.seller_id = @user_id::uuid AND ad.id = @ad_id::uuid);
+
+-- name: SetFriendRequestAd :exec
+UPDATE friendships SET ad_id = @ad_id::uuid
+WHERE user_a = least(@viewer_id::uuid, @user_id::uuid) AND user_b = greatest(@viewer_id::uuid, @user_id::uuid) AND status = 'pending';
+
 -- name: AcceptFriendRequest :exec
-UPDATE friendships SET status = 'accepted', created_at = now()
+UPDATE friendships SET status = 'accepted', ad_id = NULL, created_at = now()
 WHERE user_a = least(@viewer_id::uuid, @user_id::uuid) AND user_b = greatest(@viewer_id::uuid, @user_id::uuid);
 
 -- name: DeleteFriendship :exec

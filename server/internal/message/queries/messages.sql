@@ -12,9 +12,9 @@ WITH conversation AS (
     ON CONFLICT (user_a, user_b) DO UPDATE SET last_message_number = conversations.last_message_number + 1
     RETURNING id, last_message_number
 ), message AS (
-    INSERT INTO messages (id, conversation_id, message_number, sender_id, recipient_id, body, has_image, idempotency_key, search_vector)
+    INSERT INTO messages (id, conversation_id, message_number, sender_id, recipient_id, body, has_image, ad_id, idempotency_key, search_vector)
     SELECT @id::uuid, conversation.id, conversation.last_message_number, @sender_id::uuid, @recipient_id::uuid,
-           @body::text, @has_image::boolean, sqlc.narg(idempotency_key)::text, array_to_tsvector(@search_terms::text[])
+           @body::text, @has_image::boolean, sqlc.narg(ad_id)::uuid, sqlc.narg(idempotency_key)::text, array_to_tsvector(@search_terms::text[])
     FROM conversation
     RETURNING conversation_id, message_number, sender_id, recipient_id, created_at
 ), member AS (
@@ -29,7 +29,7 @@ WITH conversation AS (
 SELECT message.message_number, message.created_at FROM message;
 
 -- name: ListMessages :many
-SELECT message.id, message.message_number, message.sender_id, message.body, message.has_image, message.idempotency_key, message.created_at
+SELECT message.id, message.message_number, message.sender_id, message.body, message.has_image, message.ad_id, message.idempotency_key, message.created_at
 FROM visible_messages(@viewer_id::uuid) message
 WHERE message.conversation_id = (
         SELECT member.conversation_id FROM conversation_members member
@@ -39,7 +39,7 @@ ORDER BY message.message_number
 LIMIT 21;
 
 -- name: GetMessage :one
-SELECT message.id, message.message_number, message.sender_id, message.body, message.has_image, message.idempotency_key, message.created_at
+SELECT message.id, message.message_number, message.sender_id, message.body, message.has_image, message.ad_id, message.idempotency_key, message.created_at
 FROM visible_messages(@viewer_id::uuid) message WHERE message.id = @id::uuid;
 
 -- name: SearchMessages :many
