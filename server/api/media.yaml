@@ -19,6 +19,42 @@ paths:
           description: The image. It is deleted unless a write attaches it within 30 days.
           content: { application/json: { schema: { $ref: "./common.yaml#/components/schemas/Image" } } }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /uploads/videos:
+    post:
+      operationId: uploadVideo
+      summary: Stores an MP4 video of up to 2 GiB, unchanged.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      x-streaming: true
+      x-max-body-bytes: 2148532224
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+      responses:
+        "201":
+          description: The file. It is deleted unless a write attaches it within 30 days.
+          content: { application/json: { schema: { $ref: "#/components/schemas/StoredFile" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /uploads/files:
+    post:
+      operationId: uploadFile
+      summary: Stores a demo or a download of up to 2 GiB, unchanged.
+      security: [{ bearerAuth: [] }]
+      x-role: moderator
+      x-streaming: true
+      x-max-body-bytes: 2148532224
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+      responses:
+        "201":
+          description: The file. It is deleted unless a write attaches it within 30 days.
+          content: { application/json: { schema: { $ref: "#/components/schemas/StoredFile" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
   /media/{id}:
     get:
       operationId: downloadFile
@@ -42,3 +78,14 @@ paths:
         "200": { description: The thumbnail's bytes. }
         "304": { description: The cached copy is current. }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+components:
+  schemas:
+    StoredFile:
+      type: object
+      description: An upload that is not an image.
+      required: [id, url, name, byteCount]
+      properties:
+        id: { type: string, format: uuid }
+        url: { type: string }
+        name: { type: string }
+        byteCount: { type: integer, format: int64 }

@@ -10,6 +10,8 @@ tags:
     x-displayName: other
   - name: auth_other
     x-displayName: other
+  - name: catalog_other
+    x-displayName: other
   - name: comment_other
     x-displayName: other
   - name: esport_other
@@ -17,6 +19,8 @@ tags:
   - name: forum_other
     x-displayName: other
   - name: friend_other
+    x-displayName: other
+  - name: gallery_other
     x-displayName: other
   - name: guestbook_other
     x-displayName: other
@@ -570,6 +574,327 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - auth_other
+  /downloads:
+    servers: []
+    get:
+      operationId: listDownloads
+      summary: Lists the downloads.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, from the latest release.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    post:
+      operationId: createDownload
+      summary: Adds a download.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DownloadInput'
+      responses:
+        '201':
+          description: The download.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Download'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+  /downloads/{id}:
+    servers: []
+    get:
+      operationId: getDownload
+      summary: Returns a download.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The download.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Download'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    put:
+      operationId: updateDownload
+      summary: Replaces a download's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DownloadInput'
+      responses:
+        '200':
+          description: The download.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Download'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    delete:
+      operationId: deleteDownload
+      summary: Deletes a download.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The download is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+  /game-servers:
+    servers: []
+    get:
+      operationId: listGameServers
+      summary: Lists the game servers with their last known status.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, in the order of adding.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GameServerPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    post:
+      operationId: createGameServer
+      summary: Adds a game server.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameServerInput'
+      responses:
+        '201':
+          description: The game server.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GameServer'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+  /game-servers/{id}:
+    servers: []
+    get:
+      operationId: getGameServer
+      summary: Returns a game server.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The game server.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GameServer'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    put:
+      operationId: updateGameServer
+      summary: Replaces a game server's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameServerInput'
+      responses:
+        '200':
+          description: The game server.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GameServer'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    delete:
+      operationId: deleteGameServer
+      summary: Deletes a game server.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The game server is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+  /book-chapters:
+    servers: []
+    get:
+      operationId: listBookChapters
+      summary: Lists the Book's chapters without their text.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, in reading order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookChapterPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    post:
+      operationId: createBookChapter
+      summary: Adds a chapter.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookChapterInput'
+      responses:
+        '201':
+          description: The chapter.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookChapter'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+  /book-chapters/{id}:
+    servers: []
+    get:
+      operationId: getBookChapter
+      summary: Returns a chapter.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The chapter.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookChapter'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    put:
+      operationId: updateBookChapter
+      summary: Replaces a chapter's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookChapterInput'
+      responses:
+        '200':
+          description: The chapter.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookChapter'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
+    delete:
+      operationId: deleteBookChapter
+      summary: Deletes a chapter.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The chapter is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - catalog_other
   /comments:
     servers: []
     get:
@@ -2241,6 +2566,758 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - friend_other
+  /galleries:
+    servers: []
+    get:
+      operationId: listGalleries
+      summary: Lists the galleries of one kind.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/GalleryKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GalleryPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    post:
+      operationId: createGallery
+      summary: Adds a gallery.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GalleryInput'
+      responses:
+        '201':
+          description: The gallery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gallery'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /galleries/{id}:
+    servers: []
+    get:
+      operationId: getGallery
+      summary: Returns a gallery.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The gallery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gallery'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    put:
+      operationId: updateGallery
+      summary: Replaces a gallery's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GalleryInput'
+      responses:
+        '200':
+          description: The gallery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gallery'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    delete:
+      operationId: deleteGallery
+      summary: Deletes a gallery with its photos.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The gallery is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /galleries/{id}/photos:
+    servers: []
+    get:
+      operationId: listGalleryPhotos
+      summary: Lists a gallery's photos.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, in the order of adding.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    post:
+      operationId: createPhotos
+      summary: Adds uploaded images to a gallery.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoBatchInput'
+      responses:
+        '201':
+          description: The gallery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gallery'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /photos/{id}:
+    servers: []
+    get:
+      operationId: getPhoto
+      summary: Returns a photo with its gallery and its neighbours there.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The photo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoDetail'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    put:
+      operationId: updatePhoto
+      summary: Replaces a photo's caption and year.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoInput'
+      responses:
+        '200':
+          description: The photo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoDetail'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    delete:
+      operationId: deletePhoto
+      summary: Deletes a photo with its tags and its days as the picture of the day.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The photo is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /picture-of-day:
+    servers: []
+    get:
+      operationId: getCurrentPictureOfDay
+      summary: Returns the picture of the current UTC day, or else the latest earlier one.
+      security:
+        - {}
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The picture, if there is one.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentPictureOfDay'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /picture-schedule:
+    servers: []
+    get:
+      operationId: listPictureSchedule
+      summary: Lists the past and scheduled pictures of the day.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, from the latest date.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PictureOfDayPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /picture-schedule/{date}:
+    servers: []
+    put:
+      operationId: schedulePictureOfDay
+      summary: Sets the picture of a UTC day that has no other.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - name: date
+          in: path
+          required: true
+          schema:
+            type: string
+            format: date
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PictureOfDayInput'
+      responses:
+        '204':
+          description: The photo is scheduled.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    delete:
+      operationId: unschedulePictureOfDay
+      summary: Removes the picture of a day.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - name: date
+          in: path
+          required: true
+          schema:
+            type: string
+            format: date
+      responses:
+        '204':
+          description: The day has no picture.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /memories/counts:
+    servers: []
+    get:
+      operationId: getMemoryCounts
+      summary: Counts the memory photos and the demos.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/MemoryYear'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoryCounts'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /memories/photos:
+    servers: []
+    get:
+      operationId: listMemoryPhotos
+      summary: Lists the photos from 2002 to 2005 in galleries of kind memories.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/MemoryYear'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /memory-videos:
+    servers: []
+    get:
+      operationId: listMemoryVideos
+      summary: Lists the videos.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/MemoryYear'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, from the latest addition.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoryVideoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    post:
+      operationId: createMemoryVideo
+      summary: Adds a video.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemoryVideoInput'
+      responses:
+        '201':
+          description: The video.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoryVideo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /memory-videos/{id}:
+    servers: []
+    get:
+      operationId: getMemoryVideo
+      summary: Returns a video.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The video.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoryVideo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    put:
+      operationId: updateMemoryVideo
+      summary: Replaces a video's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemoryVideoInput'
+      responses:
+        '200':
+          description: The video.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemoryVideo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    delete:
+      operationId: deleteMemoryVideo
+      summary: Deletes a video.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The video is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /demos:
+    servers: []
+    get:
+      operationId: listDemos
+      summary: Lists the demos.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/MemoryYear'
+        - name: q
+          in: query
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,min=2,max=100
+        - name: sort
+          in: query
+          description: The default is date.
+          schema:
+            $ref: '#/components/schemas/DemoSort'
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        - name: isDescending
+          in: query
+          schema:
+            type: boolean
+          x-go-type-skip-optional-pointer: true
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DemoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    post:
+      operationId: createDemo
+      summary: Adds a demo.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DemoInput'
+      responses:
+        '201':
+          description: The demo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Demo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /demos/{id}:
+    servers: []
+    get:
+      operationId: getDemo
+      summary: Returns a demo.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The demo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Demo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    put:
+      operationId: updateDemo
+      summary: Replaces a demo's fields.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DemoInput'
+      responses:
+        '200':
+          description: The demo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Demo'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    delete:
+      operationId: deleteDemo
+      summary: Deletes a demo.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The demo is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /users/{id}/photos:
+    servers: []
+    get:
+      operationId: listUserPhotos
+      summary: Lists the photos in which a user has confirmed a tag.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /users/{id}/demos:
+    servers: []
+    get:
+      operationId: listUserDemos
+      summary: Lists the demos in which a user has confirmed a tag.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DemoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /user-tags:
+    servers: []
+    get:
+      operationId: listUserTags
+      summary: Lists the confirmed tags of a photo or demo, and the suggestions that the viewer made or received.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: targetId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserTagPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+    post:
+      operationId: createUserTag
+      summary: Suggests that a user is in a photo or demo. A tag of the viewer is confirmed at once.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserTagInput'
+      responses:
+        '201':
+          description: The tag.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserTag'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /user-tags/{id}:
+    servers: []
+    delete:
+      operationId: deleteUserTag
+      summary: Declines or removes a tag of the viewer, or withdraws the viewer's open suggestion.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The tag is removed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /user-tags/{id}/confirmation:
+    servers: []
+    put:
+      operationId: confirmUserTag
+      summary: Confirms a suggested tag of the viewer.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The tag is confirmed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /user-tags/{id}/removal:
+    servers: []
+    put:
+      operationId: removeUserTag
+      summary: Removes a wrong tag. Nobody can add it again.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The tag is removed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
+  /tag-suggestions:
+    servers: []
+    get:
+      operationId: listTagSuggestions
+      summary: Lists the suggestions that wait for the viewer's answer.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagSuggestionPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
   /users/{id}/guestbook-entries:
     servers: []
     get:
@@ -2935,6 +4012,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Image'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - media_other
+  /uploads/videos:
+    servers: []
+    post:
+      operationId: uploadVideo
+      summary: Stores an MP4 video of up to 2 GiB, unchanged.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      x-streaming: true
+      x-max-body-bytes: 2148532224
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The file. It is deleted unless a write attaches it within 30 days.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoredFile'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - media_other
+  /uploads/files:
+    servers: []
+    post:
+      operationId: uploadFile
+      summary: Stores a demo or a download of up to 2 GiB, unchanged.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      x-streaming: true
+      x-max-body-bytes: 2148532224
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The file. It is deleted unless a write attaches it within 30 days.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoredFile'
         default:
           $ref: '#/components/responses/ErrorResponse'
       tags:
@@ -4097,6 +5240,13 @@ components:
       schema:
         type: integer
         format: int32
+    MemoryYear:
+      name: year
+      in: query
+      description: Absent for all years.
+      schema:
+        type: integer
+        format: int32
   responses:
     ErrorResponse:
       description: The request failed.
@@ -4630,6 +5780,256 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Download:
+      type: object
+      required:
+        - id
+        - title
+        - version
+        - body
+        - bodyNodes
+        - url
+        - releasedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        version:
+          type: string
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        url:
+          type: string
+          description: The address of the file or the external link.
+        file:
+          $ref: '#/components/schemas/StoredFile'
+        releasedAt:
+          type: string
+          format: date-time
+    DownloadPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Download'
+        nextCursor:
+          type: string
+          nullable: true
+    DownloadInput:
+      type: object
+      description: Exactly one of fileId and url is required.
+      required:
+        - title
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        version:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=30
+        body:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        fileId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=2000
+    GameServerStatus:
+      type: string
+      enum:
+        - unknown
+        - online
+        - offline
+    GameServer:
+      type: object
+      required:
+        - id
+        - title
+        - description
+        - address
+        - status
+        - game
+        - mapName
+        - playerCount
+        - maxPlayerCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        address:
+          type: string
+        status:
+          $ref: '#/components/schemas/GameServerStatus'
+        game:
+          type: string
+        mapName:
+          type: string
+        mapArtworkUrl:
+          type: string
+        playerCount:
+          type: integer
+          format: int32
+        maxPlayerCount:
+          type: integer
+          format: int32
+        checkedAt:
+          type: string
+          format: date-time
+    GameServerPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameServer'
+        nextCursor:
+          type: string
+          nullable: true
+    GameServerInput:
+      type: object
+      required:
+        - title
+        - address
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        description:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=300
+        address:
+          type: string
+          description: A host with an optional port. The default is 27015.
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=300
+    BookChapterSummary:
+      type: object
+      required:
+        - id
+        - position
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        position:
+          type: integer
+          format: int32
+        title:
+          type: string
+    BookChapterPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookChapterSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    BookChapter:
+      type: object
+      required:
+        - id
+        - position
+        - title
+        - body
+        - bodyNodes
+        - revision
+      properties:
+        id:
+          type: string
+          format: uuid
+        position:
+          type: integer
+          format: int32
+        title:
+          type: string
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        revision:
+          type: integer
+          format: int32
+        previous:
+          $ref: '#/components/schemas/BookChapterSummary'
+        next:
+          $ref: '#/components/schemas/BookChapterSummary'
+    BookChapterInput:
+      type: object
+      required:
+        - title
+        - body
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        body:
+          type: string
+        position:
+          type: integer
+          format: int32
+          description: The chapter number. Without it a new chapter is the last and an existing one stays.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,min=1
+        revision:
+          type: integer
+          format: int32
+          description: An update is refused unless it names the current value.
+          x-go-type-skip-optional-pointer: true
+    StoredFile:
+      type: object
+      description: An upload that is not an image.
+      required:
+        - id
+        - url
+        - name
+        - byteCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        name:
+          type: string
+        byteCount:
+          type: integer
+          format: int64
     Comment:
       type: object
       required:
@@ -6238,6 +7638,488 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/UserSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    GalleryKind:
+      type: string
+      enum:
+        - gallery
+        - memories
+        - memoriam
+    Gallery:
+      type: object
+      description: An album. One of kind memoriam is a memorial page, whose cover is the portrait.
+      required:
+        - id
+        - kind
+        - title
+        - subtitle
+        - body
+        - bodyNodes
+        - previewUrls
+        - photoCount
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/GalleryKind'
+        title:
+          type: string
+        subtitle:
+          type: string
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        coverId:
+          type: string
+          format: uuid
+        coverUrl:
+          type: string
+        previewUrls:
+          type: array
+          items:
+            type: string
+          description: Thumbnails of the first three photos.
+        photoCount:
+          type: integer
+          format: int32
+        createdAt:
+          type: string
+          format: date-time
+    GalleryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Gallery'
+        nextCursor:
+          type: string
+          nullable: true
+    GalleryInput:
+      type: object
+      description: An update cannot change the gallery's kind.
+      required:
+        - kind
+        - title
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/GalleryKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        subtitle:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=150
+        body:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        coverId:
+          type: string
+          format: uuid
+    Photo:
+      type: object
+      required:
+        - id
+        - galleryId
+        - image
+        - year
+        - caption
+      properties:
+        id:
+          type: string
+          format: uuid
+        galleryId:
+          type: string
+          format: uuid
+        image:
+          $ref: '#/components/schemas/Image'
+        year:
+          type: integer
+          format: int32
+        caption:
+          type: string
+    PhotoPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        nextCursor:
+          type: string
+          nullable: true
+    PhotoDetail:
+      type: object
+      required:
+        - photo
+        - galleryTitle
+        - galleryKind
+      properties:
+        photo:
+          $ref: '#/components/schemas/Photo'
+        galleryTitle:
+          type: string
+        galleryKind:
+          $ref: '#/components/schemas/GalleryKind'
+        previousId:
+          type: string
+          format: uuid
+        nextId:
+          type: string
+          format: uuid
+    PhotoInput:
+      type: object
+      required:
+        - year
+      properties:
+        year:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1990,max=2100
+        caption:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=300
+    PhotoBatchInput:
+      type: object
+      required:
+        - imageIds
+        - year
+      properties:
+        imageIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=20,unique
+        year:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1990,max=2100
+        caption:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=300
+    PictureOfDay:
+      type: object
+      required:
+        - date
+        - photo
+        - galleryTitle
+      properties:
+        date:
+          type: string
+          format: date
+        photo:
+          $ref: '#/components/schemas/Photo'
+        galleryTitle:
+          type: string
+    PictureOfDayPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PictureOfDay'
+        nextCursor:
+          type: string
+          nullable: true
+    CurrentPictureOfDay:
+      type: object
+      properties:
+        picture:
+          $ref: '#/components/schemas/PictureOfDay'
+    PictureOfDayInput:
+      type: object
+      required:
+        - photoId
+      properties:
+        photoId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    MemoryCounts:
+      type: object
+      required:
+        - photoCount
+        - demoCount
+      properties:
+        photoCount:
+          type: integer
+          format: int32
+        demoCount:
+          type: integer
+          format: int32
+    MemoryVideo:
+      type: object
+      required:
+        - id
+        - title
+        - year
+        - file
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        year:
+          type: integer
+          format: int32
+        file:
+          $ref: '#/components/schemas/StoredFile'
+        posterId:
+          type: string
+          format: uuid
+        posterUrl:
+          type: string
+    MemoryVideoPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemoryVideo'
+        nextCursor:
+          type: string
+          nullable: true
+    MemoryVideoInput:
+      type: object
+      required:
+        - title
+        - year
+        - fileId
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        year:
+          type: integer
+          format: int32
+        fileId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        posterId:
+          type: string
+          format: uuid
+    DemoSort:
+      type: string
+      enum:
+        - title
+        - map
+        - date
+    Demo:
+      type: object
+      required:
+        - id
+        - title
+        - event
+        - map
+        - players
+        - year
+        - file
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        event:
+          type: string
+        map:
+          type: string
+        players:
+          type: string
+        year:
+          type: integer
+          format: int32
+        playedOn:
+          type: string
+          format: date
+        file:
+          $ref: '#/components/schemas/StoredFile'
+    DemoPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Demo'
+        nextCursor:
+          type: string
+          nullable: true
+    DemoInput:
+      type: object
+      required:
+        - title
+        - year
+        - fileId
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        event:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=150
+        map:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=40
+        players:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: max=500
+        year:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1990,max=2100
+        playedOn:
+          type: string
+          format: date
+          description: A day of year.
+        fileId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    UserTagTargetType:
+      type: string
+      enum:
+        - photo
+        - demo
+    UserTag:
+      type: object
+      required:
+        - id
+        - user
+        - isConfirmed
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        isConfirmed:
+          type: boolean
+    UserTagPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserTag'
+        nextCursor:
+          type: string
+          nullable: true
+    UserTagInput:
+      type: object
+      required:
+        - targetType
+        - targetId
+        - userId
+      properties:
+        targetType:
+          allOf:
+            - $ref: '#/components/schemas/UserTagTargetType'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        targetId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        userId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    TagSuggestion:
+      type: object
+      required:
+        - id
+        - suggester
+        - targetType
+        - targetId
+        - title
+        - year
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        suggester:
+          $ref: '#/components/schemas/UserSummary'
+        targetType:
+          $ref: '#/components/schemas/UserTagTargetType'
+        targetId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        year:
+          type: integer
+          format: int32
+        thumbnailUrl:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    TagSuggestionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagSuggestion'
         nextCursor:
           type: string
           nullable: true

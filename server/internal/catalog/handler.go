@@ -1,4 +1,4 @@
-// Package catalog implements api/catalog.yaml.
+// Package catalog implements downloads, game servers and the Book.
 package catalog
 
 import (
@@ -7,9 +7,10 @@ import (
 
 	"homespawn/internal/catalog/catalogapi"
 	"homespawn/internal/httpapi"
+	"homespawn/internal/jobs"
 )
 
-//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package catalogapi -o catalogapi/api.gen.go ../../api/catalog.yaml
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -import-mapping ./common.yaml:homespawn/internal/commonapi,./media.yaml:homespawn/internal/media/mediaapi -package catalogapi -o catalogapi/api.gen.go ../../api/catalog.yaml
 
 // Handler implements the operations of api/catalog.yaml.
 type Handler struct {
@@ -27,4 +28,9 @@ func (h *Handler) RegisterRoutes(router chi.Router) {
 		RequestErrorHandlerFunc: httpapi.WriteDecodingError, ResponseErrorHandlerFunc: httpapi.WriteError,
 	})
 	catalogapi.HandlerWithOptions(operations, catalogapi.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: httpapi.WriteDecodingError})
+}
+
+// RegisterJobs adds the feature's background jobs to registry.
+func (h *Handler) RegisterJobs(registry *jobs.Registry) {
+	jobs.AddPeriodicJob[CheckGameServersArgs](registry, "* * * * *", h.checkGameServers)
 }

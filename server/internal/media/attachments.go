@@ -46,6 +46,11 @@ func ReplaceUploads(ctx context.Context, tx pgx.Tx, target visibility.Target, up
 	return AttachUploads(ctx, tx, target, uploadIDs)
 }
 
+// DetachUploads makes all uploads of the deleted rows targetIDs unreadable, so that they expire.
+func DetachUploads(ctx context.Context, tx pgx.Tx, targetIDs ...uuid.UUID) error {
+	return mediadb.New(tx).DetachTargetUploads(ctx, targetIDs)
+}
+
 // CollectIDs returns the non-nil optionalIDs, for a row whose uploads are nullable columns.
 func CollectIDs(optionalIDs ...*uuid.UUID) []uuid.UUID {
 	var uploadIDs []uuid.UUID
