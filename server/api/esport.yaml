@@ -440,9 +440,13 @@ paths:
   /tournaments:
     get:
       operationId: listTournaments
-      summary: Lists the tournaments whose name contains q, latest start first.
+      summary: Lists the tournaments whose name contains q, latest start first, or earliest first for the status upcoming.
       security: [{}, { bearerAuth: [] }]
       parameters:
+        - name: status
+          in: query
+          schema: { $ref: "#/components/schemas/TournamentStatus" }
+          x-oapi-codegen-extra-tags: { validate: "omitnil,enum" }
         - name: q
           in: query
           schema: { type: string }
@@ -761,7 +765,7 @@ components:
       enum: [upcoming, live, finished]
     Tournament:
       type: object
-      required: [id, name, game, status, format, location, startsAt, revision]
+      required: [id, name, game, status, format, location, startsAt, teamCount, revision]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -772,7 +776,36 @@ components:
         startsAt: { type: string, format: date-time }
         coverId: { type: string, format: uuid }
         coverUrl: { type: string }
+        teamCount: { type: integer, format: int32, description: The number of signed-up teams. }
+        rules:
+          allOf: [{ $ref: "#/components/schemas/TournamentRules" }]
+          description: Present when the tournament has a sign-up and a bracket, which then decides its status.
         revision: { type: integer, format: int32 }
+    BracketFormat:
+      type: string
+      enum: [single_elimination, double_elimination, round_robin]
+    TournamentRules:
+      type: object
+      required: [format, capacity, signUpEndsAt, bestOf, finalBestOf, roundsPerHalf, roundIntervalMinutes, championPoints]
+      properties:
+        format:
+          allOf: [{ $ref: "#/components/schemas/BracketFormat" }]
+          x-oapi-codegen-extra-tags: { validate: "enum" }
+        capacity: { type: integer, format: int32, x-oapi-codegen-extra-tags: { validate: "min=2,max=64" } }
+        signUpEndsAt: { type: string, format: date-time }
+        bestOf: { type: integer, format: int32, x-oapi-codegen-extra-tags: { validate: "oneof=1 3 5" } }
+        finalBestOf: { type: integer, format: int32, x-oapi-codegen-extra-tags: { validate: "oneof=1 3 5" } }
+        roundsPerHalf: { type: integer, format: int32, x-oapi-codegen-extra-tags: { validate: "min=1,max=30" } }
+        roundIntervalMinutes:
+          type: integer
+          format: int32
+          description: The planned time between two rounds of the bracket.
+          x-oapi-codegen-extra-tags: { validate: "min=15,max=20160" }
+        championPoints:
+          type: integer
+          format: int32
+          description: "For each player of the champion. Rank 2 gets half, and rank 3 a quarter."
+          x-oapi-codegen-extra-tags: { validate: "min=0,max=10000" }
     TournamentPage:
       type: object
       required: [items, nextCursor]

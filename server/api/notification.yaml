@@ -104,6 +104,14 @@ components:
         - friend
         - friend_accepted
         - beer
+        - tag
+        - clan_invitation
+        - clan_challenge
+        - clan_result
+        - clan_match
+        - tournament_match
+        - lobby_reminder
+        - lobby_change
     NotificationReference:
       type: object
       description: The data of a notification:new event and of a push message.

@@ -12,6 +12,8 @@ tags:
     x-displayName: other
   - name: catalog_other
     x-displayName: other
+  - name: clan_other
+    x-displayName: other
   - name: comment_other
     x-displayName: other
   - name: esport_other
@@ -29,6 +31,8 @@ tags:
   - name: help_other
     x-displayName: other
   - name: home_other
+    x-displayName: other
+  - name: lobby_other
     x-displayName: other
   - name: marketplace_other
     x-displayName: other
@@ -53,6 +57,8 @@ tags:
   - name: search_other
     x-displayName: other
   - name: shop_other
+    x-displayName: other
+  - name: tournament_other
     x-displayName: other
 paths:
   /account-options:
@@ -895,6 +901,503 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - catalog_other
+  /clans:
+    servers: []
+    get:
+      operationId: listClans
+      summary: Lists by name the teams that a user captains and whose name contains q.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: q
+          in: query
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=100
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+    post:
+      operationId: createClan
+      summary: Creates a team with a private forum and the viewer as captain.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanInput'
+      responses:
+        '201':
+          description: The team.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /own-clans:
+    servers: []
+    get:
+      operationId: listOwnClans
+      summary: Lists the viewer's clans and those that have invited the viewer.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The clans.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnClanList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}:
+    servers: []
+    get:
+      operationId: getClan
+      summary: Returns a clan with its current roster.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The clan.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanDetail'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+    put:
+      operationId: updateClan
+      summary: Replaces the fields of a clan that the viewer captains.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/EsportRevision'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanInput'
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+    delete:
+      operationId: disbandClan
+      summary: Ends every membership of a clan that the viewer captains.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The clan is disbanded.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/forum:
+    servers: []
+    put:
+      operationId: ensureClanForum
+      summary: Returns the private forum section of the viewer's clan, and creates it when there is none.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The section.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanForum'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/invitations:
+    servers: []
+    post:
+      operationId: createClanInvitation
+      summary: Invites a user to a clan that the viewer captains.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanInvitationInput'
+      responses:
+        '204':
+          description: The user is invited.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/invitations/{userId}:
+    servers: []
+    delete:
+      operationId: deleteClanInvitation
+      summary: Withdraws an invitation as the captain, or declines it as the invited user.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: userId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The invitation is removed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/membership:
+    servers: []
+    put:
+      operationId: joinClan
+      summary: Accepts the viewer's invitation.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The viewer is on the roster.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+    delete:
+      operationId: leaveClan
+      summary: Ends the viewer's membership.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The viewer is not on the roster.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/members/{playerId}:
+    servers: []
+    delete:
+      operationId: removeClanMember
+      summary: Removes a player from a clan that the viewer captains.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: playerId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The player is removed.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/captain:
+    servers: []
+    put:
+      operationId: transferClanCaptaincy
+      summary: Makes another user on the roster captain in the viewer's stead.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanCaptainInput'
+      responses:
+        '204':
+          description: The captaincy is transferred.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clans/{id}/challenges:
+    servers: []
+    get:
+      operationId: listClanChallenges
+      summary: Lists the challenges of a clan that the viewer may read, newest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallengePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges:
+    servers: []
+    post:
+      operationId: createClanChallenge
+      summary: Challenges another clan on behalf of one that the viewer captains.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanChallengeInput'
+      responses:
+        '201':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}:
+    servers: []
+    get:
+      operationId: getClanChallenge
+      summary: Returns a challenge to its two rosters and to moderators.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/acceptance:
+    servers: []
+    put:
+      operationId: acceptClanChallenge
+      summary: Accepts a challenge as the challenged captain, which schedules its match.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/cancellation:
+    servers: []
+    put:
+      operationId: cancelClanChallenge
+      summary: Declines or withdraws a challenge, or cancels its match before the start.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/report:
+    servers: []
+    put:
+      operationId: reportClanResult
+      summary: Submits or corrects a result for the opposing captain's answer.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanReportInput'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/confirmation:
+    servers: []
+    put:
+      operationId: confirmClanResult
+      summary: Confirms the reported result as the opposing captain, which records it.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/EsportRevision'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/dispute:
+    servers: []
+    put:
+      operationId: disputeClanResult
+      summary: Sends the reported result to the moderators as the opposing captain.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/EsportRevision'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClanDisputeInput'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-challenges/{id}/ruling:
+    servers: []
+    put:
+      operationId: settleClanResult
+      summary: Records the result of a disputed or unanswered report.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/EsportRevision'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchResultInput'
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallenge'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
+  /clan-disputes:
+    servers: []
+    get:
+      operationId: listClanDisputes
+      summary: Lists the disputed reports and those unanswered for 48 hours, oldest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClanChallengePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - clan_other
   /comments:
     servers: []
     get:
@@ -1753,11 +2256,17 @@ paths:
     servers: []
     get:
       operationId: listTournaments
-      summary: Lists the tournaments whose name contains q, latest start first.
+      summary: Lists the tournaments whose name contains q, latest start first, or earliest first for the status upcoming.
       security:
         - {}
         - bearerAuth: []
       parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/TournamentStatus'
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,enum
         - name: q
           in: query
           schema:
@@ -3689,6 +4198,401 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - home_other
+  /lobbies:
+    servers: []
+    get:
+      operationId: listOpenLobbies
+      summary: Lists the open lobbies of one kind up to three hours after their start, earliest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/LobbyKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    post:
+      operationId: createLobby
+      summary: Creates a lobby with the viewer as host on side a.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbyInput'
+      responses:
+        '201':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /past-lobbies:
+    servers: []
+    get:
+      operationId: listPastLobbies
+      summary: Lists the lobbies that have started and were not cancelled, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobbies/{id}:
+    servers: []
+    get:
+      operationId: getLobby
+      summary: Returns one lobby.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    put:
+      operationId: updateLobby
+      summary: Replaces the fields of an open lobby that the viewer hosts.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbyInput'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobbies/{id}/cancellation:
+    servers: []
+    put:
+      operationId: cancelLobby
+      summary: Cancels an open lobby that the viewer hosts.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobbies/{id}/slot:
+    servers: []
+    put:
+      operationId: joinLobby
+      summary: Gives the viewer a slot on one side, or moves the viewer there.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbySlotInput'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    delete:
+      operationId: leaveLobby
+      summary: Frees the viewer's slot. From 15 minutes before the start, this is logged.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobbies/{id}/result:
+    servers: []
+    put:
+      operationId: setLobbyResult
+      summary: Records or corrects the score of a started lobby that the viewer hosts.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbyScore'
+      responses:
+        '200':
+          description: The lobby.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lobby'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /users/{id}/lobby-results:
+    servers: []
+    get:
+      operationId: listUserLobbyResults
+      summary: Lists a user's finished lobbies, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyResultPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobby-late-leaves:
+    servers: []
+    get:
+      operationId: listLobbyLateLeaves
+      summary: Lists the logged late leaves, newest first.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyLateLeavePage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobby-posts:
+    servers: []
+    get:
+      operationId: listLobbyPosts
+      summary: Lists the unexpired posts of one kind, newest first.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/LobbyPostKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        - name: game
+          in: query
+          schema:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=40
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPostPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    post:
+      operationId: createLobbyPost
+      summary: Creates a free game or looking-for-team post.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbyPostInput'
+      responses:
+        '201':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPost'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobby-post-games:
+    servers: []
+    get:
+      operationId: listLobbyPostGames
+      summary: Lists the 30 games with the most unexpired posts of one kind.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/LobbyPostKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+      responses:
+        '200':
+          description: The games.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPostGameList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+  /lobby-posts/{id}:
+    servers: []
+    get:
+      operationId: getLobbyPost
+      summary: Returns one post, also after its expiry.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPost'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    put:
+      operationId: updateLobbyPost
+      summary: Replaces the fields of the viewer's own post.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LobbyPostInput'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LobbyPost'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
+    delete:
+      operationId: deleteLobbyPost
+      summary: Deletes the viewer's own post with its comments.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The post is deleted.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - lobby_other
   /ads:
     servers: []
     get:
@@ -5205,6 +6109,177 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - shop_other
+  /tournaments/{id}/rules:
+    servers: []
+    put:
+      operationId: setTournamentRules
+      summary: Opens an upcoming tournament for sign-up, or replaces its rules.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/EsportRevision'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TournamentRules'
+      responses:
+        '204':
+          description: The rules are stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/entries:
+    servers: []
+    get:
+      operationId: listTournamentEntries
+      summary: Lists the signed-up teams by seed.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: All entries.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentEntryList'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/entries/{teamId}:
+    servers: []
+    put:
+      operationId: signUpForTournament
+      summary: Signs up a team that the viewer captains, or renews its roster snapshot.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: teamId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The team is signed up.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+    delete:
+      operationId: withdrawFromTournament
+      summary: Withdraws a team that the viewer captains before the start.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: teamId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The team is not signed up.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/seeds:
+    servers: []
+    put:
+      operationId: setTournamentSeeds
+      summary: Orders the signed-up teams before the start.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TournamentSeedsInput'
+      responses:
+        '204':
+          description: The seeds are stored.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/seeds/{teamId}:
+    servers: []
+    delete:
+      operationId: removeTournamentEntry
+      summary: Removes any team before the start.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - name: teamId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '204':
+          description: The team is not signed up.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/start:
+    servers: []
+    post:
+      operationId: startTournament
+      summary: Closes sign-up and schedules the first matches.
+      security:
+        - bearerAuth: []
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '204':
+          description: The tournament is live.
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
+  /tournaments/{id}/bracket:
+    servers: []
+    get:
+      operationId: getTournamentBracket
+      summary: Returns the bracket. Before the start it follows the current seeds and has no matches.
+      security:
+        - {}
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The bracket, which has no nodes with fewer than two teams.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bracket'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - tournament_other
 components:
   securitySchemes:
     bearerAuth:
@@ -6030,6 +7105,593 @@ components:
         byteCount:
           type: integer
           format: int64
+    Clan:
+      type: object
+      required:
+        - id
+        - team
+        - description
+        - memberCount
+        - isInvited
+        - isDisbanded
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the team.
+        team:
+          $ref: '#/components/schemas/Team'
+        description:
+          type: string
+        memberCount:
+          type: integer
+          format: int32
+        ownRole:
+          $ref: '#/components/schemas/TeamRole'
+        isInvited:
+          type: boolean
+          description: The viewer has an open invitation.
+        isDisbanded:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    ClanPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clan'
+        nextCursor:
+          type: string
+          nullable: true
+    OwnClanList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clan'
+    ClanDetail:
+      type: object
+      required:
+        - clan
+        - members
+        - invitedUsers
+      properties:
+        clan:
+          $ref: '#/components/schemas/Clan'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+        invitedUsers:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+          description: Empty unless the viewer is the captain.
+        forumSectionId:
+          type: string
+          format: uuid
+          description: Present for those who may read the section.
+    ClanInput:
+      type: object
+      required:
+        - name
+        - tag
+        - game
+        - color
+        - description
+      properties:
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=60
+        tag:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=10
+        game:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        color:
+          allOf:
+            - $ref: '#/components/schemas/TeamColor'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        description:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=500
+        logoId:
+          type: string
+          format: uuid
+    ClanForum:
+      type: object
+      required:
+        - sectionId
+      properties:
+        sectionId:
+          type: string
+          format: uuid
+    ClanInvitationInput:
+      type: object
+      required:
+        - username
+      properties:
+        username:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=200
+    ClanCaptainInput:
+      type: object
+      required:
+        - playerId
+      properties:
+        playerId:
+          type: string
+          format: uuid
+    ClanChallengeStatus:
+      type: string
+      enum:
+        - pending
+        - expired
+        - declined
+        - accepted
+        - reported
+        - unanswered
+        - disputed
+        - finished
+        - cancelled
+    ClanChallenge:
+      type: object
+      required:
+        - id
+        - teamA
+        - teamB
+        - startsAt
+        - bestOf
+        - roundsPerHalf
+        - status
+        - revision
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamA:
+          allOf:
+            - $ref: '#/components/schemas/Team'
+          description: The challenger.
+        teamB:
+          $ref: '#/components/schemas/Team'
+        startsAt:
+          type: string
+          format: date-time
+        bestOf:
+          type: integer
+          format: int32
+        roundsPerHalf:
+          type: integer
+          format: int32
+        status:
+          $ref: '#/components/schemas/ClanChallengeStatus'
+        captainSide:
+          allOf:
+            - $ref: '#/components/schemas/MatchSide'
+          description: The side that the viewer captains.
+        match:
+          $ref: '#/components/schemas/Match'
+        report:
+          $ref: '#/components/schemas/ClanReport'
+        revision:
+          type: integer
+          format: int32
+          description: Incremented by each report.
+    ClanChallengePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClanChallenge'
+        nextCursor:
+          type: string
+          nullable: true
+    ClanChallengeInput:
+      type: object
+      required:
+        - challengerId
+        - opponentId
+        - startsAt
+        - bestOf
+        - roundsPerHalf
+      properties:
+        challengerId:
+          type: string
+          format: uuid
+        opponentId:
+          type: string
+          format: uuid
+        startsAt:
+          type: string
+          format: date-time
+        bestOf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: oneof=1 2 3 5
+        roundsPerHalf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=30
+    ClanReport:
+      type: object
+      required:
+        - side
+        - result
+        - scoreA
+        - scoreB
+        - answerDueAt
+        - disputeNote
+      properties:
+        side:
+          $ref: '#/components/schemas/MatchSide'
+        result:
+          $ref: '#/components/schemas/MatchResultInput'
+        scoreA:
+          type: integer
+          format: int32
+        scoreB:
+          type: integer
+          format: int32
+        screenshot:
+          $ref: '#/components/schemas/Image'
+        answerDueAt:
+          type: string
+          format: date-time
+        disputeNote:
+          type: string
+    ClanReportInput:
+      type: object
+      required:
+        - result
+      properties:
+        result:
+          $ref: '#/components/schemas/MatchResultInput'
+        screenshotId:
+          type: string
+          format: uuid
+          description: Required unless the match was forfeited or not played.
+    ClanDisputeInput:
+      type: object
+      required:
+        - note
+      properties:
+        note:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=500
+    Team:
+      type: object
+      required:
+        - id
+        - name
+        - tag
+        - game
+        - color
+        - revision
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        tag:
+          type: string
+        game:
+          type: string
+        color:
+          $ref: '#/components/schemas/TeamColor'
+        logoId:
+          type: string
+          format: uuid
+        logoUrl:
+          type: string
+        revision:
+          type: integer
+          format: int32
+    TeamRole:
+      type: string
+      enum:
+        - captain
+        - player
+        - substitute
+        - coach
+    Player:
+      type: object
+      required:
+        - id
+        - nickname
+        - country
+        - revision
+      properties:
+        id:
+          type: string
+          format: uuid
+        nickname:
+          type: string
+        country:
+          type: string
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        team:
+          $ref: '#/components/schemas/Team'
+        revision:
+          type: integer
+          format: int32
+    TeamMember:
+      type: object
+      required:
+        - id
+        - team
+        - player
+        - role
+        - fromDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        team:
+          $ref: '#/components/schemas/Team'
+        player:
+          $ref: '#/components/schemas/Player'
+        role:
+          $ref: '#/components/schemas/TeamRole'
+        fromDate:
+          type: string
+          format: date
+        toDate:
+          type: string
+          format: date
+          description: Exclusive. Absent on the current roster.
+    MatchSide:
+      type: string
+      enum:
+        - a
+        - b
+    TournamentLabel:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+    Prediction:
+      type: object
+      required:
+        - matchId
+        - pickA
+        - pickB
+        - pointsAwarded
+        - isVoid
+      properties:
+        matchId:
+          type: string
+          format: uuid
+        pickA:
+          type: integer
+          format: int32
+        pickB:
+          type: integer
+          format: int32
+        pointsAwarded:
+          type: integer
+          format: int32
+          nullable: true
+          description: Null until the pick is scored.
+        isVoid:
+          type: boolean
+          description: The match was cancelled, or its teams or format changed.
+    MatchStatus:
+      type: string
+      enum:
+        - scheduled
+        - live
+        - finished
+        - postponed
+        - cancelled
+    MapSide:
+      type: string
+      enum:
+        - ct
+        - t
+    MapOutcome:
+      type: string
+      enum:
+        - a
+        - b
+        - tied
+        - in_progress
+    MatchMap:
+      type: object
+      required:
+        - mapName
+        - roundsPerHalf
+        - overtimeRoundsPerHalf
+        - h1A
+        - h1B
+        - h2A
+        - h2B
+        - overtimeA
+        - overtimeB
+      properties:
+        mapName:
+          type: string
+          description: Empty until the map is chosen.
+          x-oapi-codegen-extra-tags:
+            validate: max=40
+        startingSideA:
+          allOf:
+            - $ref: '#/components/schemas/MapSide'
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,enum
+        roundsPerHalf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=30
+        overtimeRoundsPerHalf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=15
+        h1A:
+          type: integer
+          format: int32
+        h1B:
+          type: integer
+          format: int32
+        h2A:
+          type: integer
+          format: int32
+        h2B:
+          type: integer
+          format: int32
+        overtimeA:
+          type: integer
+          format: int32
+          description: The total of all overtime periods.
+        overtimeB:
+          type: integer
+          format: int32
+        outcome:
+          allOf:
+            - $ref: '#/components/schemas/MapOutcome'
+          readOnly: true
+          x-go-type-skip-optional-pointer: true
+    Match:
+      type: object
+      required:
+        - id
+        - teamA
+        - teamB
+        - stage
+        - startsAt
+        - bestOf
+        - roundsPerHalf
+        - overtimeRoundsPerHalf
+        - allowsDraw
+        - allowsAllRounds
+        - isClanMatch
+        - acceptsPicks
+        - status
+        - scoreA
+        - scoreB
+        - maps
+        - completedMapCount
+        - isDecided
+        - canUndoRound
+        - revision
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamA:
+          $ref: '#/components/schemas/Team'
+        teamB:
+          $ref: '#/components/schemas/Team'
+        tournament:
+          $ref: '#/components/schemas/TournamentLabel'
+        stage:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        bestOf:
+          type: integer
+          format: int32
+        roundsPerHalf:
+          type: integer
+          format: int32
+        overtimeRoundsPerHalf:
+          type: integer
+          format: int32
+        allowsDraw:
+          type: boolean
+        allowsAllRounds:
+          type: boolean
+        isClanMatch:
+          type: boolean
+        winner:
+          $ref: '#/components/schemas/MatchSide'
+        forfeitedBy:
+          $ref: '#/components/schemas/MatchSide'
+        acceptsPicks:
+          type: boolean
+        ownPrediction:
+          $ref: '#/components/schemas/Prediction'
+        status:
+          $ref: '#/components/schemas/MatchStatus'
+        scoreA:
+          type: integer
+          format: int32
+          description: Maps won, or rounds in a best of 1.
+        scoreB:
+          type: integer
+          format: int32
+        maps:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchMap'
+        completedMapCount:
+          type: integer
+          format: int32
+        isDecided:
+          type: boolean
+          description: The map scores allow the match to finish.
+        canUndoRound:
+          type: boolean
+        revision:
+          type: integer
+          format: int32
+    MatchResultInput:
+      type: object
+      required:
+        - status
+        - maps
+      properties:
+        status:
+          allOf:
+            - $ref: '#/components/schemas/MatchStatus'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        forfeitedBy:
+          allOf:
+            - $ref: '#/components/schemas/MatchSide'
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,enum
+        maps:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchMap'
+          x-oapi-codegen-extra-tags:
+            validate: max=5,dive
     Comment:
       type: object
       required:
@@ -6100,35 +7762,6 @@ components:
       properties:
         body:
           type: string
-    Team:
-      type: object
-      required:
-        - id
-        - name
-        - tag
-        - game
-        - color
-        - revision
-      properties:
-        id:
-          type: string
-          format: uuid
-        name:
-          type: string
-        tag:
-          type: string
-        game:
-          type: string
-        color:
-          $ref: '#/components/schemas/TeamColor'
-        logoId:
-          type: string
-          format: uuid
-        logoUrl:
-          type: string
-        revision:
-          type: integer
-          format: int32
     TeamPage:
       type: object
       required:
@@ -6199,38 +7832,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FormResult'
-    TeamRole:
-      type: string
-      enum:
-        - captain
-        - player
-        - substitute
-        - coach
-    TeamMember:
-      type: object
-      required:
-        - id
-        - team
-        - player
-        - role
-        - fromDate
-      properties:
-        id:
-          type: string
-          format: uuid
-        team:
-          $ref: '#/components/schemas/Team'
-        player:
-          $ref: '#/components/schemas/Player'
-        role:
-          $ref: '#/components/schemas/TeamRole'
-        fromDate:
-          type: string
-          format: date
-        toDate:
-          type: string
-          format: date
-          description: Exclusive. Absent on the current roster.
     TeamMemberRoleInput:
       type: object
       required:
@@ -6269,28 +7870,6 @@ components:
         - win
         - draw
         - loss
-    Player:
-      type: object
-      required:
-        - id
-        - nickname
-        - country
-        - revision
-      properties:
-        id:
-          type: string
-          format: uuid
-        nickname:
-          type: string
-        country:
-          type: string
-        user:
-          $ref: '#/components/schemas/UserSummary'
-        team:
-          $ref: '#/components/schemas/Team'
-        revision:
-          type: integer
-          format: int32
     PlayerPage:
       type: object
       required:
@@ -6631,6 +8210,7 @@ components:
         - format
         - location
         - startsAt
+        - teamCount
         - revision
       properties:
         id:
@@ -6654,9 +8234,75 @@ components:
           format: uuid
         coverUrl:
           type: string
+        teamCount:
+          type: integer
+          format: int32
+          description: The number of signed-up teams.
+        rules:
+          allOf:
+            - $ref: '#/components/schemas/TournamentRules'
+          description: Present when the tournament has a sign-up and a bracket, which then decides its status.
         revision:
           type: integer
           format: int32
+    BracketFormat:
+      type: string
+      enum:
+        - single_elimination
+        - double_elimination
+        - round_robin
+    TournamentRules:
+      type: object
+      required:
+        - format
+        - capacity
+        - signUpEndsAt
+        - bestOf
+        - finalBestOf
+        - roundsPerHalf
+        - roundIntervalMinutes
+        - championPoints
+      properties:
+        format:
+          allOf:
+            - $ref: '#/components/schemas/BracketFormat'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        capacity:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=2,max=64
+        signUpEndsAt:
+          type: string
+          format: date-time
+        bestOf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: oneof=1 3 5
+        finalBestOf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: oneof=1 3 5
+        roundsPerHalf:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=30
+        roundIntervalMinutes:
+          type: integer
+          format: int32
+          description: The planned time between two rounds of the bracket.
+          x-oapi-codegen-extra-tags:
+            validate: min=15,max=20160
+        championPoints:
+          type: integer
+          format: int32
+          description: For each player of the champion. Rank 2 gets half, and rank 3 a quarter.
+          x-oapi-codegen-extra-tags:
+            validate: min=0,max=10000
     TournamentPage:
       type: object
       required:
@@ -6707,17 +8353,6 @@ components:
         coverId:
           type: string
           format: uuid
-    TournamentLabel:
-      type: object
-      required:
-        - id
-        - name
-      properties:
-        id:
-          type: string
-          format: uuid
-        name:
-          type: string
     TournamentStatistics:
       type: object
       required:
@@ -6780,173 +8415,6 @@ components:
           type: integer
           format: int32
         roundDifference:
-          type: integer
-          format: int32
-    MatchStatus:
-      type: string
-      enum:
-        - scheduled
-        - live
-        - finished
-        - postponed
-        - cancelled
-    MatchSide:
-      type: string
-      enum:
-        - a
-        - b
-    MapSide:
-      type: string
-      enum:
-        - ct
-        - t
-    MapOutcome:
-      type: string
-      enum:
-        - a
-        - b
-        - tied
-        - in_progress
-    MatchMap:
-      type: object
-      required:
-        - mapName
-        - roundsPerHalf
-        - overtimeRoundsPerHalf
-        - h1A
-        - h1B
-        - h2A
-        - h2B
-        - overtimeA
-        - overtimeB
-      properties:
-        mapName:
-          type: string
-          description: Empty until the map is chosen.
-          x-oapi-codegen-extra-tags:
-            validate: max=40
-        startingSideA:
-          allOf:
-            - $ref: '#/components/schemas/MapSide'
-          x-oapi-codegen-extra-tags:
-            validate: omitnil,enum
-        roundsPerHalf:
-          type: integer
-          format: int32
-          x-oapi-codegen-extra-tags:
-            validate: min=1,max=30
-        overtimeRoundsPerHalf:
-          type: integer
-          format: int32
-          x-oapi-codegen-extra-tags:
-            validate: min=1,max=15
-        h1A:
-          type: integer
-          format: int32
-        h1B:
-          type: integer
-          format: int32
-        h2A:
-          type: integer
-          format: int32
-        h2B:
-          type: integer
-          format: int32
-        overtimeA:
-          type: integer
-          format: int32
-          description: The total of all overtime periods.
-        overtimeB:
-          type: integer
-          format: int32
-        outcome:
-          allOf:
-            - $ref: '#/components/schemas/MapOutcome'
-          readOnly: true
-          x-go-type-skip-optional-pointer: true
-    Match:
-      type: object
-      required:
-        - id
-        - teamA
-        - teamB
-        - stage
-        - startsAt
-        - bestOf
-        - roundsPerHalf
-        - overtimeRoundsPerHalf
-        - allowsDraw
-        - allowsAllRounds
-        - isClanMatch
-        - acceptsPicks
-        - status
-        - scoreA
-        - scoreB
-        - maps
-        - completedMapCount
-        - isDecided
-        - canUndoRound
-        - revision
-      properties:
-        id:
-          type: string
-          format: uuid
-        teamA:
-          $ref: '#/components/schemas/Team'
-        teamB:
-          $ref: '#/components/schemas/Team'
-        tournament:
-          $ref: '#/components/schemas/TournamentLabel'
-        stage:
-          type: string
-        startsAt:
-          type: string
-          format: date-time
-        bestOf:
-          type: integer
-          format: int32
-        roundsPerHalf:
-          type: integer
-          format: int32
-        overtimeRoundsPerHalf:
-          type: integer
-          format: int32
-        allowsDraw:
-          type: boolean
-        allowsAllRounds:
-          type: boolean
-        isClanMatch:
-          type: boolean
-        winner:
-          $ref: '#/components/schemas/MatchSide'
-        forfeitedBy:
-          $ref: '#/components/schemas/MatchSide'
-        acceptsPicks:
-          type: boolean
-        ownPrediction:
-          $ref: '#/components/schemas/Prediction'
-        status:
-          $ref: '#/components/schemas/MatchStatus'
-        scoreA:
-          type: integer
-          format: int32
-          description: Maps won, or rounds in a best of 1.
-        scoreB:
-          type: integer
-          format: int32
-        maps:
-          type: array
-          items:
-            $ref: '#/components/schemas/MatchMap'
-        completedMapCount:
-          type: integer
-          format: int32
-        isDecided:
-          type: boolean
-          description: The map scores allow the match to finish.
-        canUndoRound:
-          type: boolean
-        revision:
           type: integer
           format: int32
     MatchScore:
@@ -7120,28 +8588,6 @@ components:
         isClanMatch:
           type: boolean
           description: Reported by captains. It takes no picks and allows all rounds.
-    MatchResultInput:
-      type: object
-      required:
-        - status
-        - maps
-      properties:
-        status:
-          allOf:
-            - $ref: '#/components/schemas/MatchStatus'
-          x-oapi-codegen-extra-tags:
-            validate: enum
-        forfeitedBy:
-          allOf:
-            - $ref: '#/components/schemas/MatchSide'
-          x-oapi-codegen-extra-tags:
-            validate: omitnil,enum
-        maps:
-          type: array
-          items:
-            $ref: '#/components/schemas/MatchMap'
-          x-oapi-codegen-extra-tags:
-            validate: max=5,dive
     MatchRoundInput:
       type: object
       required:
@@ -7152,32 +8598,6 @@ components:
             - $ref: '#/components/schemas/MatchSide'
           x-oapi-codegen-extra-tags:
             validate: enum
-    Prediction:
-      type: object
-      required:
-        - matchId
-        - pickA
-        - pickB
-        - pointsAwarded
-        - isVoid
-      properties:
-        matchId:
-          type: string
-          format: uuid
-        pickA:
-          type: integer
-          format: int32
-        pickB:
-          type: integer
-          format: int32
-        pointsAwarded:
-          type: integer
-          format: int32
-          nullable: true
-          description: Null until the pick is scored.
-        isVoid:
-          type: boolean
-          description: The match was cancelled, or its teams or format changed.
     SectionKind:
       type: string
       enum:
@@ -8321,6 +9741,360 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Topic'
+    LobbyKind:
+      type: string
+      enum:
+        - five_v_five
+        - cs16_night
+    LobbyStatus:
+      type: string
+      enum:
+        - open
+        - finished
+        - cancelled
+    Lobby:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - game
+        - mapName
+        - host
+        - startsAt
+        - status
+        - slots
+        - acceptsJoins
+        - players
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/LobbyKind'
+        title:
+          type: string
+        game:
+          type: string
+        mapName:
+          type: string
+        mapArtworkUrl:
+          type: string
+        host:
+          $ref: '#/components/schemas/UserSummary'
+        startsAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/LobbyStatus'
+        slots:
+          type: integer
+          format: int32
+        acceptsJoins:
+          type: boolean
+          description: The lobby is open, and at most 15 minutes past its start.
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/LobbyPlayer'
+        ownSide:
+          $ref: '#/components/schemas/MatchSide'
+        server:
+          allOf:
+            - $ref: '#/components/schemas/LobbyServer'
+          description: Present for the players of an open lobby only.
+        score:
+          $ref: '#/components/schemas/LobbyScore'
+    LobbyPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lobby'
+        nextCursor:
+          type: string
+          nullable: true
+    LobbyPlayer:
+      type: object
+      required:
+        - user
+        - side
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        side:
+          $ref: '#/components/schemas/MatchSide'
+    LobbyServer:
+      type: object
+      required:
+        - address
+        - password
+      properties:
+        address:
+          type: string
+        password:
+          type: string
+    LobbyScore:
+      type: object
+      required:
+        - scoreA
+        - scoreB
+      properties:
+        scoreA:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=0,max=99
+        scoreB:
+          type: integer
+          format: int32
+          x-oapi-codegen-extra-tags:
+            validate: min=0,max=99
+    LobbyInput:
+      type: object
+      required:
+        - kind
+        - title
+        - game
+        - mapName
+        - startsAt
+        - serverAddress
+        - serverPassword
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/LobbyKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        game:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        mapName:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=40
+        startsAt:
+          type: string
+          format: date-time
+        serverAddress:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=100
+        serverPassword:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=100
+    LobbySlotInput:
+      type: object
+      required:
+        - side
+      properties:
+        side:
+          allOf:
+            - $ref: '#/components/schemas/MatchSide'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+    LobbyUpdateEvent:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The lobby that changed.
+    LobbyResult:
+      type: object
+      required:
+        - id
+        - title
+        - game
+        - mapName
+        - playedAt
+        - ownScore
+        - opponentScore
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the lobby.
+        title:
+          type: string
+        game:
+          type: string
+        mapName:
+          type: string
+        playedAt:
+          type: string
+          format: date-time
+        ownScore:
+          type: integer
+          format: int32
+        opponentScore:
+          type: integer
+          format: int32
+    LobbyResultPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LobbyResult'
+        nextCursor:
+          type: string
+          nullable: true
+    LobbyLateLeave:
+      type: object
+      required:
+        - id
+        - user
+        - lobbyId
+        - lobbyTitle
+        - startsAt
+        - leftAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        lobbyId:
+          type: string
+          format: uuid
+        lobbyTitle:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        leftAt:
+          type: string
+          format: date-time
+    LobbyLateLeavePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LobbyLateLeave'
+        nextCursor:
+          type: string
+          nullable: true
+    LobbyPostKind:
+      type: string
+      enum:
+        - free_game
+        - looking_for_team
+    LobbyPost:
+      type: object
+      required:
+        - id
+        - kind
+        - author
+        - title
+        - game
+        - body
+        - bodyNodes
+        - plainText
+        - commentCount
+        - isExpired
+        - expiresAt
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/LobbyPostKind'
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        title:
+          type: string
+        game:
+          type: string
+        body:
+          type: string
+        bodyNodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkupNode'
+        plainText:
+          type: string
+        commentCount:
+          type: integer
+          format: int32
+        isExpired:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    LobbyPostPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LobbyPost'
+        nextCursor:
+          type: string
+          nullable: true
+    LobbyPostInput:
+      type: object
+      required:
+        - kind
+        - title
+        - game
+        - body
+        - expiresAt
+      properties:
+        kind:
+          allOf:
+            - $ref: '#/components/schemas/LobbyPostKind'
+          x-oapi-codegen-extra-tags:
+            validate: enum
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=150
+        game:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: notblank,max=40
+        body:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+          description: Within the next 90 days.
+    LobbyPostGameList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            type: string
     AdStatus:
       type: string
       enum:
@@ -9033,6 +10807,14 @@ components:
         - friend
         - friend_accepted
         - beer
+        - tag
+        - clan_invitation
+        - clan_challenge
+        - clan_result
+        - clan_match
+        - tournament_match
+        - lobby_reminder
+        - lobby_change
     NotificationReference:
       type: object
       description: The data of a notification:new event and of a push message.
@@ -9787,5 +11569,161 @@ components:
         - points
       properties:
         points:
+          type: integer
+          format: int32
+    TournamentEntry:
+      type: object
+      required:
+        - team
+        - seed
+        - players
+      properties:
+        team:
+          $ref: '#/components/schemas/Team'
+        seed:
+          type: integer
+          format: int32
+        finalRank:
+          type: integer
+          format: int32
+          description: From 1 to 3, once the tournament has finished.
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/Player'
+          description: The roster at sign-up.
+    TournamentEntryList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentEntry'
+    TournamentSeedsInput:
+      type: object
+      required:
+        - teamIds
+      properties:
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Every signed-up team, strongest first.
+          x-oapi-codegen-extra-tags:
+            validate: max=64
+    Bracket:
+      type: object
+      required:
+        - teams
+        - nodes
+        - standings
+      properties:
+        teams:
+          type: array
+          items:
+            $ref: '#/components/schemas/Team'
+          description: In the order of their seeds, which start at 1.
+        nodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/BracketNode'
+        standings:
+          type: array
+          items:
+            $ref: '#/components/schemas/BracketStanding'
+          description: The table of a round robin.
+        championSeed:
+          type: integer
+          format: int32
+    BracketSection:
+      type: string
+      description: Single elimination has only upper, and round robin only league.
+      enum:
+        - upper
+        - lower
+        - final
+        - league
+    BracketNode:
+      type: object
+      required:
+        - section
+        - round
+        - position
+        - stage
+        - isBye
+        - bestOf
+        - startsAt
+      properties:
+        section:
+          $ref: '#/components/schemas/BracketSection'
+        round:
+          type: integer
+          format: int32
+        position:
+          type: integer
+          format: int32
+        stage:
+          type: string
+        seedA:
+          type: integer
+          format: int32
+          description: Absent for a bye and while undecided.
+        seedB:
+          type: integer
+          format: int32
+        isBye:
+          type: boolean
+        bestOf:
+          type: integer
+          format: int32
+        startsAt:
+          type: string
+          format: date-time
+        match:
+          $ref: '#/components/schemas/BracketMatch'
+    BracketMatch:
+      type: object
+      required:
+        - id
+        - status
+        - scoreA
+        - scoreB
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/MatchStatus'
+        scoreA:
+          type: integer
+          format: int32
+        scoreB:
+          type: integer
+          format: int32
+        winner:
+          $ref: '#/components/schemas/MatchSide'
+        forfeitedBy:
+          $ref: '#/components/schemas/MatchSide'
+    BracketStanding:
+      type: object
+      required:
+        - seed
+        - winCount
+        - lossCount
+        - roundDifference
+      properties:
+        seed:
+          type: integer
+          format: int32
+        winCount:
+          type: integer
+          format: int32
+        lossCount:
+          type: integer
+          format: int32
+        roundDifference:
           type: integer
           format: int32

@@ -12,7 +12,10 @@ CREATE TABLE teams (
     color text NOT NULL DEFAULT 'slate'
         CHECK (color IN ('blue', 'ember', 'slate', 'violet', 'teal', 'amber', 'green', 'crimson')),
     logo_id uuid REFERENCES uploads ON DELETE SET NULL,
+    description text NOT NULL DEFAULT '',
+    hidden boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now(),
+    disbanded_at timestamptz,
     name_key text NOT NULL GENERATED ALWAYS AS (fold_name(name)) STORED,
     -- Each edit increments revision, and is refused unless it names the current value.
     revision integer NOT NULL DEFAULT 1
@@ -21,7 +24,7 @@ CREATE INDEX ON teams (name_key, id);
 
 CREATE FUNCTION visible_teams(viewer_id uuid) RETURNS SETOF teams
 LANGUAGE sql STABLE AS $$
-    SELECT * FROM teams
+    SELECT * FROM teams WHERE NOT hidden
 $$;
 INSERT INTO target_types VALUES ('team', 'visible_teams');
 
@@ -61,7 +64,8 @@ ALTER TABLE users ADD COLUMN label_team_id uuid REFERENCES teams ON DELETE SET N
 CREATE FUNCTION update_label_teams(user_ids uuid[]) RETURNS void
 LANGUAGE sql AS $$
     UPDATE users SET label_team_id = (
-        SELECT team_id FROM current_team_users WHERE user_id = users.id ORDER BY from_date DESC, team_id DESC LIMIT 1
+        SELECT team_id FROM current_team_users JOIN teams ON teams.id = team_id AND NOT teams.hidden
+        WHERE user_id = users.id ORDER BY from_date DESC, team_id DESC LIMIT 1
     ) WHERE id = ANY (user_ids)
 $$;
 

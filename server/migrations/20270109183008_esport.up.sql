@@ -31,10 +31,20 @@ CREATE TABLE tournaments (
     location text NOT NULL DEFAULT '',
     starts_at timestamptz NOT NULL,
     cover_id uuid REFERENCES uploads ON DELETE SET NULL,
+    -- NULL for a tournament without sign-up, whose matches moderators schedule. The next eight columns are then unused.
+    bracket_format text CHECK (bracket_format IN ('single_elimination', 'double_elimination', 'round_robin')),
+    capacity integer NOT NULL DEFAULT 0,
+    team_count integer NOT NULL DEFAULT 0 CHECK (team_count <= capacity),
+    sign_up_ends_at timestamptz NOT NULL DEFAULT now(),
+    best_of integer NOT NULL DEFAULT 1,
+    final_best_of integer NOT NULL DEFAULT 1,
+    rounds_per_half integer NOT NULL DEFAULT 12,
+    round_interval_minutes integer NOT NULL DEFAULT 60,
+    champion_points integer NOT NULL DEFAULT 0,
     revision integer NOT NULL DEFAULT 1
 );
 CREATE INDEX ON tournaments (starts_at, id);
-CREATE INDEX ON tournaments (starts_at) WHERE status = 'upcoming';
+CREATE INDEX ON tournaments (status, starts_at, id);
 
 CREATE TABLE matches (
     id uuid PRIMARY KEY,

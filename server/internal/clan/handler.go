@@ -1,4 +1,4 @@
-// Package clan implements api/clan.yaml.
+// Package clan implements the teams that users run themselves: rosters, challenges and reported results.
 package clan
 
 import (

@@ -66,7 +66,7 @@ func (h *Handler) UpdateGameMap(ctx context.Context, request esportapi.UpdateGam
 		if err != nil {
 			return previous, database.ReplaceNoRows(err, errGameMapNotFound)
 		}
-		if err := requireRevision(previous.Revision, request.Params.Revision); err != nil {
+		if err := RequireRevision(previous.Revision, request.Params.Revision); err != nil {
 			return previous, err
 		}
 		row, err := queries.UpdateGameMap(ctx, esportdb.UpdateGameMapParams{

@@ -13,12 +13,13 @@ import (
 
 // Handler implements the operations of api/esport.yaml.
 type Handler struct {
-	pool *pgxpool.Pool
+	pool               *pgxpool.Pool
+	interceptMatchEdit MatchEditInterceptor
 }
 
-// New returns a Handler that uses pool.
-func New(pool *pgxpool.Pool) *Handler {
-	return &Handler{pool: pool}
+// New returns a Handler that uses pool, and passes each edit of a match through interceptMatchEdit.
+func New(pool *pgxpool.Pool, interceptMatchEdit MatchEditInterceptor) *Handler {
+	return &Handler{pool: pool, interceptMatchEdit: interceptMatchEdit}
 }
 
 // RegisterRoutes adds the feature's operations to router.

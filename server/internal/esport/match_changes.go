@@ -33,14 +33,22 @@ type matchState struct {
 // matchChange edits state in memory. It leaves the score, winner and map outcomes to changeMatch.
 type matchChange func(state *matchState) error
 
+// MatchEdit applies a moderator's edit and returns the changed match.
+type MatchEdit func() (esportapi.Match, error)
+
+// MatchEditInterceptor calls edit in tx. It lets a bracket take its lock first, refuse the edit, or advance a winner.
+type MatchEditInterceptor func(ctx context.Context, tx pgx.Tx, matchID uuid.UUID, edit MatchEdit) (esportapi.Match, error)
+
 // editMatch applies change in its own transaction, unless the match has changed since baseRevision.
 func (h *Handler) editMatch(ctx context.Context, matchID uuid.UUID, baseRevision int32, change matchChange) (esportapi.Match, error) {
 	return database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (esportapi.Match, error) {
-		return changeMatch(ctx, tx, matchID, func(state *matchState) error {
-			if err := requireRevision(state.Revision, baseRevision); err != nil {
-				return err
-			}
-			return change(state)
+		return h.interceptMatchEdit(ctx, tx, matchID, func() (esportapi.Match, error) {
+			return changeMatch(ctx, tx, matchID, func(state *matchState) error {
+				if err := RequireRevision(state.Revision, baseRevision); err != nil {
+					return err
+				}
+				return change(state)
+			})
 		})
 	})
 }

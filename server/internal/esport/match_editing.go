@@ -14,6 +14,9 @@ import (
 	"homespawn/internal/markup"
 )
 
+// StandardOvertimeRoundsPerHalf is the overtime format of clan matches and bracket matches.
+const StandardOvertimeRoundsPerHalf = 3
+
 // CreateMatch schedules a match.
 func (h *Handler) CreateMatch(ctx context.Context, request esportapi.CreateMatchRequestObject) (esportapi.CreateMatchResponseObject, error) {
 	match, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (esportapi.Match, error) {
@@ -52,22 +55,20 @@ func CreateMatch(ctx context.Context, tx pgx.Tx, input esportapi.MatchInput) (es
 	return LoadMatch(ctx, tx, matchID)
 }
 
-// UpdateMatch replaces the teams, time and format of a match. input has passed its validate tags.
-func UpdateMatch(ctx context.Context, tx pgx.Tx, matchID uuid.UUID, input esportapi.MatchInput) (esportapi.Match, error) {
-	return changeMatch(ctx, tx, matchID, buildDetailsChange(input))
-}
-
 // RecordResult replaces the status and map scores of a match. result has passed its validate tags.
 func RecordResult(ctx context.Context, tx pgx.Tx, matchID uuid.UUID, result esportapi.MatchResultInput) (esportapi.Match, error) {
 	return changeMatch(ctx, tx, matchID, buildResultChange(result))
 }
 
-// ValidateResult returns the error with which RecordResult would refuse result, and writes nothing.
-func ValidateResult(match esportapi.Match, result esportapi.MatchResultInput) error {
-	return DeriveResult(&esportdb.Match{
+// EvaluateResult returns the score that RecordResult would store, or its error, and writes nothing.
+// It sets the Outcome of each of result.Maps.
+func EvaluateResult(match esportapi.Match, result esportapi.MatchResultInput) (scoreA, scoreB int32, err error) {
+	row := esportdb.Match{
 		BestOf: match.BestOf, AllowsDraw: match.AllowsDraw, AllowsAllRounds: match.AllowsAllRounds, IsClanMatch: match.IsClanMatch,
 		Status: string(result.Status), ForfeitedBy: (*string)(result.ForfeitedBy),
-	}, slices.Clone(result.Maps))
+	}
+	err = DeriveResult(&row, result.Maps)
+	return row.ScoreA, row.ScoreB, err
 }
 
 // ReplaceMatchTeams sets the teams of a match. A change of either voids its picks.

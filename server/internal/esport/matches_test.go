@@ -207,10 +207,14 @@ func TestListLiveMatchesLeavesOutScheduledOnes(t *testing.T) {
 	require.Equal(t, []uuid.UUID{match.ID}, listMatchIDs(esportapi.MatchPage{Items: matches}))
 }
 
-func TestValidateResultNeedsNoStoredMatch(t *testing.T) {
+func TestEvaluateResultNeedsNoDatabase(t *testing.T) {
 	t.Parallel()
 	match := esportapi.Match{BestOf: 3}
 
-	require.NoError(t, esport.ValidateResult(match, testserver.BuildFinishedResult("aa")))
-	require.ErrorContains(t, esport.ValidateResult(match, testserver.BuildFinishedResult("ab")), "series_undecided")
+	scoreA, scoreB, err := esport.EvaluateResult(match, testserver.BuildFinishedResult("aba"))
+	require.NoError(t, err)
+	require.Equal(t, []int32{2, 1}, []int32{scoreA, scoreB})
+
+	_, _, err = esport.EvaluateResult(match, testserver.BuildFinishedResult("ab"))
+	require.Error(t, err)
 }

@@ -15,7 +15,8 @@ import (
 	"homespawn/internal/user"
 )
 
-var errUnknownUsername = apierror.NewInvalidField("username", "unknown_username", "No member has this username")
+// ErrUnknownUsername is the answer for a username field that names no user.
+var ErrUnknownUsername = apierror.NewInvalidField("username", "unknown_username", "No member has this username")
 
 // CreatePlayer creates a player without a team.
 func (h *Handler) CreatePlayer(ctx context.Context, request esportapi.CreatePlayerRequestObject) (esportapi.CreatePlayerResponseObject, error) {
@@ -43,7 +44,7 @@ func (h *Handler) UpdatePlayer(ctx context.Context, request esportapi.UpdatePlay
 		if err != nil {
 			return esportapi.Player{}, database.ReplaceNoRows(err, errPlayerNotFound)
 		}
-		if err := requireRevision(revision-1, request.Params.Revision); err != nil {
+		if err := RequireRevision(revision-1, request.Params.Revision); err != nil {
 			return esportapi.Player{}, err
 		}
 		return loadPlayer(ctx, tx, params.ID)
@@ -69,5 +70,5 @@ func buildPlayerParams(ctx context.Context, tx pgx.Tx, playerID uuid.UUID, input
 	}
 	userID, err := esportdb.New(tx).GetUserIDByName(ctx, user.NormalizeUsername(input.Username))
 	params.UserID = &userID
-	return params, database.ReplaceNoRows(err, errUnknownUsername)
+	return params, database.ReplaceNoRows(err, ErrUnknownUsername)
 }

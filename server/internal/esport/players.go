@@ -22,18 +22,18 @@ type playerKey = esportdb.ListPlayerKeysRow
 
 // ListPlayers returns one page of players by nickname.
 func (h *Handler) ListPlayers(ctx context.Context, request esportapi.ListPlayersRequestObject) (esportapi.ListPlayersResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, nameCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, NameCursor{})
 	if err != nil {
 		return nil, err
 	}
 	keys, err := esportdb.New(h.pool).ListPlayerKeys(ctx, esportdb.ListPlayerKeysParams{
-		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: normalizeSearchText(request.Params.Q),
+		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: NormalizeSearchText(request.Params.Q),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list player keys: %w", err)
 	}
-	keys, nextCursor := pagination.TrimPage(keys, func(key playerKey) nameCursor { return nameCursor{Name: key.NameKey, ID: key.ID} })
-	playersByID, err := loadPlayers(ctx, h.pool, slice.Map(keys, func(key playerKey) uuid.UUID { return key.ID }))
+	keys, nextCursor := pagination.TrimPage(keys, func(key playerKey) NameCursor { return NameCursor{Name: key.NameKey, ID: key.ID} })
+	playersByID, err := LoadPlayers(ctx, h.pool, slice.Map(keys, func(key playerKey) uuid.UUID { return key.ID }))
 	players := slice.Map(keys, func(key playerKey) esportapi.Player { return playersByID[key.ID] })
 	return esportapi.ListPlayers200JSONResponse{Items: players, NextCursor: nextCursor}, err
 }
@@ -62,14 +62,15 @@ func (h *Handler) GetPlayer(ctx context.Context, request esportapi.GetPlayerRequ
 }
 
 func loadPlayer(ctx context.Context, db database.Executor, playerID uuid.UUID) (esportapi.Player, error) {
-	players, err := loadPlayers(ctx, db, []uuid.UUID{playerID})
+	players, err := LoadPlayers(ctx, db, []uuid.UUID{playerID})
 	if err == nil && len(players) == 0 {
 		return esportapi.Player{}, errPlayerNotFound
 	}
 	return players[playerID], err
 }
 
-func loadPlayers(ctx context.Context, db database.Executor, playerIDs []uuid.UUID) (map[uuid.UUID]esportapi.Player, error) {
+// LoadPlayers returns the players of playerIDs by ID.
+func LoadPlayers(ctx context.Context, db database.Executor, playerIDs []uuid.UUID) (map[uuid.UUID]esportapi.Player, error) {
 	rows, err := esportdb.New(db).ListPlayersByID(ctx, playerIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list %d players: %w", len(playerIDs), err)

@@ -49,7 +49,7 @@ func (h *Handler) UpdateRanking(ctx context.Context, request esportapi.UpdateRan
 		if err != nil {
 			return esportapi.Ranking{}, database.ReplaceNoRows(err, errRankingNotFound)
 		}
-		if err := requireRevision(table.Revision-1, request.Params.Revision); err != nil {
+		if err := RequireRevision(table.Revision-1, request.Params.Revision); err != nil {
 			return esportapi.Ranking{}, err
 		}
 		return replaceRankingEntries(ctx, tx, table, request.Body.Entries)

@@ -18,7 +18,8 @@ import (
 
 var (
 	errAlreadyOnRoster = apierror.NewRuleViolation("already_on_roster", "The player is already in that team on or after this date")
-	errNotOnRoster     = apierror.NewRuleViolation("not_on_roster", "The player isn’t on that team’s current roster")
+	// ErrNotOnRoster is the answer for a player who is not a current member of a team.
+	ErrNotOnRoster = apierror.NewRuleViolation("not_on_roster", "The player isn’t on that team’s current roster")
 )
 
 // RosterChange is a player joining or leaving a team on a date.
@@ -58,13 +59,13 @@ func EndMembership(ctx context.Context, tx pgx.Tx, change RosterChange) (uuid.UU
 	memberID, err := esportdb.New(tx).EndMembership(ctx, esportdb.EndMembershipParams{
 		TeamID: change.TeamID, PlayerID: change.PlayerID, ToDate: change.Date,
 	})
-	return memberID, replaceConstraintError(database.ReplaceNoRows(err, errNotOnRoster))
+	return memberID, replaceConstraintError(database.ReplaceNoRows(err, ErrNotOnRoster))
 }
 
 // SetMemberRole changes the role of a player on a current roster.
 func SetMemberRole(ctx context.Context, db database.Executor, teamID, playerID uuid.UUID, role esportapi.TeamRole) error {
 	_, err := esportdb.New(db).SetMemberRole(ctx, esportdb.SetMemberRoleParams{TeamID: teamID, PlayerID: playerID, Role: string(role)})
-	return database.ReplaceNoRows(err, errNotOnRoster)
+	return database.ReplaceNoRows(err, ErrNotOnRoster)
 }
 
 // LoadLineups returns the members of each of teamIDs on date, captain first.
@@ -88,7 +89,7 @@ func LoadLineups(ctx context.Context, db database.Executor, date time.Time, team
 }
 
 func buildTeamMembers(ctx context.Context, db database.Executor, rows []esportdb.TeamMember) ([]esportapi.TeamMember, error) {
-	players, err := loadPlayers(ctx, db, slice.Map(rows, func(row esportdb.TeamMember) uuid.UUID { return row.PlayerID }))
+	players, err := LoadPlayers(ctx, db, slice.Map(rows, func(row esportdb.TeamMember) uuid.UUID { return row.PlayerID }))
 	if err != nil {
 		return nil, err
 	}

@@ -138,6 +138,11 @@ func hasStatus(match esportdb.Match, statuses ...esportapi.MatchStatus) bool {
 	return slices.Contains(statuses, esportapi.MatchStatus(match.Status))
 }
 
+// IsOver reports whether a match with status has finished or was cancelled.
+func IsOver(status esportapi.MatchStatus) bool {
+	return status == esportapi.MatchStatusFinished || status == esportapi.MatchStatusCancelled
+}
+
 func isBeforeStart(status esportapi.MatchStatus) bool {
 	return status == esportapi.MatchStatusScheduled || status == esportapi.MatchStatusPostponed
 }

@@ -46,7 +46,7 @@ func UpdateTeam(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, baseRevision i
 	if err != nil {
 		return esportapi.Team{}, replaceConstraintError(database.ReplaceNoRows(err, errTeamNotFound))
 	}
-	if err := requireRevision(row.Revision-1, baseRevision); err != nil {
+	if err := RequireRevision(row.Revision-1, baseRevision); err != nil {
 		return esportapi.Team{}, err
 	}
 	return buildTeam(ctx, row), media.ReplaceUploads(ctx, tx, buildTeamTarget(teamID), media.CollectIDs(input.LogoID))

@@ -23,25 +23,25 @@ var errTeamNotFound = apierror.NewNotFound("team_not_found", "This team is no lo
 // Teams holds teams by ID.
 type Teams map[uuid.UUID]esportapi.Team
 
-// nameCursor is the sort key of a list that is ordered by name_key and then by ID.
-type nameCursor struct {
+// NameCursor is the sort key of a list that is ordered by name_key and then by ID.
+type NameCursor struct {
 	Name string    `json:"name"`
 	ID   uuid.UUID `json:"id"`
 }
 
 // ListTeams returns one page of teams by name.
 func (h *Handler) ListTeams(ctx context.Context, request esportapi.ListTeamsRequestObject) (esportapi.ListTeamsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, nameCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, NameCursor{})
 	if err != nil {
 		return nil, err
 	}
 	rows, err := esportdb.New(h.pool).ListTeams(ctx, esportdb.ListTeamsParams{
-		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: normalizeSearchText(request.Params.Q),
+		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: NormalizeSearchText(request.Params.Q),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list teams: %w", err)
 	}
-	rows, nextCursor := pagination.TrimPage(rows, func(row esportdb.Team) nameCursor { return nameCursor{Name: row.NameKey, ID: row.ID} })
+	rows, nextCursor := pagination.TrimPage(rows, func(row esportdb.Team) NameCursor { return NameCursor{Name: row.NameKey, ID: row.ID} })
 	teams := slice.Map(rows, func(row esportdb.Team) esportapi.Team { return buildTeam(ctx, row) })
 	return esportapi.ListTeams200JSONResponse{Items: teams, NextCursor: nextCursor}, nil
 }
@@ -112,14 +112,19 @@ func loadRecentForms(ctx context.Context, db database.Executor, beforeTime time.
 	return forms, nil
 }
 
+// buildTeam omits what users wrote of a hidden team, which still appears in other teams' matches.
 func buildTeam(ctx context.Context, row esportdb.Team) esportapi.Team {
+	if row.Hidden {
+		return esportapi.Team{ID: row.ID, Name: "Hidden clan", Tag: "?", Color: commonapi.TeamColorSlate, Revision: row.Revision}
+	}
 	return esportapi.Team{
 		ID: row.ID, Name: row.Name, Tag: row.Tag, Game: row.Game, Color: commonapi.TeamColor(row.Color),
 		LogoID: row.LogoID, LogoURL: media.BuildThumbnailURL(ctx, row.LogoID), Revision: row.Revision,
 	}
 }
 
-func normalizeSearchText(searchText *string) string {
+// NormalizeSearchText returns the optional q parameter of a list in the form in which names are stored.
+func NormalizeSearchText(searchText *string) string {
 	if searchText == nil {
 		return ""
 	}

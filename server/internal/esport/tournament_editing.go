@@ -40,9 +40,9 @@ func (h *Handler) UpdateTournament(ctx context.Context, request esportapi.Update
 	row, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (esportdb.Tournament, error) {
 		row, err := esportdb.New(tx).UpdateTournament(ctx, esportdb.UpdateTournamentParams(params))
 		if err != nil {
-			return row, database.ReplaceNoRows(err, errTournamentNotFound)
+			return row, database.ReplaceNoRows(err, ErrTournamentNotFound)
 		}
-		if err := requireRevision(row.Revision-1, request.Params.Revision); err != nil {
+		if err := RequireRevision(row.Revision-1, request.Params.Revision); err != nil {
 			return row, err
 		}
 		return row, attachCover(ctx, tx, row)

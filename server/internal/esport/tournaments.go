@@ -15,17 +15,12 @@ import (
 	"homespawn/internal/slice"
 )
 
-var errTournamentNotFound = apierror.NewNotFound("tournament_not_found", "This tournament is no longer available")
+// ErrTournamentNotFound is the answer for an unknown tournament ID.
+var ErrTournamentNotFound = apierror.NewNotFound("tournament_not_found", "This tournament is no longer available")
 
-// ListTournaments returns one page of tournaments, latest start first.
+// ListTournaments returns one page of tournaments, latest start first, or earliest first for the status upcoming.
 func (h *Handler) ListTournaments(ctx context.Context, request esportapi.ListTournamentsRequestObject) (esportapi.ListTournamentsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NewestFirst)
-	if err != nil {
-		return nil, err
-	}
-	rows, err := esportdb.New(h.pool).ListTournaments(ctx, esportdb.ListTournamentsParams{
-		AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: normalizeSearchText(request.Params.Q),
-	})
+	rows, err := listTournamentRows(ctx, h.pool, request.Params)
 	if err != nil {
 		return nil, fmt.Errorf("list tournaments: %w", err)
 	}
@@ -35,10 +30,29 @@ func (h *Handler) ListTournaments(ctx context.Context, request esportapi.ListTou
 	return esportapi.ListTournaments200JSONResponse{Items: buildTournaments(ctx, rows), NextCursor: nextCursor}, nil
 }
 
+func listTournamentRows(ctx context.Context, db database.Executor, params esportapi.ListTournamentsParams) ([]esportdb.Tournament, error) {
+	if params.Status != nil && *params.Status == esportapi.TournamentStatusUpcoming {
+		cursor, err := pagination.DecodeCursor(params.After, pagination.TimeCursor{})
+		if err != nil {
+			return nil, err
+		}
+		return esportdb.New(db).ListUpcomingTournaments(ctx, esportdb.ListUpcomingTournamentsParams{
+			AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: NormalizeSearchText(params.Q), MaxCount: pagination.PageSize + 1,
+		})
+	}
+	cursor, err := pagination.DecodeCursor(params.After, pagination.NewestFirst)
+	if err != nil {
+		return nil, err
+	}
+	return esportdb.New(db).ListTournaments(ctx, esportdb.ListTournamentsParams{
+		AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: NormalizeSearchText(params.Q), Status: (*string)(params.Status),
+	})
+}
+
 // GetTournament returns one tournament.
 func (h *Handler) GetTournament(ctx context.Context, request esportapi.GetTournamentRequestObject) (esportapi.GetTournamentResponseObject, error) {
 	row, err := esportdb.New(h.pool).GetTournament(ctx, request.ID)
-	return esportapi.GetTournament200JSONResponse(buildTournament(ctx, row)), database.ReplaceNoRows(err, errTournamentNotFound)
+	return esportapi.GetTournament200JSONResponse(buildTournament(ctx, row)), database.ReplaceNoRows(err, ErrTournamentNotFound)
 }
 
 // GetTournamentStatistics returns the totals and the team table of a tournament's finished matches.
@@ -46,7 +60,7 @@ func (h *Handler) GetTournamentStatistics(ctx context.Context, request esportapi
 	queries := esportdb.New(h.pool)
 	matchCount, err := queries.CountFinishedTournamentMatches(ctx, request.ID)
 	if err != nil {
-		return nil, database.ReplaceNoRows(err, errTournamentNotFound)
+		return nil, database.ReplaceNoRows(err, ErrTournamentNotFound)
 	}
 	mapRows, err := queries.ListTournamentMapTotals(ctx, request.ID)
 	if err != nil {
@@ -61,12 +75,12 @@ func (h *Handler) GetTournamentStatistics(ctx context.Context, request esportapi
 			statistics.Maps = append(statistics.Maps, esportapi.TournamentMapCount{MapName: row.MapName, PlayedCount: row.PlayedCount})
 		}
 	}
-	statistics.Teams, err = LoadTournamentTable(ctx, h.pool, request.ID)
+	statistics.Teams, err = loadTournamentTable(ctx, h.pool, request.ID)
 	return statistics, err
 }
 
-// LoadTournamentTable returns the records of a tournament's teams, by wins, draws and round difference.
-func LoadTournamentTable(ctx context.Context, db database.Executor, tournamentID uuid.UUID) ([]esportapi.TournamentTeamRecord, error) {
+// loadTournamentTable returns the records of a tournament's teams, by wins, draws and round difference.
+func loadTournamentTable(ctx context.Context, db database.Executor, tournamentID uuid.UUID) ([]esportapi.TournamentTeamRecord, error) {
 	rows, err := esportdb.New(db).ListTournamentTeamRecords(ctx, tournamentID)
 	if err != nil {
 		return nil, fmt.Errorf("list team records of tournament %s: %w", tournamentID, err)
@@ -81,7 +95,7 @@ func LoadTournamentTable(ctx context.Context, db database.Executor, tournamentID
 
 // ListUpcomingTournaments returns up to maxCount upcoming tournaments, earliest start first.
 func ListUpcomingTournaments(ctx context.Context, db database.Executor, maxCount int32) ([]esportapi.Tournament, error) {
-	rows, err := esportdb.New(db).ListUpcomingTournaments(ctx, maxCount)
+	rows, err := esportdb.New(db).ListUpcomingTournaments(ctx, esportdb.ListUpcomingTournamentsParams{MaxCount: maxCount})
 	if err != nil {
 		return nil, fmt.Errorf("list upcoming tournaments: %w", err)
 	}
@@ -96,5 +110,17 @@ func buildTournament(ctx context.Context, row esportdb.Tournament) esportapi.Tou
 	return esportapi.Tournament{
 		ID: row.ID, Name: row.Name, Game: row.Game, Status: esportapi.TournamentStatus(row.Status), Format: row.Format, Location: row.Location,
 		StartsAt: row.StartsAt, CoverID: row.CoverID, CoverURL: media.BuildThumbnailURL(ctx, row.CoverID), Revision: row.Revision,
+		TeamCount: row.TeamCount, Rules: buildTournamentRules(row),
+	}
+}
+
+func buildTournamentRules(row esportdb.Tournament) *esportapi.TournamentRules {
+	if row.BracketFormat == nil {
+		return nil
+	}
+	return &esportapi.TournamentRules{
+		Format: esportapi.BracketFormat(*row.BracketFormat), Capacity: row.Capacity, SignUpEndsAt: row.SignUpEndsAt,
+		BestOf: row.BestOf, FinalBestOf: row.FinalBestOf, RoundsPerHalf: row.RoundsPerHalf,
+		RoundIntervalMinutes: row.RoundIntervalMinutes, ChampionPoints: row.ChampionPoints,
 	}
 }

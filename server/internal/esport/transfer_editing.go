@@ -99,7 +99,7 @@ func revertTransfer(ctx context.Context, tx pgx.Tx, transferID uuid.UUID, baseRe
 	if err != nil {
 		return database.ReplaceNoRows(err, errTransferNotFound)
 	}
-	if err := requireRevision(row.Revision, baseRevision); err != nil {
+	if err := RequireRevision(row.Revision, baseRevision); err != nil {
 		return err
 	}
 	if row.StartedMemberID != nil {

@@ -59,7 +59,7 @@ func buildTransfers(ctx context.Context, db database.Executor, rows []esportdb.T
 		playerIDs = append(playerIDs, row.PlayerID)
 		teamIDs = append(teamIDs, media.CollectIDs(row.FromTeamID, row.ToTeamID)...)
 	}
-	players, err := loadPlayers(ctx, db, playerIDs)
+	players, err := LoadPlayers(ctx, db, playerIDs)
 	if err != nil {
 		return nil, err
 	}

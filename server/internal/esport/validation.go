@@ -11,8 +11,9 @@ import (
 )
 
 const (
-	minYear = 1990
-	maxYear = 2100
+	minYear     = 1990
+	maxYear     = 2100
+	maxLeadDays = 90
 )
 
 var (
@@ -27,7 +28,7 @@ var errorsByConstraint = map[string]error{
 	"matches_distinct_teams":     apierror.NewInvalidField("teamBId", "same_team", "Choose two different teams"),
 	"matches_team_a_id_fkey":     errTeamNotFound,
 	"matches_team_b_id_fkey":     errTeamNotFound,
-	"matches_tournament_id_fkey": errTournamentNotFound,
+	"matches_tournament_id_fkey": ErrTournamentNotFound,
 	"players_user_id_key":        apierror.NewInvalidField("username", "user_already_linked", "This member is linked to another player"),
 	"ranking_tables_filter_key":  apierror.NewInvalidField("period", "ranking_exists", "This game and region already have a ranking for that month"),
 	"rankings_pkey":              apierror.NewRuleViolation("team_ranked_twice", "A team can be in a ranking only once"),
@@ -46,10 +47,18 @@ func replaceConstraintError(err error) error {
 	return err
 }
 
-// requireRevision refuses an edit whose baseRevision is not the storedRevision that it replaces.
-func requireRevision(storedRevision, baseRevision int32) error {
+// RequireRevision refuses an edit whose baseRevision is not the storedRevision that it replaces.
+func RequireRevision(storedRevision, baseRevision int32) error {
 	if storedRevision != baseRevision {
 		return errEditConflict
+	}
+	return nil
+}
+
+// RequireNearFuture refuses a value of the request field fieldName that is not within the next maxLeadDays.
+func RequireNearFuture(fieldName string, value time.Time) error {
+	if now := time.Now(); value.Before(now) || value.After(now.AddDate(0, 0, maxLeadDays)) {
+		return apierror.NewInvalidField(fieldName, "invalid_date", fmt.Sprintf("Choose a time within the next %d days", maxLeadDays))
 	}
 	return nil
 }

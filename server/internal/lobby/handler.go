@@ -1,4 +1,4 @@
-// Package lobby implements api/lobby.yaml.
+// Package lobby implements 5v5 lobbies, CS 1.6 nights, and free game and looking-for-team posts.
 package lobby
 
 import (

@@ -1,4 +1,4 @@
-// Package tournament implements api/tournament.yaml.
+// Package tournament implements sign-up, seeding, the matches of a bracket, and awards.
 package tournament
 
 import (

@@ -1,19 +1,19 @@
 -- name: ListTeams :many
 SELECT * FROM teams
-WHERE (name_key, id) > (@after_name::text, @after_id::uuid) AND strpos(name_key, fold_name(@search_text::text)) > 0
+WHERE NOT hidden AND (name_key, id) > (@after_name::text, @after_id::uuid) AND strpos(name_key, fold_name(@search_text::text)) > 0
 ORDER BY name_key, id LIMIT 21;
 
 -- name: ListTeamsByID :many
 SELECT * FROM teams WHERE id = ANY (@ids::uuid[]);
 
 -- name: GetTeam :one
-SELECT * FROM teams WHERE id = @id;
+SELECT * FROM teams WHERE id = @id AND NOT hidden;
 
 -- name: CreateTeam :one
 INSERT INTO teams (id, name, tag, game, color, logo_id) VALUES (@id, @name, @tag, @game, @color, @logo_id) RETURNING *;
 
 -- name: UpdateTeam :one
-UPDATE teams SET name = $2, tag = $3, game = $4, color = $5, logo_id = $6, revision = revision + 1 WHERE id = $1 RETURNING *;
+UPDATE teams SET name = $2, tag = $3, game = $4, color = $5, logo_id = $6, revision = revision + 1 WHERE id = $1 AND NOT hidden RETURNING *;
 
 -- name: ListTeamMapRecords :many
 SELECT * FROM team_map_records WHERE team_id = @team_id ORDER BY played_count DESC, map_name LIMIT 20;

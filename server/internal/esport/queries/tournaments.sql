@@ -2,10 +2,14 @@
 SELECT * FROM tournaments
 WHERE (starts_at, id) < (@after_time::timestamptz, @after_id::uuid)
   AND strpos(fold_name(name), fold_name(@search_text::text)) > 0
+  AND status = coalesce(sqlc.narg(status)::text, status)
 ORDER BY starts_at DESC, id DESC LIMIT 21;
 
 -- name: ListUpcomingTournaments :many
-SELECT * FROM tournaments WHERE status = 'upcoming' ORDER BY starts_at LIMIT @max_count;
+SELECT * FROM tournaments
+WHERE status = 'upcoming' AND (starts_at, id) > (@after_time::timestamptz, @after_id::uuid)
+  AND strpos(fold_name(name), fold_name(@search_text::text)) > 0
+ORDER BY starts_at, id LIMIT @max_count;
 
 -- name: GetTournament :one
 SELECT * FROM tournaments WHERE id = @id;
@@ -17,7 +21,8 @@ RETURNING *;
 
 -- name: UpdateTournament :one
 UPDATE tournaments
-SET name = $2, game = $3, status = $4, format = $5, location = $6, starts_at = $7, cover_id = $8, revision = revision + 1
+SET name = $2, game = $3, format = $5, location = $6, starts_at = $7, cover_id = $8, revision = revision + 1,
+    status = CASE WHEN bracket_format IS NULL THEN $4 ELSE status END
 WHERE id = $1 RETURNING *;
 
 -- name: CountFinishedTournamentMatches :one

@@ -1,9 +1,16 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import AtSign from "lucide-react-native/icons/at-sign";
 import Beer from "lucide-react-native/icons/beer";
 import Bell from "lucide-react-native/icons/bell";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Mail from "lucide-react-native/icons/mail";
 import Quote from "lucide-react-native/icons/quote";
 import Reply from "lucide-react-native/icons/reply";
+import Shield from "lucide-react-native/icons/shield";
+import Swords from "lucide-react-native/icons/swords";
+import Tag from "lucide-react-native/icons/tag";
+import Trophy from "lucide-react-native/icons/trophy";
 import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { openScreen } from "@shared/navigation";
@@ -19,6 +26,8 @@ import { openScreen } from "@shared/navigation";
 
 const openPost = (postId) => openScreen("Post", { postId });
 const openUser = (userId) => openScreen("UserDetail", { userId });
+const openChallenge = (challengeId) => openScreen("ClanChallenge", { challengeId });
+const openLobby = (lobbyId) => openScreen("Lobby", { lobbyId });
 
 /** @type {Record<NotificationType, TypeDefinition>} In the order of the preferences screen. */
 export const NOTIFICATION_TYPES = {
@@ -63,6 +72,54 @@ export const NOTIFICATION_TYPES = {
     phrase: "bought you a beer",
     preferenceLabel: "Beers",
     openTarget: openUser,
+  },
+  tag: {
+    icon: Tag,
+    phrase: "thinks you’re in a photo or demo",
+    preferenceLabel: "Tags in photos and demos",
+    openTarget: () => openScreen("TagSuggestions"),
+  },
+  clan_invitation: {
+    icon: Shield,
+    phrase: "invited you to a clan",
+    preferenceLabel: "Clan invitations",
+    openTarget: (teamId) => openScreen("Clan", { teamId }),
+  },
+  clan_challenge: {
+    icon: Swords,
+    phrase: "challenged your clan",
+    preferenceLabel: "Challenges to your clan",
+    openTarget: openChallenge,
+  },
+  clan_result: {
+    icon: ClipboardCheck,
+    phrase: "reported a result for you to confirm",
+    preferenceLabel: "Clan results to confirm",
+    openTarget: openChallenge,
+  },
+  clan_match: {
+    icon: Swords,
+    phrase: "updated your clan match",
+    preferenceLabel: "Answers in clan matches",
+    openTarget: openChallenge,
+  },
+  tournament_match: {
+    icon: Trophy,
+    phrase: "Your next tournament match is set",
+    preferenceLabel: "Your tournament matches",
+    openTarget: (matchId) => openScreen("Match", { matchId }),
+  },
+  lobby_reminder: {
+    icon: AlarmClock,
+    phrase: "Your lobby starts soon",
+    preferenceLabel: "Lobby reminders",
+    openTarget: openLobby,
+  },
+  lobby_change: {
+    icon: CalendarClock,
+    phrase: "changed a lobby you joined",
+    preferenceLabel: "Moved or cancelled lobbies",
+    openTarget: openLobby,
   },
 };
 

@@ -1,2 +1,0 @@
--- name: SelectOne :one
-SELECT 1;
