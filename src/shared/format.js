@@ -79,6 +79,13 @@ export function formatAge(value) {
   return formatDate(value);
 }
 
+/** formatAge as a phrase: "just now", "3 h ago", and the date after a week. */
+export function formatTimeAgo(value) {
+  const minuteCount = differenceInMinutes(new Date(), parseDate(value));
+  if (minuteCount < 1) return "just now";
+  return minuteCount < MINUTES_PER_WEEK ? `${formatAge(value)} ago` : formatDate(value);
+}
+
 /** Joins the parts that are present with middle dots. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(" · ");

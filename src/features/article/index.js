@@ -1,1 +1,2 @@
+export { NewsRow } from "./components/NewsRow";
 export { articleRoutes } from "./routes";

@@ -1,1 +1,3 @@
+export { AdAttachment } from "./components/AdAttachment";
+export { AdPrice } from "./components/AdPrice";
 export { marketplaceRoutes } from "./routes";

@@ -1,4 +1,6 @@
 import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+import { AdAttachment } from "@features/marketplace";
 import { IconButton, PaginatedList, QueryBoundary } from "@shared/components";
 import { useRelationshipActions } from "../hooks/useRelationshipActions";
 import { RelationshipButton } from "./RelationshipButton";
@@ -10,7 +12,10 @@ const DETAILS_BY_STATUS = {
 };
 
 const renderRow = ({ item }) => (
-  <RelatedUserRow key={item.id} user={item.user} status={item.status} />
+  <View key={item.id}>
+    <RelatedUserRow user={item.user} status={item.status} />
+    {item.adId && <AdAttachment adId={item.adId} className="mx-4 mb-2" />}
+  </View>
 );
 
 /** A query of RelatedUser items, each with the actions that its status allows. */

@@ -1,14 +1,13 @@
 import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
-import { FriendActionButton } from "@features/friend";
 import { useMutedNotification } from "@features/notification";
-import { QueryBoundary, Screen, ScreenHeader, Typography } from "@shared/components";
+import { QueryBoundary, Screen, ScreenHeader } from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { useDisclosure } from "@shared/hooks";
 import { useConversation, useMessage } from "../hooks/useMessageQueries";
+import { ConversationFooter } from "./ConversationFooter";
 import { ConversationHeader } from "./ConversationHeader";
 import { ConversationSkeleton } from "./ConversationSkeleton";
-import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
 
@@ -72,23 +71,8 @@ function ConversationContent({ conversation, messageId }) {
           )}
         </QueryBoundary>
       </View>
-      {conversation.canSend ? (
-        <MessageComposer userId={conversation.user.id} onSend={showNewestMessages} />
-      ) : (
-        <ReadOnlyNotice user={conversation.user} />
-      )}
+      <ConversationFooter conversation={conversation} onSend={showNewestMessages} />
       {menuMessage && <MessageMenu {...menu} message={menuMessage} />}
     </>
-  );
-}
-
-function ReadOnlyNotice({ user }) {
-  return (
-    <View className="gap-2 px-4 py-3">
-      <Typography variant="footnote" tone="textMuted" className="text-center">
-        {user.isDeleted ? "This member has left Homespawn" : "Only friends can message each other"}
-      </Typography>
-      {!user.isDeleted && <FriendActionButton user={user} />}
-    </View>
   );
 }

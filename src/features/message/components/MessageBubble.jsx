@@ -1,8 +1,16 @@
 import { Pressable, View } from "react-native";
+import { AdAttachment } from "@features/marketplace";
 import { ImageGrid } from "@shared/images";
 
 /** The frame of a sent or pending message. Children are its text, if it has any. */
-export function MessageBubble({ isOwn, isHighlighted = false, images, onLongPress, children }) {
+export function MessageBubble({
+  isOwn,
+  isHighlighted = false,
+  images,
+  adId,
+  onLongPress,
+  children,
+}) {
   const surface = isOwn
     ? "rounded-br-badge bg-accentTint"
     : "rounded-bl-badge bg-controlBackground";
@@ -11,6 +19,7 @@ export function MessageBubble({ isOwn, isHighlighted = false, images, onLongPres
     <View
       className={`max-w-[84%] gap-1 ${isOwn ? "items-end self-end" : "items-start self-start"}`}
     >
+      {adId && <AdAttachment adId={adId} className="w-64 max-w-full" />}
       {images.length > 0 && (
         <View className="w-60 max-w-full">
           <ImageGrid images={images} onLongPress={onLongPress} />

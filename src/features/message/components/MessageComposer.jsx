@@ -1,15 +1,17 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ImagePlus from "lucide-react-native/icons/image-plus";
+import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
+import { AdAttachment } from "@features/marketplace";
 import { IconButton, PlainTextInput } from "@shared/components";
 import { saveDraft, useDraft } from "@shared/drafts";
 import { AttachmentStrip, useImageAttachments } from "@shared/images";
 import { useSendMessage } from "../hooks/useSendMessage";
 import { buildComposerKey, createPendingMessage } from "../services/messageDrafts";
 
-export function MessageComposer({ userId, onSend }) {
+export function MessageComposer({ userId, canSend = true, onSend }) {
   const draftKey = buildComposerKey(userId);
-  const { body = "", images = [] } = useDraft(draftKey) ?? {};
+  const { body = "", images = [], adId } = useDraft(draftKey) ?? {};
   const sendMessage = useSendMessage(userId);
   const attachments = useImageAttachments({
     images,
@@ -17,6 +19,7 @@ export function MessageComposer({ userId, onSend }) {
     onChange: (newImages) => saveDraft(draftKey, { images: newImages }),
   });
   const hasAttachment = !attachments.canAddImages;
+  const isEmpty = body.trim() === "" && !hasAttachment;
 
   function sendDraft() {
     sendMessage(createPendingMessage(userId));
@@ -25,6 +28,17 @@ export function MessageComposer({ userId, onSend }) {
 
   return (
     <View className="gap-2 py-2">
+      {adId && (
+        <View className="flex-row items-center gap-1.5 pl-4 pr-3">
+          <AdAttachment adId={adId} className="flex-1" />
+          <IconButton
+            icon={X}
+            label="Remove the ad"
+            tone="textMuted"
+            onPress={() => saveDraft(draftKey, { adId: undefined })}
+          />
+        </View>
+      )}
       {hasAttachment && (
         <View className="px-4 pt-1">
           <AttachmentStrip attachments={attachments} />
@@ -54,7 +68,7 @@ export function MessageComposer({ userId, onSend }) {
           label="Send message"
           surface="accent"
           tone="onAccent"
-          disabled={attachments.hasPendingUploads || (body.trim() === "" && !hasAttachment)}
+          disabled={!canSend || isEmpty || attachments.hasPendingUploads}
           onPress={sendDraft}
         />
       </View>

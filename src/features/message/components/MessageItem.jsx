@@ -14,7 +14,7 @@ export const MessageItem = memo(function MessageItem({
   isHighlighted,
   onOpenMenu,
 }) {
-  const { bodyNodes, createdAt, images, isOwn } = message;
+  const { adId, bodyNodes, createdAt, images, isOwn } = message;
   return (
     <View className="px-4 pb-1">
       {isFirstOfDay && (
@@ -36,6 +36,7 @@ export const MessageItem = memo(function MessageItem({
         isOwn={isOwn}
         isHighlighted={isHighlighted}
         images={images}
+        adId={adId}
         onLongPress={() => onOpenMenu(message)}
       >
         {bodyNodes.length > 0 && <MarkupBody nodes={bodyNodes} />}

@@ -9,12 +9,12 @@ import { MessageBubble } from "./MessageBubble";
 
 /** Shows the body as plain text, since only the server parses markup. */
 export function PendingMessageItem({ userId, pendingMessage }) {
-  const { body, draftKey, images } = pendingMessage;
+  const { adId, body, draftKey, images } = pendingMessage;
   const { isSending, errorMessage } = useSendStateStore((states) => states[draftKey]) ?? {};
   const sendMessage = useSendMessage(userId);
   return (
     <View className="items-end gap-0.5 px-4 pb-2">
-      <MessageBubble isOwn images={images}>
+      <MessageBubble isOwn images={images} adId={adId}>
         {body !== "" && <Typography tone="textSecondary">{body}</Typography>}
       </MessageBubble>
       {isSending ? (

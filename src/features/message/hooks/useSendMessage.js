@@ -9,8 +9,8 @@ import { useSendStateStore } from "../store/useSendStateStore";
 /** Returns the function that sends a PendingMessage to userId, for the first time or as a retry. */
 export function useSendMessage(userId) {
   const { mutate } = useMutation({
-    mutationFn: ({ body, images, idempotencyKey }) =>
-      createMessage({ recipientId: userId, body, imageId: images[0]?.id }, idempotencyKey),
+    mutationFn: ({ body, images, adId, idempotencyKey }) =>
+      createMessage({ recipientId: userId, body, imageId: images[0]?.id, adId }, idempotencyKey),
     // One request at a time keeps the messages in the order in which they were written.
     scope: { id: `sendMessage:${userId}` },
     onSuccess: (message, { draftKey }) => {

@@ -7,28 +7,31 @@ import { createIdempotencyKey } from "@shared/http";
  * @property {string} draftKey
  * @property {string} body
  * @property {object[]} images
+ * @property {string} [adId]
  * @property {string} idempotencyKey
  * @property {number} savedAt
  */
 
 export const buildPendingKeyPrefix = (userId) => `message:pending:${userId}:`;
+/** The marketplace writes `body` and `adId` to this draft too. */
 export const buildComposerKey = (userId) => `message:composer:${userId}`;
 
 /** @returns {PendingMessage} The composer's content, which this removes from the composer. */
 export function createPendingMessage(userId) {
-  const { body = "", images = [] } = getDraft(buildComposerKey(userId));
+  const { body = "", images = [], adId } = getDraft(buildComposerKey(userId));
   const draftKey = buildPendingKeyPrefix(userId) + createIdempotencyKey();
-  saveDraft(draftKey, { draftKey, body: body.trim(), images });
+  saveDraft(draftKey, { draftKey, body: body.trim(), images, adId });
   deleteDraft(buildComposerKey(userId));
   return getDraft(draftKey);
 }
 
 /** Moves a failed message back into the composer, before any text that is there. */
 export function editPendingMessage(userId, pendingMessage) {
-  const { body, images = [] } = getDraft(buildComposerKey(userId)) ?? {};
+  const { body, images = [], adId } = getDraft(buildComposerKey(userId)) ?? {};
   saveDraft(buildComposerKey(userId), {
     body: [pendingMessage.body, body].filter(Boolean).join("\n"),
     images: images.length > 0 ? images : pendingMessage.images,
+    adId: adId ?? pendingMessage.adId,
   });
   deleteDraft(pendingMessage.draftKey);
 }

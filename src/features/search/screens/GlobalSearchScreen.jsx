@@ -1,9 +1,82 @@
-import { EmptyPlaceholder, Screen, ScreenHeader } from "@shared/components";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { Screen, ScreenHeader, SearchField, SegmentTabs } from "@shared/components";
+import { useDisclosure } from "@shared/hooks";
+import { parseSearchQuery, useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { AuthorPicker } from "../components/AuthorPicker";
+import { FilterBar } from "../components/FilterBar";
+import { RecentSearchList } from "../components/RecentSearchList";
+import { ResultList } from "../components/ResultList";
+import { useRecentSearches } from "../hooks/useRecentSearches";
+import { buildFilterParams, SEARCH_TYPES } from "../services/searchTypes";
+
+const TYPE_OPTIONS = Object.entries(SEARCH_TYPES).map(([value, { label }]) => ({ value, label }));
 
 export function GlobalSearchScreen() {
+  const [searchText, setSearchText] = useState("");
+  const [type, setType] = useState("topics");
+  const [filters, setFilters] = useState({});
+  const authorPicker = useDisclosure();
+  const searchQuery = useSearchQuery(searchText);
+  const { addQuery } = useRecentSearches();
+  const { hasFilters, hasSections, openResult } = SEARCH_TYPES[type];
+  const filterParams = buildFilterParams(type, filters);
+  const isFiltered = Object.values(filterParams).some(Boolean);
+
+  function recordQuery() {
+    const typedQuery = parseSearchQuery(searchText);
+    if (typedQuery) addQuery(typedQuery);
+  }
+
+  function selectResult(result) {
+    Keyboard.dismiss();
+    recordQuery();
+    openResult(result);
+  }
+
+  function selectAuthor(author) {
+    setFilters({ ...filters, author });
+    authorPicker.onClose();
+  }
+
+  if (authorPicker.isOpen) {
+    return <AuthorPicker onSelect={selectAuthor} onCancel={authorPicker.onClose} />;
+  }
   return (
     <Screen glow="blue" header={<ScreenHeader title="Search" leading="none" />}>
-      <EmptyPlaceholder title="No recent searches" />
+      <SearchField
+        placeholder="Search Homespawn"
+        className="mx-4 mb-1"
+        value={searchText}
+        onChangeText={setSearchText}
+        onSubmitEditing={recordQuery}
+      />
+      <SegmentTabs options={TYPE_OPTIONS} value={type} onChange={setType} />
+      {searchQuery ? (
+        <>
+          {hasFilters && (
+            <FilterBar
+              filters={filters}
+              hasSections={hasSections}
+              onChange={setFilters}
+              onPickAuthor={authorPicker.onOpen}
+            />
+          )}
+          <ResultList
+            criteria={{ type, q: searchQuery, ...filterParams }}
+            emptyAction={
+              isFiltered && {
+                label: "Clear filters",
+                variant: "secondary",
+                onPress: () => setFilters({}),
+              }
+            }
+            onSelect={selectResult}
+          />
+        </>
+      ) : (
+        <RecentSearchList onSelect={setSearchText} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,12 @@
+import { CoverImage } from "@shared/components/CoverImage";
+import { ARTICLE_KINDS } from "../services/articleKinds";
+
+export function ArticleCover({ article, ...imageProps }) {
+  return (
+    <CoverImage
+      uri={article.cover?.thumbnailUrl}
+      icon={ARTICLE_KINDS[article.kind].icon}
+      {...imageProps}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
+import { HeaderAddButton } from "@shared/components/HeaderAddButton";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { ArticleFilterBar } from "../components/ArticleFilterBar";
+import { ArticleList } from "../components/ArticleList";
+import { ArticleView } from "../components/ArticleView";
+import { ARTICLE_KINDS, parseKind } from "../services/articleKinds";
+
+export function ArticleListScreen({ route }) {
+  const kind = parseKind(route.params);
+  return <ArticleSection key={kind} kind={kind} />;
+}
+
+function ArticleSection({ kind }) {
+  const { title, noun, icon, glow } = ARTICLE_KINDS[kind];
+  const [filter, setFilter] = useState({});
+  const { selectedParams, openDetail } = useDetailSelection("Article");
+  const createAction = useIsModerator()
+    ? { label: `New ${noun}`, isWrite: true, onPress: () => openScreen("ArticleEditor", { kind }) }
+    : undefined;
+
+  const header = (
+    <ScreenHeader title={title}>
+      {createAction && <HeaderAddButton {...createAction} />}
+    </ScreenHeader>
+  );
+  return (
+    <ListDetailLayout
+      emptyState={{
+        icon,
+        title: "Pick something to read",
+        message: "It opens here, with its comments.",
+      }}
+      detail={selectedParams && <ArticleView key={selectedParams.articleId} {...selectedParams} />}
+    >
+      <Screen glow={glow} header={header}>
+        <ArticleFilterBar kind={kind} filter={filter} onChange={setFilter} />
+        <ArticleList
+          key={JSON.stringify(filter)}
+          kind={kind}
+          filter={filter}
+          emptyAction={createAction}
+          selectedArticleId={selectedParams?.articleId}
+          onOpen={openDetail}
+        />
+      </Screen>
+    </ListDetailLayout>
+  );
+}

@@ -1,0 +1,78 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+import { Chip, ChipRow, OptionSheet } from "@shared/components";
+import { useDisclosure } from "@shared/hooks";
+import { useSectionOptions } from "../hooks/useSearchQueries";
+
+const FIRST_YEAR = 2002;
+
+function listYearOptions() {
+  const currentYear = new Date().getFullYear();
+  const years = Array.from(
+    { length: currentYear - FIRST_YEAR + 1 },
+    (_, index) => currentYear - index,
+  );
+  return years.map((year) => ({ value: year, label: String(year) }));
+}
+
+export function FilterBar({ filters, hasSections, onChange, onPickAuthor }) {
+  const { author, sectionId, year } = filters;
+  const sectionOptions = useSectionOptions();
+  const setFilter = (name, value) => onChange({ ...filters, [name]: value });
+  return (
+    <View className="pt-1">
+      <ChipRow>
+        {author ? (
+          <Chip
+            isSelected
+            label={author.username}
+            aria-label={`Remove author ${author.username}`}
+            trailingIcon={X}
+            onPress={() => setFilter("author", undefined)}
+          />
+        ) : (
+          <Chip label="Author" trailingIcon={ChevronDown} onPress={onPickAuthor} />
+        )}
+        {hasSections && (
+          <FilterChip
+            title="Section"
+            anyLabel="All sections"
+            options={sectionOptions}
+            value={sectionId}
+            onChange={(value) => setFilter("sectionId", value)}
+          />
+        )}
+        <FilterChip
+          title="Year"
+          anyLabel="Any year"
+          options={listYearOptions()}
+          value={year}
+          onChange={(value) => setFilter("year", value)}
+        />
+      </ChipRow>
+    </View>
+  );
+}
+
+/** An optional choice: the chip is selected while it has a value, and the option anyLabel removes that. */
+function FilterChip({ title, anyLabel, options, value, onChange }) {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Chip
+        label={options.find((option) => option.value === value)?.label ?? title}
+        isSelected={value !== undefined}
+        trailingIcon={ChevronDown}
+        onPress={sheet.onOpen}
+      />
+      <OptionSheet
+        {...sheet}
+        title={title}
+        options={[{ value: undefined, label: anyLabel }, ...options]}
+        value={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}
