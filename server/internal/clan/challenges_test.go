@@ -132,6 +132,17 @@ func TestReportNeedsScreenshot(t *testing.T) {
 	response.RequireError(t, http.StatusUnprocessableEntity, "screenshot_required")
 }
 
+func TestForfeitNeedsNeitherMapsNorScreenshot(t *testing.T) {
+	t.Parallel()
+	f := acceptChallenge(t)
+	forfeit := esportapi.MatchResultInput{Status: esportapi.MatchStatusFinished, ForfeitedBy: new(esportapi.MatchSideB)}
+
+	f.applyStep(t, f.challenger.captain, "report", clanapi.ClanReportInput{Result: forfeit})
+	f.applyStep(t, f.opponent.captain, "confirmation", nil)
+
+	require.Equal(t, esportapi.MatchSideA, *f.challenge.Match.Winner)
+}
+
 func TestImpossibleScoreIsRefused(t *testing.T) {
 	t.Parallel()
 	f := acceptChallenge(t)

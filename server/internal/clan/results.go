@@ -90,6 +90,8 @@ func storeReport(ctx context.Context, tx pgx.Tx, challenge clanapi.ClanChallenge
 	if err := media.ReplaceUploads(ctx, tx, buildChallengeTarget(challenge.ID), media.CollectIDs(input.ScreenshotID)); err != nil {
 		return err
 	}
+	// An omitted list would be stored, and later returned, as null.
+	input.Result.Maps = append([]esportapi.MatchMap{}, input.Result.Maps...)
 	encodedResult, err := json.Marshal(input.Result)
 	if err != nil {
 		return fmt.Errorf("encode report of challenge %s: %w", challenge.ID, err)

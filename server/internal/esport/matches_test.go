@@ -216,5 +216,5 @@ func TestEvaluateResultNeedsNoDatabase(t *testing.T) {
 	require.Equal(t, []int32{2, 1}, []int32{scoreA, scoreB})
 
 	_, _, err = esport.EvaluateResult(match, testserver.BuildFinishedResult("ab"))
-	require.Error(t, err)
+	require.ErrorContains(t, err, "series_undecided")
 }

@@ -1,1 +1,2 @@
+export { useCaptainedTeams } from "./hooks/useClanQueries";
 export { clanRoutes } from "./routes";

@@ -14,8 +14,6 @@ import { RankingEditorScreen } from "./screens/RankingEditorScreen";
 import { ResultEditorScreen } from "./screens/ResultEditorScreen";
 import { TeamEditorScreen } from "./screens/TeamEditorScreen";
 import { TeamScreen } from "./screens/TeamScreen";
-import { TournamentEditorScreen } from "./screens/TournamentEditorScreen";
-import { TournamentScreen } from "./screens/TournamentScreen";
 import { TransferEditorScreen } from "./screens/TransferEditorScreen";
 
 // Without its record's ID as a parameter, an editor creates a record.
@@ -27,7 +25,6 @@ const editorRoutes = [
   { name: "TransferEditor", component: TransferEditorScreen, path: "esport/edit/transfer" },
   { name: "GameMapEditor", component: GameMapEditorScreen, path: "esport/edit/map" },
   { name: "RankingEditor", component: RankingEditorScreen, path: "esport/edit/ranking" },
-  { name: "TournamentEditor", component: TournamentEditorScreen, path: "esport/edit/tournament" },
 ];
 
 export const esportRoutes = [
@@ -38,7 +35,6 @@ export const esportRoutes = [
   { name: "GameMapList", component: GameMapListScreen, path: "maps", tab: "HomeTab" },
   { name: "GameMap", component: GameMapScreen, path: "maps/:mapId", tab: "HomeTab" },
   { name: "Match", component: MatchScreen, path: "matches/:matchId" },
-  { name: "Tournament", component: TournamentScreen, path: "tournaments/:tournamentId" },
   { name: "EsportAdmin", component: EsportAdminScreen, path: "esport/edit" },
   { name: "LiveScore", component: LiveScoreScreen, path: "matches/:matchId/live-score" },
   ...editorRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),

@@ -1,1 +1,3 @@
+export { LobbyResultRow } from "./components/LobbyResultRow";
+export { useUserLobbyResults } from "./hooks/useLobbyQueries";
 export { lobbyRoutes } from "./routes";

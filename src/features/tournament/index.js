@@ -1,1 +1,2 @@
+export { TournamentTile } from "./components/TournamentTile";
 export { tournamentRoutes } from "./routes";

@@ -1,1 +1,26 @@
-export const tournamentRoutes = [];
+import { SLIDE_UP_OPTIONS } from "@shared/navigation";
+import { TournamentEditorScreen } from "./screens/TournamentEditorScreen";
+import { TournamentListScreen } from "./screens/TournamentListScreen";
+import { TournamentRulesScreen } from "./screens/TournamentRulesScreen";
+import { TournamentScreen } from "./screens/TournamentScreen";
+import { TournamentSeedsScreen } from "./screens/TournamentSeedsScreen";
+
+const editorRoutes = [
+  { name: "TournamentEditor", component: TournamentEditorScreen, path: "esport/edit/tournament" },
+  {
+    name: "TournamentRules",
+    component: TournamentRulesScreen,
+    path: "tournaments/:tournamentId/rules",
+  },
+  {
+    name: "TournamentSeeds",
+    component: TournamentSeedsScreen,
+    path: "tournaments/:tournamentId/seeds",
+  },
+];
+
+export const tournamentRoutes = [
+  { name: "TournamentList", component: TournamentListScreen, path: "tournaments", tab: "HomeTab" },
+  { name: "Tournament", component: TournamentScreen, path: "tournaments/:tournamentId" },
+  ...editorRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
+];

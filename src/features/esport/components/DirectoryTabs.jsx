@@ -2,14 +2,13 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { View } from "react-native";
-import { Card, PaginatedList, QueryBoundary, SearchField } from "@shared/components";
+import { PaginatedList, QueryBoundary, SearchField } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useSearchQuery } from "@shared/hooks/useSearchQuery";
-import { openScreen } from "@shared/navigation";
 import { useRecordSearch, useTransferList } from "../hooks/useEsportQueries";
 import { PlayerRow, TeamRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
-import { TournamentSummary } from "./TournamentSummary";
+import { TournamentCard } from "./TournamentSummary";
 import { TransferCard } from "./TransferCard";
 
 /** @param {{ collectionName: "teams" | "players" | "tournaments" }} props */
@@ -73,14 +72,7 @@ export function TournamentsTab() {
   return (
     <SearchableList
       collectionName="tournaments"
-      renderRecord={(tournament) => (
-        <Card
-          className="mx-4 my-1"
-          onPress={() => openScreen("Tournament", { tournamentId: tournament.id })}
-        >
-          <TournamentSummary tournament={tournament} titleVariant="score" className="p-2.5" />
-        </Card>
-      )}
+      renderRecord={(tournament) => <TournamentCard tournament={tournament} />}
     />
   );
 }

@@ -8,10 +8,12 @@ import { useRecordSearch } from "../hooks/useEsportQueries";
 
 const MAX_RESULT_COUNT = 8;
 
-const getRecordName = (record) => record.name ?? record.nickname;
+const getRecordName = (record) => record.name ?? record.nickname ?? record.team.name;
+const getRecordDetail = (record) =>
+  record.nickname ? record.team?.name : (record.game ?? record.team.game);
 
-/** A field whose value is a team, player or tournament, or null. `noneLabel` makes it optional. */
-export function FormRecordField({ name, label, collectionPath, noneLabel, onSelect }) {
+/** A field whose value is a team, clan, player or tournament, or null. `noneLabel` makes it optional. */
+export function FormRecordField({ name, label, collectionPath, noneLabel, excludedIds, onSelect }) {
   const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
 
@@ -33,6 +35,7 @@ export function FormRecordField({ name, label, collectionPath, noneLabel, onSele
         <RecordSearch
           collectionPath={collectionPath}
           noneLabel={noneLabel}
+          excludedIds={excludedIds}
           onSelect={selectRecord}
         />
       )}
@@ -60,7 +63,7 @@ export function RecordSearch({ collectionPath, noneLabel, excludedIds = [], onSe
           <ListRow
             key={record.id}
             label={getRecordName(record)}
-            detail={record.game ?? record.team?.name}
+            detail={getRecordDetail(record)}
             onPress={() => onSelect(record)}
           />
         ))}

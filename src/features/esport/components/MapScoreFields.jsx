@@ -61,7 +61,7 @@ export function MapScoreFields({ match }) {
   );
 }
 
-function MapNameField({ name }) {
+export function MapNameField({ name }) {
   const { field } = useController({ name });
   const gameMaps = useGameMapList().data ?? [];
   return (

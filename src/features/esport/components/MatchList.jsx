@@ -10,11 +10,11 @@ import {
   RowCard,
   Typography,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
 import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";
 import { formatEventName } from "../services/matchText";
-import { CardSkeleton } from "./CardSkeleton";
 import { LiveMatchCard } from "./LiveMatchCard";
 import { MatchRow } from "./MatchRow";
 import { PickRow } from "./PickRow";

@@ -9,13 +9,13 @@ import {
   SelectChip,
   TileGrid,
 } from "@shared/components";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
 import { formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { useRankingSelection } from "../hooks/useEsportQueries";
 import { RankingLeaderCard } from "./RankingLeaderCard";
 import { RankingTable } from "./RankingTable";
-import { RefreshablePage } from "./RefreshablePage";
 
 export function RankingsTab() {
   const [filters, setFilters] = useState({});

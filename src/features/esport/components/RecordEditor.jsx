@@ -14,7 +14,7 @@ import { createRecord, sendEdit } from "../services/esportRequests";
  * @property {string} noun Completes the titles "New …" and "Edit …".
  * @property {string} collectionPath
  * @property {string} [editPathSuffix] Follows the record's path in the PUT request.
- * @property {string} [responseField] The field of the GET response that holds the record.
+ * @property {(response: object) => object} [selectRecord] For a GET response that is not the record itself.
  * @property {import("zod").ZodType} schema Converts the form's values to the API's input.
  * @property {(record: object) => object} buildValues Returns the form's values.
  */
@@ -22,17 +22,25 @@ import { createRecord, sendEdit } from "../services/esportRequests";
 /**
  * The form that edits the record recordId, or else creates one from initialRecord. With `isCopy`, it
  * creates one from the record recordId. children are the fields, or a function of the record that returns them.
+ * `onSuccess(savedRecord)` replaces going back.
  *
  * @param {{ type: RecordType, recordId?: string, initialRecord?: object, isCopy?: boolean }} props
  */
-export function RecordEditor({ type, recordId, initialRecord = {}, isCopy = false, children }) {
+export function RecordEditor({
+  type,
+  recordId,
+  initialRecord = {},
+  isCopy = false,
+  onSuccess,
+  children,
+}) {
   const isNew = !recordId || isCopy;
   const title = `${isNew ? "New" : "Edit"} ${type.noun}`;
   const recordPath = `${type.collectionPath}/${recordId}`;
 
   async function fetchRecord() {
     const response = await fetchJson(recordPath);
-    return type.responseField ? response[type.responseField] : response;
+    return type.selectRecord ? type.selectRecord(response) : response;
   }
 
   const recordQuery = useQuery({
@@ -62,6 +70,7 @@ export function RecordEditor({ type, recordId, initialRecord = {}, isCopy = fals
       title={title}
       record={record}
       isNew={isNew}
+      onSuccess={onSuccess}
       onReload={async () => setRecord(await fetchRecord())}
     >
       {typeof children === "function" ? children(record) : children}
@@ -69,7 +78,7 @@ export function RecordEditor({ type, recordId, initialRecord = {}, isCopy = fals
   );
 }
 
-function RecordForm({ type, title, record, isNew, onReload, children }) {
+function RecordForm({ type, title, record, isNew, onSuccess, onReload, children }) {
   const { collectionPath, editPathSuffix = "", schema, buildValues } = type;
   const [initialValues] = useState(() => buildValues(record));
   const form = useSchemaForm(schema, initialValues);
@@ -92,7 +101,7 @@ function RecordForm({ type, title, record, isNew, onReload, children }) {
 
   async function saveRecord(input) {
     try {
-      await sendInput(input);
+      return await sendInput(input);
     } catch (error) {
       if (getErrorBody(error)?.code === "edit_conflict" && (await confirmReload())) {
         await onReload();
@@ -102,7 +111,7 @@ function RecordForm({ type, title, record, isNew, onReload, children }) {
   }
 
   return (
-    <FormScreen form={form} title={title} glow="violet" onSubmit={saveRecord}>
+    <FormScreen form={form} title={title} glow="violet" onSubmit={saveRecord} onSuccess={onSuccess}>
       {children}
     </FormScreen>
   );

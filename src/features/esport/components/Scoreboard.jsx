@@ -8,7 +8,7 @@ import { TeamCrest } from "./TeamCrest";
 const SCORE_ENTRANCE = FadeInDown.duration(240);
 
 /** Two teams on either side of children. With large text, the teams are above and below them. */
-export function Scoreboard({ match, captions = [], isLinked = false, children }) {
+export function Scoreboard({ match, captions = [], isLinked = false, crestSize = 64, children }) {
   const isLargeText = useIsLargeText();
   const Container = isLinked ? PressableArea : View;
   const [teamA, teamB] = [match.teamA, match.teamB].map((team, index) => (
@@ -19,7 +19,7 @@ export function Scoreboard({ match, captions = [], isLinked = false, children })
       }
       onPress={isLinked ? () => openScreen("Team", { teamId: team.id }) : undefined}
     >
-      <TeamCrest team={team} size={isLargeText ? 44 : 64} />
+      <TeamCrest team={team} size={isLargeText ? 44 : crestSize} />
       <View className="shrink items-center">
         <Typography variant="bodyBold" className="text-center" numberOfLines={2}>
           {team.name}

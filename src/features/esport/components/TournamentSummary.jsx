@@ -1,14 +1,27 @@
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
-import { Icon, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import { Card, Icon, RemoteImage, StatusBadge, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { TOURNAMENT_STATUS_LABELS } from "../services/options";
+import { openScreen } from "@shared/navigation";
+import { BRACKET_FORMAT_LABELS, TOURNAMENT_STATUS_LABELS } from "../services/options";
+import { formatTeamCount } from "../services/recordText";
 
 const BADGE_VARIANTS = { upcoming: "accent", live: "live", finished: "neutral" };
 
+export function TournamentCard({ tournament }) {
+  return (
+    <Card
+      className="mx-4 my-1"
+      onPress={() => openScreen("Tournament", { tournamentId: tournament.id })}
+    >
+      <TournamentSummary tournament={tournament} titleVariant="score" className="p-2.5" />
+    </Card>
+  );
+}
+
 export function TournamentSummary({ tournament, titleVariant, className }) {
-  const { name, game, status, format, location, startsAt, coverUrl } = tournament;
+  const { name, game, status, format, location, startsAt, coverUrl, rules } = tournament;
   return (
     <View className={`gap-3 ${useIsLargeText() ? "" : "flex-row items-center"} ${className}`}>
       <RemoteImage
@@ -25,10 +38,12 @@ export function TournamentSummary({ tournament, titleVariant, className }) {
           <StatusBadge variant={BADGE_VARIANTS[status]} label={TOURNAMENT_STATUS_LABELS[status]} />
         </View>
         <Typography variant="footnote" tone="textSecondary">
-          {joinDetails(formatDate(startsAt), location)}
+          {joinDetails(formatDate(startsAt), game, location)}
         </Typography>
         <Typography variant="footnote" tone="textSecondary">
-          {joinDetails(game, format)}
+          {rules
+            ? joinDetails(formatTeamCount(tournament), BRACKET_FORMAT_LABELS[rules.format])
+            : format}
         </Typography>
       </View>
     </View>

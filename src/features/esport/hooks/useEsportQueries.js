@@ -21,7 +21,7 @@ export function useEsportList(path, params, options) {
   });
 }
 
-/** @param {"/teams" | "/players" | "/tournaments"} collectionPath */
+/** @param {"/teams" | "/clans" | "/players" | "/tournaments"} collectionPath */
 export function useRecordSearch(collectionPath, searchQuery) {
   return useEsportList(
     collectionPath,
@@ -57,14 +57,4 @@ export function useGameMap(mapId) {
 /** @returns {UseQueryResult<Api.RankingSelection>} */
 export function useRankingSelection(filters) {
   return useEsportQuery("/rankings", filters, { placeholderData: keepPreviousData });
-}
-
-/** @returns {UseQueryResult<Api.Tournament>} */
-export function useTournament(tournamentId) {
-  return useEsportQuery(`/tournaments/${tournamentId}`);
-}
-
-/** @returns {UseQueryResult<Api.TournamentStatistics>} */
-export function useTournamentStatistics(tournamentId) {
-  return useEsportQuery(`/tournaments/${tournamentId}/statistics`);
 }

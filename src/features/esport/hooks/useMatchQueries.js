@@ -8,7 +8,7 @@ import { useEsportList, useEsportQuery } from "./useEsportQueries";
 
 const SCORING_POLL_INTERVAL_MS = 2000;
 // Events reach only mounted queries, so a cached one is refetched when it mounts again.
-const LIVE_QUERY_OPTIONS = { staleTime: 0, meta: { isRealtime: true } };
+export const LIVE_QUERY_OPTIONS = { staleTime: 0, meta: { isRealtime: true } };
 
 /** Picks are scored by a job, shortly after the event that ends their match. */
 function getScoringPollInterval(matches) {

@@ -4,13 +4,13 @@ import Swords from "lucide-react-native/icons/swords";
 import Target from "lucide-react-native/icons/target";
 import { ActionButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { PlayersTab, TeamsTab, TournamentsTab, TransfersTab } from "../components/DirectoryTabs";
 import { EditButton } from "../components/EditButton";
 import { MatchList } from "../components/MatchList";
 import { RankingsTab } from "../components/RankingsTab";
-import { useRouteTabs } from "../hooks/useRouteTabs";
 
 const TABS = [
   { value: "live", label: "Live", Content: LiveTab },

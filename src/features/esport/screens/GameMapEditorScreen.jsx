@@ -6,7 +6,7 @@ import { buildImageValue, imageSchema } from "../services/formValues";
 const GAME_MAP_TYPE = {
   noun: "map",
   collectionPath: "/maps",
-  responseField: "map",
+  selectRecord: ({ map }) => map,
   schema: z.object({
     name: z.string().trim().min(1, "Enter the map’s name"),
     artworkId: imageSchema,

@@ -8,8 +8,8 @@ import {
   ScreenHeader,
   Typography,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
 import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { EditButton } from "../components/EditButton";
 import { MapArtwork } from "../components/MapArtwork";
 import { useGameMapList } from "../hooks/useEsportQueries";

@@ -8,13 +8,13 @@ import {
   SectionHeader,
   Typography,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
 import { openScreen } from "@shared/navigation";
 import { colors } from "@shared/theme/tokens";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { EditButton } from "../components/EditButton";
 import { MapArtwork } from "../components/MapArtwork";
 import { TeamRow } from "../components/RecordRows";
-import { RefreshablePage } from "../components/RefreshablePage";
 import { ShareBar } from "../components/ShareBar";
 import { StatisticTiles } from "../components/StatisticTiles";
 import { useGameMap } from "../hooks/useEsportQueries";

@@ -14,11 +14,11 @@ import {
   TileGrid,
   Typography,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { MapScoreCard } from "../components/MapScoreCard";
-import { RefreshablePage } from "../components/RefreshablePage";
 import { AnimatedScore } from "../components/Scoreboard";
 import { TeamCrest } from "../components/TeamCrest";
 import { getTeamColor } from "../components/TeamGlows";

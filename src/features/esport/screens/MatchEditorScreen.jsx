@@ -10,13 +10,14 @@ import {
   optionalRecordSchema,
   roundFormatShape,
 } from "../services/formValues";
+import { buildBestOfOptions } from "../services/options";
 
-const BEST_OF_OPTIONS = [1, 2, 3, 5].map((value) => ({ value, label: `Best of ${value}` }));
+const BEST_OF_OPTIONS = buildBestOfOptions([1, 2, 3, 5]);
 
 const MATCH_TYPE = {
   noun: "match",
   collectionPath: "/matches",
-  responseField: "match",
+  selectRecord: ({ match }) => match,
   schema: z.object({
     teamAId: buildRecordSchema("Choose a team"),
     teamBId: buildRecordSchema("Choose a team"),

@@ -12,20 +12,20 @@ import {
   ScreenHeader,
   SegmentTabs,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
 import { joinDetails } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { EditButton } from "../components/EditButton";
 import { MatchHero } from "../components/MatchHero";
 import { MatchHistoryTab } from "../components/MatchHistoryTab";
 import { MatchLineupsTab } from "../components/MatchLineupsTab";
 import { MatchMapsTab } from "../components/MatchMapsTab";
-import { RefreshablePage } from "../components/RefreshablePage";
 import { TeamGlows } from "../components/TeamGlows";
 import { useMatch } from "../hooks/useMatchQueries";
-import { useRouteTabs } from "../hooks/useRouteTabs";
 
 const TABS = [
   { value: "maps", label: "Maps", Content: MatchMapsTab },

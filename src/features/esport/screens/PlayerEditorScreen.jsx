@@ -5,7 +5,7 @@ import { RecordEditor } from "../components/RecordEditor";
 const PLAYER_TYPE = {
   noun: "player",
   collectionPath: "/players",
-  responseField: "player",
+  selectRecord: ({ player }) => player,
   schema: z.object({
     nickname: z.string().trim().min(1, "Enter a nickname"),
     country: z.string(),

@@ -11,16 +11,16 @@ import {
   Typography,
   UserIdentity,
 } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { EditButton } from "../components/EditButton";
 import { PlayerAvatar, TeamRow } from "../components/RecordRows";
-import { RefreshablePage } from "../components/RefreshablePage";
 import { TransferCard } from "../components/TransferCard";
 import { usePlayer } from "../hooks/useEsportQueries";
-import { formatMembershipDates } from "../services/recordText";
 import { ROLE_LABELS } from "../services/options";
+import { formatMembershipDates } from "../services/recordText";
 
 export function PlayerScreen({ route }) {
   const { playerId } = route.params;

@@ -1,13 +1,13 @@
 import Target from "lucide-react-native/icons/target";
 import { View } from "react-native";
 import { Screen, ScreenHeader, SegmentTabs, SignInPlaceholder } from "@shared/components";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { LeaderboardTab } from "../components/LeaderboardTab";
 import { MatchList } from "../components/MatchList";
 import { StatisticTiles } from "../components/StatisticTiles";
 import { useOwnLeaderboardEntry } from "../hooks/usePredictions";
-import { useRouteTabs } from "../hooks/useRouteTabs";
 
 const TABS = [
   { value: "picks", label: "My picks", Content: OwnPicksTab },

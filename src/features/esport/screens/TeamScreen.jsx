@@ -1,26 +1,19 @@
+import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
-import {
-  Glow,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  SegmentTabs,
-  Typography,
-} from "@shared/components";
-import { joinDetails } from "@shared/format";
+import { IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
 import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
 import { FormDots } from "../components/Charts";
 import { EditButton } from "../components/EditButton";
 import { MatchList } from "../components/MatchList";
-import { RefreshablePage } from "../components/RefreshablePage";
-import { TeamCrest } from "../components/TeamCrest";
-import { getTeamColor } from "../components/TeamGlows";
+import { TeamBackdrop, TeamHeading } from "../components/TeamHeading";
 import { TeamRosterTab } from "../components/TeamRosterTab";
 import { TeamStatisticsTab } from "../components/TeamStatisticsTab";
 import { useTeam } from "../hooks/useEsportQueries";
-import { useRouteTabs } from "../hooks/useRouteTabs";
+import { isUserCaptain } from "../services/rosters";
 
 const TABS = [
   { value: "roster", label: "Roster", Content: TeamRosterTab },
@@ -59,17 +52,19 @@ export function TeamScreen({ route }) {
 
   const screenHeader = (
     <ScreenHeader isCompact title="Team">
+      {teamQuery.data?.members.some(isUserCaptain) && (
+        <IconButton
+          icon={Shield}
+          size={20}
+          label="Clan page"
+          onPress={() => openScreen("Clan", { teamId })}
+        />
+      )}
       <EditButton label="Edit team" onPress={() => openScreen("TeamEditor", { teamId })} />
     </ScreenHeader>
   );
   return (
-    <Screen
-      glow="violet"
-      backdrop={
-        team && <Glow color={getTeamColor(team)} x="15%" y={120} radius={320} opacity={0.42} />
-      }
-      header={screenHeader}
-    >
+    <Screen glow="violet" backdrop={team && <TeamBackdrop team={team} />} header={screenHeader}>
       <QueryBoundary query={teamQuery} skeleton={<CardSkeleton />}>
         {renderDetail}
       </QueryBoundary>
@@ -80,17 +75,8 @@ export function TeamScreen({ route }) {
 function TeamHero({ team, rankingHistory, recentForm }) {
   const rank = rankingHistory.at(-1)?.position;
   return (
-    <View className="flex-row items-center gap-4 px-4 pb-3 pt-1">
-      <TeamCrest team={team} size={80} />
-      <View className="flex-1 gap-1">
-        <Typography role="heading" variant="display">
-          {team.name}
-        </Typography>
-        <Typography variant="footnote" tone="textSecondary">
-          {joinDetails(team.tag, team.game, rank && `Rank ${rank}`)}
-        </Typography>
-        <FormDots results={recentForm} />
-      </View>
-    </View>
+    <TeamHeading team={team} detail={rank && `Rank ${rank}`}>
+      <FormDots results={recentForm} />
+    </TeamHeading>
   );
 }

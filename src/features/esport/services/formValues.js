@@ -66,3 +66,39 @@ export function buildMapScoreValues(map) {
     ...Object.fromEntries(SCORE_FIELD_NAMES.map((name) => [name, String(map[name] || "")])),
   };
 }
+
+/** The schema of MatchResultFields. buildResultInput converts its output. */
+export const resultSchema = z.object({
+  status: z.string(),
+  forfeitedBy: z.string(),
+  maps: mapScoresSchema,
+});
+
+export function buildResultValues({ status, forfeitedBy = "", maps }) {
+  return { status, forfeitedBy, maps: maps.map(buildMapScoreValues) };
+}
+
+/** Returns the API's MatchResultInput. */
+export function buildResultInput({ status, forfeitedBy, maps }) {
+  return status === "finished" && forfeitedBy ? { status, maps, forfeitedBy } : { status, maps };
+}
+
+/** The schema of TeamFields. Its output is the API's TeamInput. */
+export const teamSchema = z.object({
+  name: z.string().trim().min(1, "Enter the team’s name"),
+  tag: z.string().trim().min(1, "Enter a short tag"),
+  game: z.string().trim().min(1, "Enter the game"),
+  color: z.string(),
+  logoId: imageSchema,
+});
+
+export function buildTeamValues({
+  name = "",
+  tag = "",
+  game = "",
+  color = "slate",
+  logoId,
+  logoUrl,
+}) {
+  return { name, tag, game, color, logoId: buildImageValue(logoId, logoUrl) };
+}

@@ -11,6 +11,16 @@ export const TOURNAMENT_STATUS_LABELS = {
   finished: "Finished",
 };
 
+export const BRACKET_FORMAT_LABELS = {
+  single_elimination: "Single elimination",
+  double_elimination: "Double elimination",
+  round_robin: "Round robin",
+};
+
+export function buildBestOfOptions(mapCounts) {
+  return mapCounts.map((value) => ({ value, label: `Best of ${value}` }));
+}
+
 export function buildOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }

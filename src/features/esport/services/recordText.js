@@ -1,7 +1,15 @@
-import { formatDate } from "@shared/format";
+import { formatCount, formatDate } from "@shared/format";
 
 export function formatPercent(count, total) {
   return `${Math.round((100 * count) / total)}%`;
+}
+
+/** Returns such as "26 of 32 teams" before the start, and undefined for a tournament without sign-up. */
+export function formatTeamCount({ status, teamCount, rules }) {
+  if (!rules) return undefined;
+  return status === "upcoming"
+    ? `${teamCount} of ${rules.capacity} teams`
+    : formatCount(teamCount, "team");
 }
 
 export function formatMembershipDates({ fromDate, toDate }) {

@@ -2,20 +2,12 @@ import Swords from "lucide-react-native/icons/swords";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import {
-  EmptyPlaceholder,
-  QueryBoundary,
-  RowCard,
-  SectionHeader,
-  Typography,
-} from "@shared/components";
-import { formatCount, formatNumber, joinDetails } from "@shared/format";
-import { useTournamentStatistics } from "../hooks/useEsportQueries";
-import { MatchList } from "./MatchList";
-import { TeamRow } from "./RecordRows";
-import { RefreshablePage } from "./RefreshablePage";
-import { RatioRow } from "./ShareBar";
-import { StatisticTiles } from "./StatisticTiles";
+import { MatchList, RatioRow, StatisticTiles } from "@features/esport";
+import { EmptyPlaceholder, QueryBoundary, RowCard, SectionHeader } from "@shared/components";
+import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { formatCount } from "@shared/format";
+import { useTournamentStatistics } from "../hooks/useTournamentQueries";
+import { StandingsTable } from "./StandingsTable";
 
 // Each tab takes the tournament and the screen's header, which it scrolls with its own content.
 
@@ -68,37 +60,7 @@ function TeamTable({ teams }) {
       />
     );
   }
-  return (
-    <>
-      <View className="flex-row flex-wrap justify-between gap-x-3 px-4">
-        <Typography variant="overline" tone="textMuted">
-          Team
-        </Typography>
-        <Typography variant="overline" tone="textMuted">
-          Rounds +/−
-        </Typography>
-      </View>
-      <RowCard>
-        {teams.map(({ team, winCount, drawCount, lossCount, roundDifference }) => (
-          <TeamRow
-            key={team.id}
-            team={team}
-            hasChevron={false}
-            description={joinDetails(
-              `${winCount} won`,
-              drawCount > 0 && `${drawCount} drawn`,
-              `${lossCount} lost`,
-            )}
-            trailing={
-              <Typography variant="score" tone={roundDifference > 0 ? "textAccent" : "textMuted"}>
-                {`${roundDifference > 0 ? "+" : ""}${formatNumber(roundDifference)}`}
-              </Typography>
-            }
-          />
-        ))}
-      </RowCard>
-    </>
-  );
+  return <StandingsTable standings={teams} />;
 }
 
 function Totals({ matchCount, mapCount, roundCount, overtimeCount, maps }) {

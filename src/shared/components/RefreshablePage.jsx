@@ -1,5 +1,5 @@
 import { ScrollView, View } from "react-native";
-import { useRefreshControl } from "@shared/components";
+import { useRefreshControl } from "./useRefreshControl";
 
 /** A scrolling column of cards with pull to refresh. `header` has no gutter. */
 export function RefreshablePage({ onRefresh, header, children }) {

@@ -1,31 +1,40 @@
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
+import { TournamentSummary } from "@features/esport";
 import { IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
 import { useShareLink } from "@shared/links";
-import { openScreen } from "@shared/navigation";
-import { CardSkeleton } from "../components/CardSkeleton";
-import { EditButton } from "../components/EditButton";
-import { TournamentSummary } from "../components/TournamentSummary";
+import { BracketTab } from "../components/BracketTab";
+import { EntriesTab } from "../components/EntriesTab";
+import { TournamentMenu } from "../components/TournamentMenu";
 import {
   TournamentCommentsTab,
   TournamentMatchesTab,
   TournamentStatisticsTab,
   TournamentTeamsTab,
 } from "../components/TournamentTabs";
-import { useTournament } from "../hooks/useEsportQueries";
-import { useRouteTabs } from "../hooks/useRouteTabs";
+import { useTournament } from "../hooks/useTournamentQueries";
 
-const TABS = [
-  { value: "matches", label: "Matches", Content: TournamentMatchesTab },
-  { value: "teams", label: "Teams", Content: TournamentTeamsTab },
+const MATCHES_TAB = { value: "matches", label: "Matches", Content: TournamentMatchesTab };
+const TEAMS_TAB = { value: "teams", label: "Teams", Content: TournamentTeamsTab };
+const BRACKET_TAB = { value: "bracket", label: "Bracket", Content: BracketTab };
+const ENTRIES_TAB = { ...TEAMS_TAB, Content: EntriesTab };
+const COMMON_TABS = [
   { value: "statistics", label: "Stats", Content: TournamentStatisticsTab },
   { value: "comments", label: "Comments", Content: TournamentCommentsTab },
 ];
 
+function listTabs(tournament) {
+  if (!tournament?.rules) return [MATCHES_TAB, TEAMS_TAB, ...COMMON_TABS];
+  if (tournament.status === "upcoming") return [ENTRIES_TAB, BRACKET_TAB, ...COMMON_TABS];
+  return [BRACKET_TAB, ENTRIES_TAB, ...COMMON_TABS];
+}
+
 export function TournamentScreen({ route }) {
   const { tournamentId } = route.params;
   const tournamentQuery = useTournament(tournamentId);
-  const { selectedTab, tabProps } = useRouteTabs(TABS);
+  const { selectedTab, tabProps } = useRouteTabs(listTabs(tournamentQuery.data));
   const shareLink = useShareLink();
 
   function renderTournament(tournament) {
@@ -40,10 +49,7 @@ export function TournamentScreen({ route }) {
 
   const screenHeader = (
     <ScreenHeader isCompact title="Tournament">
-      <EditButton
-        label="Edit tournament"
-        onPress={() => openScreen("TournamentEditor", { tournamentId })}
-      />
+      {tournamentQuery.data && <TournamentMenu tournament={tournamentQuery.data} />}
       {tournamentQuery.data && (
         <IconButton
           icon={Share}

@@ -1,4 +1,4 @@
-import { Skeleton, SkeletonBlock } from "@shared/components";
+import { Skeleton, SkeletonBlock } from "./Skeleton";
 
 export function CardSkeleton() {
   return (

@@ -1,0 +1,79 @@
+import ChartLine from "lucide-react-native/icons/chart-line";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flag from "lucide-react-native/icons/flag";
+import LogOut from "lucide-react-native/icons/log-out";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import ShieldOff from "lucide-react-native/icons/shield-off";
+import { ActionSheet, IconButton } from "@shared/components";
+import { useDisclosure } from "@shared/hooks";
+import { useShareLink } from "@shared/links";
+import { openScreen } from "@shared/navigation";
+import { useRosterAction } from "../hooks/useClanMutations";
+import { disbandClan, leaveClan } from "../services/clanRequests";
+
+export function ClanMenu({ clan: { id: teamId, team, ownRole } }) {
+  const menu = useDisclosure();
+  const shareLink = useShareLink();
+  const { runAction } = useRosterAction();
+  const isCaptain = ownRole === "captain";
+  const confirmLeave = () =>
+    runAction(() => leaveClan(teamId), {
+      title: `Leave ${team.name}?`,
+      message: "You lose access to the team forum, and need a new invitation to come back.",
+      confirmLabel: "Leave",
+    });
+  const confirmDisband = () =>
+    runAction(() => disbandClan(teamId), {
+      title: `Disband ${team.name}?`,
+      message:
+        "Everyone leaves the roster and the team forum closes. Past results stay. This can’t be undone.",
+      confirmLabel: "Disband",
+    });
+  const actions = [
+    isCaptain && {
+      icon: Pencil,
+      label: "Edit clan",
+      isWrite: true,
+      onPress: () => openScreen("ClanEditor", { teamId }),
+    },
+    {
+      icon: ChartLine,
+      label: "Statistics and lineup history",
+      onPress: () => openScreen("Team", { teamId }),
+    },
+    {
+      icon: Share,
+      label: "Share",
+      onPress: () => shareLink({ title: team.name, path: `clans/${teamId}` }),
+    },
+    isCaptain && {
+      icon: ShieldOff,
+      label: "Disband clan",
+      tone: "danger",
+      isWrite: true,
+      onPress: confirmDisband,
+    },
+    ownRole &&
+      !isCaptain && {
+        icon: LogOut,
+        label: "Leave clan",
+        tone: "danger",
+        isWrite: true,
+        onPress: confirmLeave,
+      },
+    !isCaptain && {
+      icon: Flag,
+      label: "Report",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("Report", { targetType: "team", targetId: teamId }),
+    },
+  ];
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="Clan actions" onPress={menu.onOpen} />
+      <ActionSheet {...menu} title={team.name} actions={actions} />
+    </>
+  );
+}

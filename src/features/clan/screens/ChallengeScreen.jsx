@@ -1,0 +1,73 @@
+import { View } from "react-native";
+import { CommentList } from "@features/comment";
+import { MapScoreCard, TeamGlows } from "@features/esport";
+import {
+  Card,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
+import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { ImageGrid } from "@shared/images";
+import { ChallengeActions } from "../components/ChallengeActions";
+import { ChallengeScoreboard } from "../components/ChallengeList";
+import { useChallenge } from "../hooks/useClanQueries";
+import { buildShownMatch, describeStatus } from "../services/challengeText";
+
+export function ChallengeScreen({ route }) {
+  const challengeQuery = useChallenge(route.params.challengeId);
+  return (
+    <Screen
+      isKeyboardAvoiding
+      glow="violet"
+      backdrop={
+        challengeQuery.data && <TeamGlows match={challengeQuery.data} y={150} radius={280} />
+      }
+      header={
+        <ScreenHeader title="Clan match" subtitle="Private to both rosters and the moderators" />
+      }
+    >
+      <QueryBoundary query={challengeQuery} skeleton={<CardSkeleton />}>
+        {(challenge) => (
+          <CommentList
+            targetType="clan_challenge"
+            targetId={challenge.id}
+            header={<ChallengeDetails challenge={challenge} />}
+            onRefresh={challengeQuery.refetch}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function ChallengeDetails({ challenge }) {
+  const { report } = challenge;
+  const match = buildShownMatch(challenge);
+  return (
+    <View className="gap-3 px-4 pt-3">
+      <ChallengeScoreboard isLinked challenge={challenge} />
+      <Card className="gap-3 p-3.5">
+        <Typography tone="textSecondary">{describeStatus(challenge)}</Typography>
+        {Boolean(report?.disputeNote) && (
+          <View className="border-l-2 border-danger pl-3">
+            <Typography>{report.disputeNote}</Typography>
+          </View>
+        )}
+        <ChallengeActions challenge={challenge} />
+      </Card>
+      {match?.maps.map((_, index) => (
+        <MapScoreCard key={index} match={match} index={index} />
+      ))}
+      {report?.screenshot && (
+        <View>
+          <SectionHeader title="Screenshot" />
+          <ImageGrid images={[report.screenshot]} />
+        </View>
+      )}
+      <SectionHeader title="Comments" />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flag from "lucide-react-native/icons/flag";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { ActionSheet, IconButton } from "@shared/components";
+import { useDisclosure } from "@shared/hooks";
+import { useShareLink } from "@shared/links";
+import { openScreen } from "@shared/navigation";
+import { useCurrentUser } from "@shared/session";
+import { useLobbyAction } from "../hooks/useLobbyMutations";
+import { deletePost } from "../services/lobbyRequests";
+
+const DELETE_CONFIRMATION = {
+  title: "Delete this post?",
+  message: "Its comments are removed too.",
+  confirmLabel: "Delete",
+};
+
+export function PostMenu({ post: { id: postId, title, author, isExpired } }) {
+  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const shareLink = useShareLink();
+  const { runAction } = useLobbyAction();
+  const isAuthor = useCurrentUser()?.id === author.id;
+
+  async function deleteAndGoBack() {
+    await deletePost(postId);
+    navigation.goBack();
+  }
+
+  const actions = [
+    {
+      icon: Share,
+      label: "Share",
+      onPress: () => shareLink({ title, path: `lobby-posts/${postId}` }),
+    },
+    isAuthor && {
+      icon: Pencil,
+      label: isExpired ? "Edit and renew" : "Edit post",
+      isWrite: true,
+      onPress: () => openScreen("LobbyPostEditor", { postId }),
+    },
+    isAuthor && {
+      icon: Trash,
+      label: "Delete post",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => runAction(deleteAndGoBack, DELETE_CONFIRMATION),
+    },
+    !isAuthor && {
+      icon: Flag,
+      label: "Report",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("Report", { targetType: "lobby_post", targetId: postId }),
+    },
+  ];
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="Post actions" onPress={menu.onOpen} />
+      <ActionSheet {...menu} title="Post" subtitle={author.username} actions={actions} />
+    </>
+  );
+}

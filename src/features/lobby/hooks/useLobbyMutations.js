@@ -1,0 +1,22 @@
+import { useRequestAction } from "@shared/hooks/useRequestAction";
+import { queryClient, useIdempotentMutation } from "@shared/query";
+import { LOBBY_ROOT_KEY } from "../services/lobbyQueryKeys";
+
+function invalidateLobbyQueries() {
+  return queryClient.invalidateQueries({ queryKey: LOBBY_ROOT_KEY });
+}
+
+export function useLobbyAction() {
+  return useRequestAction(invalidateLobbyQueries);
+}
+
+/** Returns the `onSubmit` of a FormScreen. sendRequest receives `(recordId, values, idempotencyKey)`. */
+export function useLobbyFormSubmit(sendRequest, recordId) {
+  return useIdempotentMutation({
+    mutationFn: (values, idempotencyKey) => sendRequest(recordId, values, idempotencyKey),
+    onSuccess() {
+      invalidateLobbyQueries();
+    },
+    meta: { isErrorShownInline: true },
+  }).mutateAsync;
+}

@@ -1,0 +1,60 @@
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Network from "lucide-react-native/icons/network";
+import Pencil from "lucide-react-native/icons/pencil";
+import Play from "lucide-react-native/icons/play";
+import { EditButton, invalidateEsportQueries } from "@features/esport";
+import { ActionSheet } from "@shared/components";
+import { useDisclosure } from "@shared/hooks";
+import { useRequestAction } from "@shared/hooks/useRequestAction";
+import { openScreen } from "@shared/navigation";
+import { startTournament } from "../services/tournamentRequests";
+
+/** The moderators' button and its sheet. */
+export function TournamentMenu({
+  tournament: { id: tournamentId, name, status, rules, teamCount },
+}) {
+  const menu = useDisclosure();
+  const { runAction } = useRequestAction(invalidateEsportQueries);
+  const isUpcoming = status === "upcoming";
+  const isStartable = isUpcoming && teamCount >= 2;
+  const confirmStart = () =>
+    runAction(() => startTournament(tournamentId), {
+      title: `Start with ${teamCount} teams?`,
+      message: "Sign-up closes, and the teams, seeds and rules can’t be changed afterwards.",
+      confirmLabel: "Start",
+      isDestructive: false,
+    });
+  const actions = [
+    {
+      icon: Pencil,
+      label: "Edit details",
+      isWrite: true,
+      onPress: () => openScreen("TournamentEditor", { tournamentId }),
+    },
+    isUpcoming && {
+      icon: Network,
+      label: rules ? "Edit rules" : "Open sign-up",
+      isWrite: true,
+      onPress: () => openScreen("TournamentRules", { tournamentId }),
+    },
+    isStartable && {
+      icon: ListOrdered,
+      label: "Seed the teams",
+      isWrite: true,
+      onPress: () => openScreen("TournamentSeeds", { tournamentId }),
+    },
+    isStartable && {
+      icon: Play,
+      label: "Start tournament",
+      tone: "textAccent",
+      isWrite: true,
+      onPress: confirmStart,
+    },
+  ];
+  return (
+    <>
+      <EditButton label="Manage tournament" onPress={menu.onOpen} />
+      <ActionSheet {...menu} title={name} actions={actions} />
+    </>
+  );
+}

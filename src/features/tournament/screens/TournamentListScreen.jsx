@@ -1,0 +1,59 @@
+import Plus from "lucide-react-native/icons/plus";
+import Trophy from "lucide-react-native/icons/trophy";
+import { View } from "react-native";
+import { buildOptions, TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
+import {
+  IconButton,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SegmentTabs,
+} from "@shared/components";
+import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { useTournamentList } from "../hooks/useTournamentQueries";
+
+const TABS = buildOptions(TOURNAMENT_STATUS_LABELS);
+
+const EMPTY_MESSAGES = {
+  upcoming: "The next one appears here when it is announced.",
+  live: "Look under Upcoming for the next one.",
+  finished: "Past brackets and champions appear here.",
+};
+
+export function TournamentListScreen() {
+  const { selectedTab, tabProps } = useRouteTabs(TABS);
+  const tournamentsQuery = useTournamentList(selectedTab.value);
+  const isModerator = useIsModerator();
+  const header = (
+    <ScreenHeader title="Tournaments">
+      {isModerator && (
+        <IconButton
+          isWrite
+          icon={Plus}
+          label="New tournament"
+          onPress={() => openScreen("TournamentEditor")}
+        />
+      )}
+    </ScreenHeader>
+  );
+  return (
+    <Screen glow="violet" header={header}>
+      <SegmentTabs {...tabProps} />
+      <QueryBoundary query={tournamentsQuery}>
+        <PaginatedList
+          query={tournamentsQuery}
+          emptyState={{
+            icon: Trophy,
+            title: `No ${selectedTab.value} tournaments`,
+            message: EMPTY_MESSAGES[selectedTab.value],
+          }}
+          ListHeaderComponent={<View className="h-2.5" />}
+          renderItem={({ item }) => <TournamentCard tournament={item} />}
+        />
+      </QueryBoundary>
+    </Screen>
+  );
+}
