@@ -13,7 +13,8 @@ INSERT INTO clan_invitations (team_id, user_id) VALUES (@team_id, @user_id) ON C
 DELETE FROM clan_invitations WHERE team_id = @team_id AND user_id = @user_id;
 
 -- name: CountUserTeams :one
-SELECT count(*) FROM current_team_users WHERE user_id = @user_id::uuid;
+-- A hidden team cannot be left, so it does not count.
+SELECT count(*) FROM current_team_users JOIN teams ON teams.id = team_id WHERE user_id = @user_id::uuid AND NOT teams.hidden;
 
 -- name: GetMemberUserID :one
 SELECT players.user_id FROM team_members member JOIN players ON players.id = member.player_id

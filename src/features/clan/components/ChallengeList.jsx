@@ -9,7 +9,7 @@ import {
   Typography,
 } from "@shared/components";
 import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { formatDay, joinDetails } from "@shared/format";
+import { formatDay } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { formatHeadline, STATUS_BADGES } from "../services/challengeText";
 
@@ -46,8 +46,8 @@ export function ChallengeScoreboard({ challenge, ...scoreboardProps }) {
     <Scoreboard match={challenge} {...scoreboardProps}>
       <StatusBadge {...STATUS_BADGES[challenge.status]} />
       <Typography variant="display">{formatHeadline(challenge)}</Typography>
-      <Typography variant="metadata" tone="textSecondary">
-        {joinDetails(formatDay(challenge.startsAt), `Best of ${challenge.bestOf}`)}
+      <Typography variant="metadata" tone="textSecondary" className="text-center">
+        {`${formatDay(challenge.startsAt)}\nBest of ${challenge.bestOf}`}
       </Typography>
     </Scoreboard>
   );

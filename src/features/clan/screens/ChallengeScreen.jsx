@@ -56,6 +56,11 @@ function ChallengeDetails({ challenge }) {
             <Typography>{report.disputeNote}</Typography>
           </View>
         )}
+        {challenge.status === "pending" && (
+          <Typography variant="footnote" tone="textMuted">
+            {challenge.roundsPerHalf} rounds per half
+          </Typography>
+        )}
         <ChallengeActions challenge={challenge} />
       </Card>
       {match?.maps.map((_, index) => (

@@ -2,6 +2,7 @@ import { formatScore, Scoreboard, TeamGlows } from "@features/esport";
 import { Card, StatusBadge, Typography } from "@shared/components";
 import { formatDateTime, formatDay, formatTime, joinDetails } from "@shared/format";
 import { buildNodePressHandler, listNodeScores } from "../services/bracketNodes";
+import { TrophyCard } from "./TrophyCard";
 
 const buildUndecidedTeam = (id) => ({ id, name: "TBD", tag: "?", color: "slate" });
 

@@ -1,0 +1,41 @@
+import { screen } from "@testing-library/react-native";
+import { buildUserSummary, fakeServer, pressButton, renderScreen, waitForNavigation } from "@test";
+import { buildLobby } from "@test/builders/competition";
+import { LobbyScreen } from "./LobbyScreen";
+
+async function renderLobby(fields, options) {
+  const lobby = buildLobby(fields);
+  fakeServer.setResponse(`GET /lobbies/${lobby.id}`, lobby);
+  await renderScreen(LobbyScreen, { params: { lobbyId: lobby.id }, ...options });
+  return `/lobbies/${lobby.id}/slot`;
+}
+
+test("a full lobby offers no slot", async () => {
+  await renderLobby({
+    players: Array.from("aaaaabbbbb", (side) => ({ side, user: buildUserSummary() })),
+  });
+
+  expect(await screen.findByRole("button", { name: "This lobby is full" })).toBeDisabled();
+  expect(screen.queryByText("Take this slot")).not.toBeOnTheScreen();
+});
+
+test("asks before a leave that would be logged", async () => {
+  const slotPath = await renderLobby({
+    ownSide: "b",
+    startsAt: new Date(Date.now() + 600_000).toISOString(),
+  });
+
+  await pressButton("Leave lobby");
+
+  expect(await screen.findByText("Leave this late?")).toBeOnTheScreen();
+  expect(fakeServer.getRequests(`DELETE ${slotPath}`)).toEqual([]);
+});
+
+test("a guest's join opens Sign-in", async () => {
+  const slotPath = await renderLobby({}, { user: null });
+
+  await pressButton("Join Team B");
+
+  await waitForNavigation("SignIn");
+  expect(fakeServer.getRequests(`PUT ${slotPath}`)).toEqual([]);
+});
