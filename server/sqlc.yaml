@@ -49,3 +49,4 @@ sql:
   - { <<: *feature, queries: internal/help/queries, gen: { go: { <<: *go, out: internal/help/helpdb } } }
   - { <<: *feature, queries: internal/search/queries, gen: { go: { <<: *go, out: internal/search/searchdb } } }
   - { <<: *feature, queries: internal/moderation/queries, gen: { go: { <<: *go, out: internal/moderation/moderationdb } } }
+  - { <<: *feature, queries: internal/home/queries, gen: { go: { <<: *go, out: internal/home/homedb } } }

@@ -50,4 +50,16 @@ SELECT 'guestbook_entry', id, author_id, '', body, hidden, 'user', profile_id FR
 UNION ALL
 SELECT 'user', id, id, '', concat_ws(E'\n', bio, (SELECT string_agg(name, E'\n') FROM gear WHERE gear.user_id = id)),
        coalesce(hidden, false), 'user', id
-FROM users LEFT JOIN profiles ON user_id = id WHERE deleted_at IS NULL;
+FROM users LEFT JOIN profiles ON user_id = id WHERE deleted_at IS NULL
+UNION ALL
+SELECT 'ad', id, seller_id, title, body, hidden, 'ad', id FROM ads
+UNION ALL
+SELECT 'lobby', id, host_id, title, concat_ws(' ', game, map_name), hidden, 'lobby', id FROM lobbies
+UNION ALL
+SELECT 'lobby_post', id, author_id, title, body, hidden, 'lobby_post', id FROM lobby_posts
+UNION ALL
+-- A clan's author is its captain, or the nil UUID.
+SELECT 'team', id,
+       coalesce((SELECT user_id FROM current_team_users WHERE team_id = id AND role = 'captain' LIMIT 1), '00000000-0000-0000-0000-000000000000'),
+       name || ' (' || tag || ')', description, hidden, 'team', id
+FROM teams;

@@ -39,8 +39,12 @@ var personalDataStatements = []string{
 	`DELETE FROM disabled_notification_types WHERE user_id = $1`,
 	`DELETE FROM predictions WHERE user_id = $1`,
 	`DELETE FROM prediction_scores WHERE user_id = $1`,
-	`UPDATE team_members SET to_date = greatest(from_date, current_date)
-		WHERE to_date IS NULL AND player_id = (SELECT id FROM players WHERE user_id = $1)`,
+	`DELETE FROM user_tags WHERE user_id = $1 OR (suggester_id = $1 AND status = 'suggested')`,
+	`DELETE FROM contact_messages WHERE sender_id = $1`,
+	`DELETE FROM bans WHERE user_id = $1`,
+	detachUploads + `target_type = 'ad' AND target_id IN (SELECT id FROM ads WHERE seller_id = $1)`,
+	`DELETE FROM ads WHERE seller_id = $1`,
+	`SELECT remove_user_from_competitions($1)`,
 	`UPDATE players SET user_id = NULL, nickname = 'Former member', country = '' WHERE user_id = $1`,
 }
 

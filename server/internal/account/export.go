@@ -34,6 +34,18 @@ var exportQueries = map[string]string{
 	"disabled_notifications": `SELECT type FROM disabled_notification_types WHERE user_id = $1`,
 	"comments":               `SELECT target_type, target_id, body, created_at FROM comments WHERE author_id = $1 ORDER BY created_at`,
 	"predictions":            `SELECT match_id, pick_a, pick_b, points_awarded, created_at FROM predictions WHERE user_id = $1 ORDER BY created_at`,
+	"ads":                    `SELECT title, body, price, currency, status, created_at FROM ads WHERE seller_id = $1`,
+	"articles":               `SELECT kind, title, body, created_at FROM articles WHERE author_id = $1`,
+	"tags":                   `SELECT photo_id, demo_id, status, created_at FROM user_tags WHERE user_id = $1`,
+	"contact_messages":       `SELECT email, subject, message, created_at FROM contact_messages WHERE sender_id = $1`,
+	"reports":                `SELECT target_type, target_id, reason, status, created_at FROM reports WHERE reporter_id = $1`,
+	"bans":                   `SELECT reason, created_at, expires_at FROM bans WHERE user_id = $1`,
+	"clan_invitations":       `SELECT team_id, created_at FROM clan_invitations WHERE user_id = $1`,
+	"tournament_entries":     `SELECT tournament_id, team_id FROM tournament_players WHERE user_id = $1`,
+	"hosted_lobbies":         `SELECT id, title, game, starts_at, status FROM lobbies WHERE host_id = $1`,
+	"lobby_slots":            `SELECT lobby_id, side, joined_at FROM lobby_players WHERE user_id = $1`,
+	"lobby_late_leaves":      `SELECT lobby_id, left_at FROM lobby_late_leaves WHERE user_id = $1`,
+	"lobby_posts":            `SELECT kind, title, body, game, created_at FROM lobby_posts WHERE author_id = $1`,
 	"messages": `SELECT sender_id, recipient_id, body, created_at FROM messages JOIN conversation_members USING (conversation_id)
 		WHERE user_id = $1 AND (sender_id = $1 OR NOT hidden) ORDER BY created_at`,
 	"team_memberships": `SELECT nickname, country, team_id, role, from_date, to_date

@@ -16,10 +16,10 @@ type archiveFile struct {
 	rejections []string
 }
 
-// fileGroups lists the files in dependency order. Topics share a transaction with
-// their posts, so that nobody replies to a topic before its first post exists.
+// fileGroups lists the files in dependency order. A group commits together, so that
+// no banned user signs in before the ban exists, and nobody replies to a topic before its first post.
 var fileGroups = [][]archiveFile{
-	{usersFile},
+	{usersFile, bansFile},
 	{teamsFile, playersFile, lineupsFile, matchesFile},
 	{sectionsFile, topicsFile, postsFile},
 	{readPositionsFile},
@@ -27,6 +27,10 @@ var fileGroups = [][]archiveFile{
 	{messagesFile},
 	{guestbookEntriesFile},
 	{medalsFile, userMedalsFile},
+	{articlesFile},
+	{galleriesFile, photosFile, photoTagsFile},
+	{demosFile},
+	{commentsFile},
 }
 
 func (f archiveFile) readLegacyID(r record) (string, error) {

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"path"
 	"strings"
@@ -97,6 +98,25 @@ func (f *fileImport) storeImage(ctx context.Context, uploadID uuid.UUID, filePat
 		_, err = media.SaveImage(ctx, f.Pool, f.FileStore, media.NewImage{ID: uploadID, Image: image})
 	}
 	if err != nil {
+		return systemError{err}
+	}
+	return nil
+}
+
+func (f *fileImport) storeDownload(ctx context.Context, uploadID uuid.UUID, filePath string) error {
+	file, err := f.Archive.Open(filePath)
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	if info, err := file.Stat(); err != nil || !info.Mode().IsRegular() || info.Size() == 0 {
+		return errors.Join(errors.New("the file is empty or is not a regular file"), err)
+	}
+	if f.IsDryRun {
+		return nil
+	}
+	upload := media.NewFile{ID: uploadID, Kind: media.KindFile, FileName: path.Base(filePath), Content: file.(io.ReadSeeker)}
+	if _, err := media.SaveFile(ctx, f.Pool, f.FileStore, upload); err != nil {
 		return systemError{err}
 	}
 	return nil

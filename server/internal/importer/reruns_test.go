@@ -104,3 +104,25 @@ func TestRerunGivesPostsToAuthorWhomFirstExportLacked(t *testing.T) {
 
 	require.Equal(t, "oldfox", fetchPosts(t, server)[0].Author.Username)
 }
+
+func TestRerunAppliesNewBanToSignedInUser(t *testing.T) {
+	t.Parallel()
+	server := startImportedServer(t, nil)
+	oldfox := signInOldfox(t, server)
+
+	importFiles(t, server, archiveFiles{"bans.jsonl": `{"id":1,"userId":1,"reason":"Cheating","createdAt":1050000000}`})
+
+	oldfox.Get(t, "/me").RequireStatus(t, http.StatusUnauthorized)
+	sendSignIn(t, server, "headshot2002").RequireError(t, http.StatusForbidden, "account_banned")
+}
+
+func TestRerunDoesNotRestoreDeletedAccount(t *testing.T) {
+	t.Parallel()
+	server := startImportedServer(t, nil)
+	signInOldfox(t, server).PostJSON(t, "/me/deletion", map[string]string{"password": "headshot2002", "contentPolicy": "anonymize"})
+
+	require.Empty(t, importFiles(t, server, nil))
+
+	sendSignIn(t, server, "headshot2002").RequireStatus(t, http.StatusUnauthorized)
+	require.True(t, fetchPosts(t, server)[0].Author.IsDeleted)
+}

@@ -45,3 +45,8 @@ var userMedalsFile = archiveFile{
 	keyFieldNames: []string{"userId", "medalId"},
 	columns:       []column{defineReference("userId", "users"), defineReference("medalId", "medals"), defineTime("awardedAt")},
 }
+
+var bansFile = archiveFile{
+	name:    "bans",
+	columns: []column{defineReference("userId", "users"), defineTitle("reason"), defineTime("createdAt"), defineTime("expiresAt").withDefault(nil)},
+}

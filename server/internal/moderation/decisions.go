@@ -7,10 +7,13 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"homespawn/internal/clan"
 	"homespawn/internal/comment"
 	"homespawn/internal/database"
 	"homespawn/internal/forum"
 	"homespawn/internal/guestbook"
+	"homespawn/internal/lobby"
+	"homespawn/internal/marketplace"
 	"homespawn/internal/message"
 	"homespawn/internal/moderation/moderationapi"
 	"homespawn/internal/moderation/moderationdb"
@@ -27,6 +30,10 @@ var hiddenSetters = map[string]func(ctx context.Context, tx pgx.Tx, targetID uui
 	"message":         message.SetMessageHidden,
 	"guestbook_entry": guestbook.SetEntryHidden,
 	"user":            setProfileHidden,
+	"ad":              marketplace.SetAdHidden,
+	"lobby":           lobby.SetLobbyHidden,
+	"lobby_post":      lobby.SetLobbyPostHidden,
+	"team":            clan.SetClanHidden,
 }
 
 // setProfileHidden also removes the avatar, which restoring does not bring back.
