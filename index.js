@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { App } from "@app/App";
 import { createCrashReporter } from "@shared/native/crashReporter";
+import { documentPicker } from "@shared/native/documentPicker";
 import { imagePicker } from "@shared/native/imagePicker";
 import { pushGateway } from "@shared/native/pushGateway";
 import { shareService } from "@shared/native/shareService";
@@ -18,6 +19,7 @@ const services = {
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   createSocketClass,
   createUploadPart,
+  documentPicker,
   imagePicker,
   pushGateway,
   shareService,

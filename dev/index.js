@@ -2,6 +2,7 @@ import { isRunningInExpoGo, registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { App } from "@app/App";
+import { documentPicker } from "@shared/native/documentPicker";
 import { imagePicker } from "@shared/native/imagePicker";
 import { createSocketClass } from "@shared/native/socket";
 import { tokenStorage } from "@shared/native/tokenStorage";
@@ -30,6 +31,7 @@ const services = {
   crashReporter: consoleCrashReporter,
   createSocketClass: isBrowser ? createBrowserSocketClass : createSocketClass,
   createUploadPart: isBrowser ? createBlobUploadPart : createUploadPart,
+  documentPicker,
   imagePicker,
   // Neither a browser nor Expo Go has a device token of this app.
   pushGateway:

@@ -9,6 +9,9 @@ export function createFakeServices({ apiUrl = "http://api.test", token = null, p
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     createSocketClass: () => FakeWebSocket,
     createUploadPart: async ({ name, mimeType }) => new Blob([name], { type: mimeType }),
+    documentPicker: {
+      pickDocument: jest.fn(async () => ({ uri: "file:///final.dem", name: "final.dem", mimeType: "application/octet-stream", byteCount: 4096 })),
+    },
     imagePicker: {
       requestPermission: jest.fn(async () => true),
       pickImages: jest.fn(async () => [

@@ -33,7 +33,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 }));
 jest.mock("expo-video", () => ({
   VideoView: "VideoView",
-  useVideoPlayer: () => ({ play: jest.fn(), pause: jest.fn() }),
+  useVideoPlayer: (source) => ({ source, addListener: () => ({ remove() {} }) }),
 }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB", decimalSeparator: ".", digitGroupingSeparator: "," }],

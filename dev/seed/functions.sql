@@ -3,6 +3,7 @@ CREATE SCHEMA seed;
 
 -- The dev server stores each file of media/ that is listed here under its upload_id.
 CREATE TABLE seed.images (upload_id uuid NOT NULL, file_name text NOT NULL);
+CREATE TABLE seed.files (LIKE seed.images);
 
 -- The dev server sets the search_vector of each row that is listed here from its text.
 CREATE TABLE seed.search_texts (table_name text NOT NULL, id uuid NOT NULL, text text NOT NULL);
@@ -39,4 +40,15 @@ LANGUAGE sql AS $$
         RETURNING id
     )
     INSERT INTO seed.images SELECT id, image_file_name FROM upload RETURNING upload_id
+$$;
+
+-- Attaches a file of media/ to a row unchanged, to be saved as download_name, and returns the upload's ID.
+CREATE FUNCTION seed.attach_file(media_file_name text, download_name text, row_type text, row_id uuid) RETURNS uuid
+LANGUAGE sql AS $$
+    WITH upload AS (
+        INSERT INTO uploads (id, content_type, file_name, byte_count, target_type, target_id)
+        VALUES (seed.generate_id(), '', download_name, 0, row_type, row_id)
+        RETURNING id
+    )
+    INSERT INTO seed.files SELECT id, media_file_name FROM upload RETURNING upload_id
 $$;

@@ -52,6 +52,9 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer pool.Close()
+	if err := startGameServers(ctx, pool); err != nil {
+		return fmt.Errorf("start fake game servers: %w", err)
+	}
 
 	application, err := server.New(server.Dependencies{
 		Config:     settings,

@@ -13,31 +13,39 @@ import (
 	"homespawn/internal/media"
 )
 
-// seedImage is a file of dev/seed/media and the uploads that seed.attach_image reserved for it.
-type seedImage struct {
+// seedMedia is a file of dev/seed/media and the uploads that the SQL files reserved for it.
+type seedMedia struct {
 	FileName  string
 	UploadIDs []uuid.UUID
+	IsImage   bool
 }
 
-// storeSeedMedia processes each image that the SQL files attached, and completes its uploads rows.
+// storeSeedMedia stores each file that the SQL files attached, and completes its uploads rows.
 func storeSeedMedia(ctx context.Context, tx pgx.Tx, fileStore filestore.Store) error {
-	rows, err := tx.Query(ctx, "SELECT file_name, array_agg(upload_id) FROM seed.images GROUP BY file_name")
+	rows, err := tx.Query(ctx, `
+		SELECT file_name, array_agg(upload_id), true FROM seed.images GROUP BY file_name
+		UNION ALL
+		SELECT file_name, array_agg(upload_id), false FROM seed.files GROUP BY file_name`)
 	if err != nil {
 		return err
 	}
-	images, err := pgx.CollectRows(rows, pgx.RowToStructByPos[seedImage])
+	files, err := pgx.CollectRows(rows, pgx.RowToStructByPos[seedMedia])
 	if err != nil {
 		return err
 	}
-	for _, image := range images {
-		if err := storeSeedImage(ctx, tx, fileStore, image); err != nil {
-			return fmt.Errorf("store seed image %s: %w", image.FileName, err)
+	for _, file := range files {
+		storeFile := storeSeedFile
+		if file.IsImage {
+			storeFile = storeSeedImage
+		}
+		if err := storeFile(ctx, tx, fileStore, file); err != nil {
+			return fmt.Errorf("store seed file %s: %w", file.FileName, err)
 		}
 	}
 	return nil
 }
 
-func storeSeedImage(ctx context.Context, tx pgx.Tx, fileStore filestore.Store, image seedImage) error {
+func storeSeedImage(ctx context.Context, tx pgx.Tx, fileStore filestore.Store, image seedMedia) error {
 	content, err := os.ReadFile(filepath.Join(seedDirectory, "media", image.FileName))
 	if err != nil {
 		return err
@@ -48,6 +56,24 @@ func storeSeedImage(ctx context.Context, tx pgx.Tx, fileStore filestore.Store, i
 	}
 	for _, uploadID := range image.UploadIDs {
 		if _, err := media.SaveImage(ctx, tx, fileStore, media.NewImage{ID: uploadID, Image: processed}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func storeSeedFile(ctx context.Context, tx pgx.Tx, fileStore filestore.Store, file seedMedia) error {
+	content, err := os.Open(filepath.Join(seedDirectory, "media", file.FileName))
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+	kind := media.KindFile
+	if filepath.Ext(file.FileName) == ".mp4" {
+		kind = media.KindVideo
+	}
+	for _, uploadID := range file.UploadIDs {
+		if _, err := media.SaveFile(ctx, tx, fileStore, media.NewFile{ID: uploadID, Kind: kind, Content: content}); err != nil {
 			return err
 		}
 	}

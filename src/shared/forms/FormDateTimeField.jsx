@@ -9,14 +9,14 @@ import { useDisclosure } from "../hooks";
 import { PickerField } from "./PickerField";
 
 /**
- * The platform's picker, for a field whose value is a Date or null.
+ * The platform's picker, for a field whose value is a Date or null. Without a value it opens at `initialDate`.
  *
- * @param {{ name: string, label: string, mode?: "date" | "datetime" }} props
+ * @param {{ name: string, label: string, mode?: "date" | "datetime", initialDate?: Date }} props
  */
-export function FormDateTimeField({ name, label, mode = "datetime" }) {
+export function FormDateTimeField({ name, label, mode = "datetime", initialDate }) {
   const { field, fieldState } = useController({ name });
   const sheet = useDisclosure();
-  const pickerValue = field.value ?? startOfHour(new Date());
+  const pickerValue = field.value ?? initialDate ?? startOfHour(new Date());
   const formatValue = mode === "date" ? formatDate : formatDateTime;
 
   // Android has separate dialogs for the date and the time.

@@ -1,9 +1,8 @@
-import { useContext, useEffect } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { FieldError, Typography } from "../components";
 import { AttachmentStrip, useImageAttachments } from "../images";
-import { SetPendingUploadCountContext } from "./FormScreen";
+import { usePendingUploadCount } from "./pendingUploads";
 
 /** Returns the value of a FormImageField for a row's optional image. */
 export function buildImageFieldValue(id, thumbnailUrl) {
@@ -18,13 +17,7 @@ export function FormImageField({ name, label, maxCount = 1 }) {
     maxCount,
     onChange: field.onChange,
   });
-  const setPendingUploadCount = useContext(SetPendingUploadCountContext);
-  const ownPendingCount = attachments.pendingUploads.length;
-
-  useEffect(() => {
-    setPendingUploadCount((count) => count + ownPendingCount);
-    return () => setPendingUploadCount((count) => count - ownPendingCount);
-  }, [ownPendingCount, setPendingUploadCount]);
+  usePendingUploadCount(attachments.pendingUploads.length);
 
   return (
     <View className="gap-1.5">

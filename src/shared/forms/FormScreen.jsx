@@ -1,13 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { createContext, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { ActionButton, confirmAction, FieldError, Screen, ScreenHeader } from "../components";
+import { SetPendingUploadCountContext } from "./pendingUploads";
 import { setRequestErrors } from "./useSchemaForm";
-
-/** A field with an unfinished upload raises this count, which disables the submit button. */
-export const SetPendingUploadCountContext = createContext(() => {});
 
 /**
  * A full-screen form of Form*Field children. It shows the errors of `onSubmit(values)`, asks before

@@ -1,4 +1,5 @@
 export { FormDateTimeField } from "./FormDateTimeField";
+export { FormFileField } from "./FormFileField";
 export { buildImageFieldValue, FormImageField } from "./FormImageField";
 export { FormMarkupField } from "./FormMarkupField";
 export { FORM_QUERY_OPTIONS, FormQueryBoundary } from "./FormQueryBoundary";
@@ -8,4 +9,6 @@ export { FormSelectField } from "./FormSelectField";
 export { FormSwitchField } from "./FormSwitchField";
 export { FormTextField } from "./FormTextField";
 export { PickerField } from "./PickerField";
+export { ResourceEditor } from "./ResourceEditor";
+export { ResourceMenu } from "./ResourceMenu";
 export { setRequestErrors, useSchemaForm } from "./useSchemaForm";

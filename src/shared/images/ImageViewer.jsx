@@ -7,10 +7,23 @@ import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { IconButton, RemoteImage, Typography } from "../components";
 import { colors } from "../theme/tokens";
 
-/** A full-screen viewer: pinch or double-tap to zoom, swipe sideways for the next image and down to close. */
-export function ImageViewer({ images, initialIndex, onClose }) {
+const PRELOAD_DISTANCE = 4;
+
+/**
+ * A full-screen viewer: pinch or double-tap to zoom, swipe sideways for the next image and down to close.
+ * `onEndReached` is set while more images can be loaded. `renderFooter(index)` draws over the bottom edge.
+ */
+export function ImageViewer({ images, initialIndex, renderFooter, onEndReached, onClose }) {
   const [index, setIndex] = useState(initialIndex);
   const insets = useSafeAreaInsets();
+
+  function selectIndex(newIndex) {
+    setIndex(newIndex);
+    if (newIndex >= images.length - PRELOAD_DISTANCE) {
+      onEndReached?.();
+    }
+  }
+
   return (
     <Modal
       transparent
@@ -26,7 +39,7 @@ export function ImageViewer({ images, initialIndex, onClose }) {
           initialIndex={initialIndex}
           keyExtractor={(image) => image.id}
           renderItem={(image) => <FittedImage image={image} />}
-          onIndexChange={setIndex}
+          onIndexChange={selectIndex}
           onSwipe={(direction) => direction === "down" && onClose()}
         />
         <View
@@ -36,8 +49,14 @@ export function ImageViewer({ images, initialIndex, onClose }) {
           <IconButton icon={X} label="Close image" surface="artwork" onPress={onClose} />
           <Typography variant="label" className="rounded-full bg-scrim px-3 py-1">
             {index + 1} / {images.length}
+            {onEndReached && "+"}
           </Typography>
         </View>
+        {renderFooter && (
+          <View className="absolute inset-x-0 bottom-0 bg-backdrop" style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+            {renderFooter(index)}
+          </View>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );

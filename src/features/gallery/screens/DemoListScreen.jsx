@@ -1,0 +1,42 @@
+import FilePlay from "lucide-react-native/icons/file-play";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { Card, ChipGroup, IconButton, PaginatedList, QueryBoundary, Screen, ScreenHeader, SearchField } from "@shared/components";
+import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { DEFAULT_DEMO_ORDER, DemoRow, DemoTableHeader } from "../components/DemoTable";
+import { useDemoList } from "../hooks/useGalleryQueries";
+import { YEAR_FILTER_OPTIONS } from "../services/years";
+
+export function DemoListScreen({ route }) {
+  const [year, setYear] = useState(route.params?.year);
+  const [order, setOrder] = useState(DEFAULT_DEMO_ORDER);
+  const [searchText, setSearchText] = useState("");
+  const searchQuery = useSearchQuery(searchText);
+  const demosQuery = useDemoList(year, order, searchQuery);
+  const isModerator = useIsModerator();
+
+  const header = (
+    <ScreenHeader title="Demos">
+      {isModerator && <IconButton isWrite icon={Plus} label="New demo" onPress={() => openScreen("DemoEditor")} />}
+    </ScreenHeader>
+  );
+  return (
+    <Screen glow="ember" header={header}>
+      <SearchField autoFocus={Boolean(route.params?.isSearchFocused)} placeholder="Team, player, map or event" className="mx-4 mb-1" value={searchText} onChangeText={setSearchText} />
+      <ChipGroup options={YEAR_FILTER_OPTIONS} value={year} onChange={setYear} />
+      <Card className="mx-4 mb-3 mt-1.5 flex-1">
+        <DemoTableHeader order={order} onChange={setOrder} />
+        <QueryBoundary query={demosQuery}>
+          <PaginatedList
+            key={JSON.stringify([year, order, searchQuery])}
+            query={demosQuery}
+            emptyState={{ isCompact: true, icon: FilePlay, title: "No demos found", message: "Try another year, or fewer words." }}
+            renderItem={({ item }) => <DemoRow item={item} />}
+          />
+        </QueryBoundary>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { ActionButton, EmptyPlaceholder, PaginatedList, QueryBoundary, Screen, ScreenHeader, SearchField, SignInPlaceholder, UserIdentity } from "@shared/components";
+import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useCurrentUser } from "@shared/session";
+import { useCreateTag } from "../hooks/useGalleryMutations";
+import { useTagCandidates } from "../hooks/useGalleryQueries";
+
+export function TagPickerScreen({ navigation, route }) {
+  const currentUser = useCurrentUser();
+  return (
+    <Screen isKeyboardAvoiding glow="ember" header={<ScreenHeader title="Who is this?" leading="close" />}>
+      {currentUser ? (
+        <CandidateSearch target={route.params} currentUser={currentUser} onTagged={() => navigation.goBack()} />
+      ) : (
+        <SignInPlaceholder title="Recognise someone?" message="Sign in to put a name to them." />
+      )}
+    </Screen>
+  );
+}
+
+function CandidateSearch({ target: { targetType, targetId }, currentUser, onTagged }) {
+  const [searchText, setSearchText] = useState("");
+  const searchQuery = useSearchQuery(searchText);
+  const candidatesQuery = useTagCandidates(searchQuery);
+  const { mutate: createTag, isPending } = useCreateTag();
+
+  const renderCandidate = (user) => (
+    <View className="min-h-[72px] flex-row flex-wrap items-center justify-between gap-x-2 px-4 pt-3">
+      <UserIdentity user={user} isLinked={false} className="max-w-full" />
+      <ActionButton
+        isCompact
+        isWrite
+        variant="confirm"
+        label={user.id === currentUser.id ? "That’s me" : "Suggest"}
+        disabled={isPending}
+        onPress={() => createTag({ targetType, targetId, userId: user.id }, { onSuccess: onTagged })}
+      />
+    </View>
+  );
+  return (
+    <>
+      <SearchField placeholder="Search members" className="mx-4" value={searchText} onChangeText={setSearchText} />
+      {searchQuery ? (
+        <QueryBoundary query={candidatesQuery}>
+          <PaginatedList
+            query={candidatesQuery}
+            keyExtractor={({ user }) => user.id}
+            emptyState={{ isCompact: true, icon: UserRoundSearch, title: "Nobody by that name", message: "They may have had another nickname back then." }}
+            renderItem={({ item }) => renderCandidate(item.user)}
+          />
+        </QueryBoundary>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {renderCandidate(currentUser)}
+          <EmptyPlaceholder isCompact icon={UserRoundSearch} title="Someone else?" message="Find them by nickname. Their name appears only after they confirm." />
+        </ScrollView>
+      )}
+    </>
+  );
+}
