@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { App } from "@app/App";
 import { createCrashReporter } from "@shared/native/crashReporter";
 import { documentPicker } from "@shared/native/documentPicker";
+import { documentUploadAdapter } from "@shared/native/documentUploadAdapter";
 import { imagePicker } from "@shared/native/imagePicker";
 import { pushGateway } from "@shared/native/pushGateway";
 import { shareService } from "@shared/native/shareService";
@@ -20,6 +21,7 @@ const services = {
   createSocketClass,
   createUploadPart,
   documentPicker,
+  documentUploadAdapter,
   imagePicker,
   pushGateway,
   shareService,

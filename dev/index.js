@@ -3,10 +3,12 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { App } from "@app/App";
 import { documentPicker } from "@shared/native/documentPicker";
+import { documentUploadAdapter } from "@shared/native/documentUploadAdapter";
 import { imagePicker } from "@shared/native/imagePicker";
 import { createSocketClass } from "@shared/native/socket";
 import { tokenStorage } from "@shared/native/tokenStorage";
 import { createUploadPart } from "@shared/native/uploadParts";
+import { blobUploadAdapter } from "./fakes/blobUploadAdapter";
 import {
   applyBrowserFontScale,
   browserTokenStorage,
@@ -32,6 +34,7 @@ const services = {
   createSocketClass: isBrowser ? createBrowserSocketClass : createSocketClass,
   createUploadPart: isBrowser ? createBlobUploadPart : createUploadPart,
   documentPicker,
+  documentUploadAdapter: isBrowser ? blobUploadAdapter : documentUploadAdapter,
   imagePicker,
   // Neither a browser nor Expo Go has a device token of this app.
   pushGateway:

@@ -1,3 +1,5 @@
+import { getAdapter } from "axios";
+import { httpClient } from "@shared/http";
 import { createFakePushGateway } from "./fakePushGateway";
 import { FakeWebSocket } from "./fakeSocket";
 
@@ -10,8 +12,14 @@ export function createFakeServices({ apiUrl = "http://api.test", token = null, p
     createSocketClass: () => FakeWebSocket,
     createUploadPart: async ({ name, mimeType }) => new Blob([name], { type: mimeType }),
     documentPicker: {
-      pickDocument: jest.fn(async () => ({ uri: "file:///final.dem", name: "final.dem", mimeType: "application/octet-stream", byteCount: 4096 })),
+      pickDocument: jest.fn(async () => ({
+        uri: "file:///final.dem",
+        name: "final.dem",
+        byteCount: 4096,
+      })),
     },
+    // The URI stands in for the content.
+    documentUploadAdapter: (config) => getAdapter(httpClient.defaults.adapter)(config),
     imagePicker: {
       requestPermission: jest.fn(async () => true),
       pickImages: jest.fn(async () => [

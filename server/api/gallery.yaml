@@ -339,6 +339,19 @@ paths:
           description: One page, oldest first.
           content: { application/json: { schema: { $ref: "#/components/schemas/PhotoPage" } } }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /users/{id}/shared-photos:
+    get:
+      operationId: listSharedPhotos
+      summary: Lists the photos in which both the viewer and a user have confirmed a tag.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "./common.yaml#/components/parameters/PathID"
+        - $ref: "./common.yaml#/components/parameters/After"
+      responses:
+        "200":
+          description: One page, oldest first.
+          content: { application/json: { schema: { $ref: "#/components/schemas/PhotoPage" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
   /users/{id}/demos:
     get:
       operationId: listUserDemos

@@ -26,12 +26,11 @@ paths:
       security: [{ bearerAuth: [] }]
       x-role: moderator
       x-streaming: true
-      x-max-body-bytes: 2148532224
+      x-max-body-bytes: 2147483648
+      parameters: [{ $ref: "#/components/parameters/UploadFileName" }]
       requestBody:
         required: true
-        content:
-          multipart/form-data:
-            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+        content: { application/octet-stream: { schema: { type: string, format: binary } } }
       responses:
         "201":
           description: The file. It is deleted unless a write attaches it within 30 days.
@@ -44,12 +43,11 @@ paths:
       security: [{ bearerAuth: [] }]
       x-role: moderator
       x-streaming: true
-      x-max-body-bytes: 2148532224
+      x-max-body-bytes: 2147483648
+      parameters: [{ $ref: "#/components/parameters/UploadFileName" }]
       requestBody:
         required: true
-        content:
-          multipart/form-data:
-            schema: { type: object, required: [file], properties: { file: { type: string, format: binary } } }
+        content: { application/octet-stream: { schema: { type: string, format: binary } } }
       responses:
         "201":
           description: The file. It is deleted unless a write attaches it within 30 days.
@@ -79,6 +77,13 @@ paths:
         "304": { description: The cached copy is current. }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
 components:
+  parameters:
+    UploadFileName:
+      name: fileName
+      in: query
+      required: true
+      schema: { type: string }
+      x-oapi-codegen-extra-tags: { validate: "notblank,max=255" }
   schemas:
     StoredFile:
       type: object

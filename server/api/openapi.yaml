@@ -3685,6 +3685,27 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - gallery_other
+  /users/{id}/shared-photos:
+    servers: []
+    get:
+      operationId: listSharedPhotos
+      summary: Lists the photos in which both the viewer and a user have confirmed a tag.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+        - $ref: '#/components/parameters/After'
+      responses:
+        '200':
+          description: One page, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - gallery_other
   /users/{id}/demos:
     servers: []
     get:
@@ -4948,19 +4969,16 @@ paths:
         - bearerAuth: []
       x-role: moderator
       x-streaming: true
-      x-max-body-bytes: 2148532224
+      x-max-body-bytes: 2147483648
+      parameters:
+        - $ref: '#/components/parameters/UploadFileName'
       requestBody:
         required: true
         content:
-          multipart/form-data:
+          application/octet-stream:
             schema:
-              type: object
-              required:
-                - file
-              properties:
-                file:
-                  type: string
-                  format: binary
+              type: string
+              format: binary
       responses:
         '201':
           description: The file. It is deleted unless a write attaches it within 30 days.
@@ -4981,19 +4999,16 @@ paths:
         - bearerAuth: []
       x-role: moderator
       x-streaming: true
-      x-max-body-bytes: 2148532224
+      x-max-body-bytes: 2147483648
+      parameters:
+        - $ref: '#/components/parameters/UploadFileName'
       requestBody:
         required: true
         content:
-          multipart/form-data:
+          application/octet-stream:
             schema:
-              type: object
-              required:
-                - file
-              properties:
-                file:
-                  type: string
-                  format: binary
+              type: string
+              format: binary
       responses:
         '201':
           description: The file. It is deleted unless a write attaches it within 30 days.
@@ -5843,6 +5858,26 @@ paths:
           $ref: '#/components/responses/ErrorResponse'
       tags:
         - profile_other
+  /users/{id}/shared-history:
+    servers: []
+    get:
+      operationId: getSharedHistory
+      summary: Returns what the viewer and another user have done together.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/PathID'
+      responses:
+        '200':
+          description: The history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedHistory'
+        default:
+          $ref: '#/components/responses/ErrorResponse'
+      tags:
+        - profile_other
   /users/{id}/posts:
     servers: []
     get:
@@ -6341,6 +6376,14 @@ components:
       schema:
         type: integer
         format: int32
+    UploadFileName:
+      name: fileName
+      in: query
+      required: true
+      schema:
+        type: string
+      x-oapi-codegen-extra-tags:
+        validate: notblank,max=255
   responses:
     ErrorResponse:
       description: The request failed.
@@ -11177,6 +11220,7 @@ components:
         - points
         - postCount
         - friendCount
+        - lobbyCount
         - beerCount
         - medalCount
         - medals
@@ -11206,6 +11250,10 @@ components:
         friendCount:
           type: integer
           format: int32
+        lobbyCount:
+          type: integer
+          format: int32
+          description: Finished lobbies.
         beerCount:
           type: integer
           format: int32
@@ -11348,6 +11396,12 @@ components:
         - team_joined
         - team_left
         - first_beer
+        - placing
+        - first_lobby
+        - first_article
+        - demo
+        - photo
+      description: A year has its first two demos and three photos. Their occurredAt gives the year only.
     StoryEvent:
       type: object
       required:
@@ -11377,6 +11431,13 @@ components:
       type: string
       enum:
         - posts
+        - matches
+        - tournaments
+        - lobbies
+        - demos
+        - photos
+        - articles
+        - predictions
         - beers
     StoryCount:
       type: object
@@ -11456,6 +11517,89 @@ components:
         nextCursor:
           type: string
           nullable: true
+    SharedTopic:
+      type: object
+      required:
+        - title
+        - postId
+        - postedAt
+      properties:
+        title:
+          type: string
+        postId:
+          type: string
+          format: uuid
+          description: The first post of the user who came second.
+        postedAt:
+          type: string
+          format: date-time
+    SharedTeamPeriod:
+      type: object
+      required:
+        - teamId
+        - name
+        - fromDate
+      properties:
+        teamId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logoUrl:
+          type: string
+        fromDate:
+          type: string
+          format: date
+        toDate:
+          type: string
+          format: date
+          description: Absent while both are on the roster.
+    SharedMatchRecord:
+      type: object
+      required:
+        - teammateCount
+        - opponentCount
+        - winCount
+        - lossCount
+      properties:
+        teammateCount:
+          type: integer
+          format: int32
+        opponentCount:
+          type: integer
+          format: int32
+        winCount:
+          type: integer
+          format: int32
+          description: The viewer's wins as an opponent.
+        lossCount:
+          type: integer
+          format: int32
+    SharedHistory:
+      type: object
+      required:
+        - teamPeriods
+        - teamMatches
+        - lobbyMatches
+        - photoCount
+        - demoCount
+      properties:
+        firstTopic:
+          $ref: '#/components/schemas/SharedTopic'
+        teamPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedTeamPeriod'
+        teamMatches:
+          $ref: '#/components/schemas/SharedMatchRecord'
+        lobbyMatches:
+          $ref: '#/components/schemas/SharedMatchRecord'
+        photoCount:
+          type: integer
+          format: int32
+        demoCount:
+          type: integer
+          format: int32
     RealtimeEventType:
       type: string
       enum:

@@ -46,6 +46,17 @@ paths:
           description: The story.
           content: { application/json: { schema: { $ref: "#/components/schemas/ProfileStory" } } }
         default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
+  /users/{id}/shared-history:
+    get:
+      operationId: getSharedHistory
+      summary: Returns what the viewer and another user have done together.
+      security: [{ bearerAuth: [] }]
+      parameters: [{ $ref: "./common.yaml#/components/parameters/PathID" }]
+      responses:
+        "200":
+          description: The history.
+          content: { application/json: { schema: { $ref: "#/components/schemas/SharedHistory" } } }
+        default: { $ref: "./common.yaml#/components/responses/ErrorResponse" }
   /users/{id}/posts:
     get:
       operationId: listUserPosts
@@ -105,7 +116,21 @@ components:
   schemas:
     Profile:
       type: object
-      required: [user, bio, joinedAt, isModerator, points, postCount, friendCount, beerCount, medalCount, medals, hasBeerFromViewerToday]
+      required:
+        [
+          user,
+          bio,
+          joinedAt,
+          isModerator,
+          points,
+          postCount,
+          friendCount,
+          lobbyCount,
+          beerCount,
+          medalCount,
+          medals,
+          hasBeerFromViewerToday,
+        ]
       properties:
         user: { $ref: "./common.yaml#/components/schemas/UserSummary" }
         avatarId: { type: string, format: uuid }
@@ -116,6 +141,7 @@ components:
         points: { type: integer, format: int32 }
         postCount: { type: integer, format: int32, description: Public posts that are neither hidden nor deleted. }
         friendCount: { type: integer, format: int32 }
+        lobbyCount: { type: integer, format: int32, description: Finished lobbies. }
         beerCount: { type: integer, format: int32 }
         medalCount: { type: integer, format: int32 }
         medals: { type: array, items: { $ref: "./medal.yaml#/components/schemas/AwardedMedal" }, description: The first four. }
@@ -176,7 +202,8 @@ components:
           { type: array, items: { $ref: "#/components/schemas/FavouriteInput" }, x-oapi-codegen-extra-tags: { validate: "max=40,dive" } }
     StoryEventKind:
       type: string
-      enum: [joined, first_post, medal, team_joined, team_left, first_beer]
+      enum: [joined, first_post, medal, team_joined, team_left, first_beer, placing, first_lobby, first_article, demo, photo]
+      description: A year has its first two demos and three photos. Their occurredAt gives the year only.
     StoryEvent:
       type: object
       required: [kind, occurredAt, refId, name, detail]
@@ -189,7 +216,7 @@ components:
         imageUrl: { type: string }
     StoryCountKind:
       type: string
-      enum: [posts, beers]
+      enum: [posts, matches, tournaments, lobbies, demos, photos, articles, predictions, beers]
     StoryCount:
       type: object
       required: [kind, count]
@@ -229,3 +256,37 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/UserPost" } }
         nextCursor: { type: string, nullable: true }
+    SharedTopic:
+      type: object
+      required: [title, postId, postedAt]
+      properties:
+        title: { type: string }
+        postId: { type: string, format: uuid, description: The first post of the user who came second. }
+        postedAt: { type: string, format: date-time }
+    SharedTeamPeriod:
+      type: object
+      required: [teamId, name, fromDate]
+      properties:
+        teamId: { type: string, format: uuid }
+        name: { type: string }
+        logoUrl: { type: string }
+        fromDate: { type: string, format: date }
+        toDate: { type: string, format: date, description: Absent while both are on the roster. }
+    SharedMatchRecord:
+      type: object
+      required: [teammateCount, opponentCount, winCount, lossCount]
+      properties:
+        teammateCount: { type: integer, format: int32 }
+        opponentCount: { type: integer, format: int32 }
+        winCount: { type: integer, format: int32, description: The viewer's wins as an opponent. }
+        lossCount: { type: integer, format: int32 }
+    SharedHistory:
+      type: object
+      required: [teamPeriods, teamMatches, lobbyMatches, photoCount, demoCount]
+      properties:
+        firstTopic: { $ref: "#/components/schemas/SharedTopic" }
+        teamPeriods: { type: array, items: { $ref: "#/components/schemas/SharedTeamPeriod" } }
+        teamMatches: { $ref: "#/components/schemas/SharedMatchRecord" }
+        lobbyMatches: { $ref: "#/components/schemas/SharedMatchRecord" }
+        photoCount: { type: integer, format: int32 }
+        demoCount: { type: integer, format: int32 }

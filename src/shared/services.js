@@ -19,7 +19,8 @@ import { createContext, useContext } from "react";
  * @property {{ reportError(error: Error): void, setUserId(userId: string | null): void }} crashReporter
  * @property {(token: string | null) => typeof WebSocket} createSocketClass Its sockets authenticate with token.
  * @property {(file: LocalFile) => Promise<unknown>} createUploadPart Returns a value for `FormData.append`.
- * @property {{ pickDocument(mimeType: string): Promise<(LocalFile & { byteCount?: number }) | null> }} documentPicker
+ * @property {{ pickDocument(mimeType: string): Promise<{ uri: string, name: string, byteCount?: number } | null> }} documentPicker
+ * @property {import("axios").AxiosAdapter} documentUploadAdapter Sends the picked document whose URI is the request's data.
  * @property {{ requestPermission(): Promise<boolean>, pickImages(maxCount: number): Promise<LocalFile[]> }} imagePicker
  * @property {PushGateway} pushGateway
  * @property {{ shareLink(link: { title: string, url: string }): Promise<unknown> }} shareService

@@ -9,6 +9,7 @@ export function buildProfile(fields) {
     points: 8915,
     postCount: 14208,
     friendCount: 12,
+    lobbyCount: 412,
     beerCount: 126,
     medalCount: 0,
     medals: [],

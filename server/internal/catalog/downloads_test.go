@@ -13,7 +13,7 @@ import (
 
 func createDownload(t *testing.T, moderator *testserver.Client) catalogapi.Download {
 	t.Helper()
-	file := testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostFile(t, "/uploads/files", "match.cfg", []byte("mp_c4timer 35")))
+	file := testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostRawFile(t, "/uploads/files", "match.cfg", []byte("mp_c4timer 35")))
 	return testserver.DecodeJSON[catalogapi.Download](t, moderator.PostJSON(t, "/downloads", catalogapi.DownloadInput{Title: "Config", FileID: &file.ID}))
 }
 

@@ -84,7 +84,7 @@ func TestGuestCanPlayAnAddedVideo(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	moderator := server.CreateModerator(t)
-	file := testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostFile(t, "/uploads/videos", "lan.mp4", []byte("\x00\x00\x00\x10ftypmp420000")))
+	file := testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostRawFile(t, "/uploads/videos", "lan.mp4", []byte("\x00\x00\x00\x10ftypmp420000")))
 	moderator.PostJSON(t, "/memory-videos", galleryapi.MemoryVideoInput{Title: "The lost tape", Year: 2003, FileID: file.ID})
 
 	videos := testserver.DecodeJSON[galleryapi.MemoryVideoPage](t, server.Guest.Get(t, "/memory-videos?year=2003")).Items

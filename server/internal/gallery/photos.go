@@ -13,6 +13,7 @@ import (
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
 	"homespawn/internal/user"
+	"homespawn/internal/viewer"
 	"homespawn/internal/visibility"
 )
 
@@ -52,6 +53,18 @@ func (h *Handler) ListUserPhotos(ctx context.Context, request galleryapi.ListUse
 	}
 	rows, err := gallerydb.New(h.pool).ListUserPhotos(ctx, gallerydb.ListUserPhotosParams{UserID: request.ID, AfterYear: cursor.Year, AfterID: cursor.ID})
 	return galleryapi.ListUserPhotos200JSONResponse(buildPageByYear(ctx, rows)), err
+}
+
+// ListSharedPhotos returns one page of the photos that show both the viewer and a user, oldest first.
+func (h *Handler) ListSharedPhotos(ctx context.Context, request galleryapi.ListSharedPhotosRequestObject) (galleryapi.ListSharedPhotosResponseObject, error) {
+	cursor, err := pagination.DecodeCursor(request.Params.After, yearCursor{})
+	if err != nil {
+		return nil, err
+	}
+	rows, err := gallerydb.New(h.pool).ListSharedPhotos(ctx, gallerydb.ListSharedPhotosParams{
+		ViewerID: viewer.GetUserID(ctx), UserID: request.ID, AfterYear: cursor.Year, AfterID: cursor.ID,
+	})
+	return galleryapi.ListSharedPhotos200JSONResponse(buildPageByYear(ctx, rows)), err
 }
 
 // GetPhoto returns a photo with its gallery and its neighbours there.

@@ -35,7 +35,7 @@ func fetchPhotos(t *testing.T, client *testserver.Client, path string) []gallery
 
 func uploadDemoFile(t *testing.T, moderator *testserver.Client) uuid.UUID {
 	t.Helper()
-	return testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostFile(t, "/uploads/files", "final.dem", []byte("HLDEMO"))).ID
+	return testserver.DecodeJSON[mediaapi.StoredFile](t, moderator.PostRawFile(t, "/uploads/files", "final.dem", []byte("HLDEMO"))).ID
 }
 
 func createDemo(t *testing.T, moderator *testserver.Client, input galleryapi.DemoInput) galleryapi.Demo {

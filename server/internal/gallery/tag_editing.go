@@ -41,7 +41,7 @@ func (h *Handler) CreateUserTag(ctx context.Context, request galleryapi.CreateUs
 			return row, deleteTagNotification(ctx, tx, row)
 		}
 		return row, notification.CreateNotification(ctx, tx, notification.NewNotification{
-			Type: notificationapi.NotificationType("tag"), RecipientIDs: []uuid.UUID{input.UserID}, ActorID: &viewerID, Target: target,
+			Type: notificationapi.NotificationTypeTag, RecipientIDs: []uuid.UUID{input.UserID}, ActorID: &viewerID, Target: target,
 		})
 	})
 	if err != nil {
@@ -127,5 +127,5 @@ func insertTag(ctx context.Context, tx pgx.Tx, input *galleryapi.UserTagInput) (
 }
 
 func deleteTagNotification(ctx context.Context, tx pgx.Tx, tag gallerydb.UserTag) error {
-	return notification.DeleteNotifications(ctx, tx, tag.UserID, notificationapi.NotificationType("tag"), tag.TargetID)
+	return notification.DeleteNotifications(ctx, tx, tag.UserID, notificationapi.NotificationTypeTag, tag.TargetID)
 }

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/gallery/galleryapi"
@@ -65,7 +64,7 @@ func TestSuggestionReachesTheTaggedUser(t *testing.T) {
 	s := createSuggestion(t)
 
 	require.Equal(t, s.suggester.UserID, s.fetchSuggestions(t)[0].Suggester.ID)
-	require.Equal(t, s.taggedUser.UserID, testserver.QueryValue[uuid.UUID](t, s.server, "SELECT user_id FROM notifications WHERE type = 'tag'"))
+	require.Equal(t, s.photo.ID, s.taggedUser.FetchNotifications(t)[0].TargetID)
 }
 
 func TestConfirmedPhotoJoinsTheProfile(t *testing.T) {

@@ -12,7 +12,6 @@ import (
 	"os"
 	"regexp"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -27,8 +26,7 @@ import (
 )
 
 const (
-	maxFileBytes      = 2 << 30
-	maxFileNameLength = 255
+	maxFileBytes = 2 << 30 // The operations' x-max-body-bytes.
 	// An MP4 file starts with a box: 4 bytes of length, "ftyp" and a major brand of 4 bytes.
 	mp4BoxTypeIndex = 4
 	mp4HeaderLength = 12
@@ -40,42 +38,29 @@ var mp4BrandPattern = regexp.MustCompile(`^ftyp(mp4|iso|avc|M4V|MSNV|XAVC|dash)`
 var (
 	errUnsupportedVideo = apierror.NewInvalidField("file", "unsupported_video", "Use an MP4 video")
 	errFileEmpty        = apierror.NewInvalidField("file", "file_empty", "This file is empty")
-	errFileNameTooLong  = apierror.NewInvalidField("file", "file_name_too_long", "The file’s name is too long. The limit is 255 characters")
 )
 
 // UploadVideo stores an MP4 file that only its owner can read until a write attaches it.
 func (h *Handler) UploadVideo(ctx context.Context, request mediaapi.UploadVideoRequestObject) (mediaapi.UploadVideoResponseObject, error) {
-	part, err := findFilePart(request.Body)
-	if err != nil {
-		return nil, err
-	}
-	content := bufio.NewReader(part)
+	content := bufio.NewReader(request.Body)
 	header, err := content.Peek(mp4HeaderLength)
 	if err != nil || !mp4BrandPattern.Match(header[mp4BoxTypeIndex:]) {
 		return nil, errUnsupportedVideo
 	}
-	file, err := h.receiveFile(ctx, KindVideo, part.FileName(), content)
+	file, err := h.receiveFile(ctx, KindVideo, request.Params.FileName, content)
 	return mediaapi.UploadVideo201JSONResponse(file), err
 }
 
 // UploadFile stores a file of any format that only its owner can read until a write attaches it.
 func (h *Handler) UploadFile(ctx context.Context, request mediaapi.UploadFileRequestObject) (mediaapi.UploadFileResponseObject, error) {
-	part, err := findFilePart(request.Body)
-	if err != nil {
-		return nil, err
-	}
-	file, err := h.receiveFile(ctx, KindFile, part.FileName(), part)
+	file, err := h.receiveFile(ctx, KindFile, request.Params.FileName, request.Body)
 	return mediaapi.UploadFile201JSONResponse(file), err
 }
 
 // receiveFile buffers content in a temporary file, because a Store reads from a seekable source.
 func (h *Handler) receiveFile(ctx context.Context, kind Kind, fileName string, content io.Reader) (mediaapi.StoredFile, error) {
-	const maxMultipartOverhead = 1 << 20
-	if httpapi.GetRequest(ctx).ContentLength > maxFileBytes+maxMultipartOverhead {
+	if httpapi.GetRequest(ctx).ContentLength > maxFileBytes {
 		return mediaapi.StoredFile{}, &http.MaxBytesError{Limit: maxFileBytes}
-	}
-	if utf8.RuneCountInString(fileName) > maxFileNameLength {
-		return mediaapi.StoredFile{}, errFileNameTooLong
 	}
 	buffer, err := os.CreateTemp("", "homespawn-upload-")
 	if err != nil {
@@ -86,7 +71,7 @@ func (h *Handler) receiveFile(ctx context.Context, kind Kind, fileName string, c
 	if err := os.Remove(buffer.Name()); err != nil {
 		return mediaapi.StoredFile{}, fmt.Errorf("unlink upload buffer: %w", err)
 	}
-	byteCount, err := io.Copy(buffer, http.MaxBytesReader(nil, io.NopCloser(content), maxFileBytes))
+	byteCount, err := io.Copy(buffer, content)
 	_, isDiskError := errors.AsType[*fs.PathError](err)
 	switch {
 	case isDiskError:

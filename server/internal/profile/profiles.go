@@ -43,6 +43,7 @@ func (h *Handler) GetProfile(ctx context.Context, request profileapi.GetProfileR
 		Points:                 row.Points,
 		PostCount:              row.PostCount,
 		FriendCount:            row.FriendCount,
+		LobbyCount:             row.LobbyCount,
 		BeerCount:              row.BeerCount,
 		MedalCount:             row.MedalCount,
 		Medals:                 medals,

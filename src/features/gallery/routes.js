@@ -38,7 +38,12 @@ export const galleryRoutes = [
   { name: "GalleryEditor", component: GalleryEditorScreen, path: "galleries/edit", options },
   { name: "PhotoUpload", component: PhotoUploadScreen, path: "galleries/:galleryId/add", options },
   { name: "PhotoEditor", component: PhotoEditorScreen, path: "photos/:photoId/edit", options },
-  { name: "PictureDayEditor", component: PictureDayEditorScreen, path: "photos/:photoId/schedule", options },
+  {
+    name: "PictureDayEditor",
+    component: PictureDayEditorScreen,
+    path: "photos/:photoId/schedule",
+    options,
+  },
   { name: "VideoEditor", component: VideoEditorScreen, path: "memories/edit-video", options },
   { name: "DemoEditor", component: DemoEditorScreen, path: "demos/edit", options },
 ];

@@ -5,6 +5,7 @@ import { MedalEditorScreen } from "./screens/MedalEditorScreen";
 import { MedalListScreen } from "./screens/MedalListScreen";
 import { OwnProfileScreen } from "./screens/OwnProfileScreen";
 import { ProfileEditorScreen } from "./screens/ProfileEditorScreen";
+import { SharedHistoryScreen } from "./screens/SharedHistoryScreen";
 import { UserByNameScreen } from "./screens/UserByNameScreen";
 import { UserDetailScreen } from "./screens/UserDetailScreen";
 import { UserMedalsScreen } from "./screens/UserMedalsScreen";
@@ -18,6 +19,7 @@ export const profileRoutes = [
   { name: "UserDetail", component: UserDetailScreen, path: "users/:userId", tab },
   { name: "UserByName", component: UserByNameScreen, path: "user", tab },
   { name: "UserStory", component: UserStoryScreen, path: "users/:userId/story", tab },
+  { name: "SharedHistory", component: SharedHistoryScreen, path: "users/:userId/history", tab },
   { name: "UserMedals", component: UserMedalsScreen, path: "users/:userId/medals", tab },
   { name: "MedalList", component: MedalListScreen, path: "medals", tab },
   { name: "ProfileEditor", component: ProfileEditorScreen, path: "profile/edit", options },

@@ -11,8 +11,23 @@ import { Skeleton, SkeletonBlock } from "./Skeleton";
  * A screen of one list that moderators fill. They get the action `addLabel` in the header and in the
  * empty state. `skeletonClassName` sets the height of a loading row. Other props go to PaginatedList.
  */
-export function StaffListScreen({ title, glow, backdrop, query, emptyState, skeletonClassName, addLabel, onAdd, ...listProps }) {
-  const addAction = useIsModerator() && { icon: Plus, label: addLabel, isWrite: true, onPress: onAdd };
+export function StaffListScreen({
+  title,
+  glow,
+  backdrop,
+  query,
+  emptyState,
+  skeletonClassName,
+  addLabel,
+  onAdd,
+  ...listProps
+}) {
+  const addAction = useIsModerator() && {
+    icon: Plus,
+    label: addLabel,
+    isWrite: true,
+    onPress: onAdd,
+  };
   const skeleton = (
     <Skeleton className="gap-3 px-4 pt-1">
       {[0, 1, 2, 3].map((index) => (
@@ -21,9 +36,19 @@ export function StaffListScreen({ title, glow, backdrop, query, emptyState, skel
     </Skeleton>
   );
   return (
-    <Screen glow={glow} backdrop={backdrop} header={<ScreenHeader title={title}>{addAction && <IconButton {...addAction} />}</ScreenHeader>}>
+    <Screen
+      glow={glow}
+      backdrop={backdrop}
+      header={
+        <ScreenHeader title={title}>{addAction && <IconButton {...addAction} />}</ScreenHeader>
+      }
+    >
       <QueryBoundary query={query} skeleton={skeleton}>
-        <PaginatedList query={query} emptyState={{ ...emptyState, action: addAction }} {...listProps} />
+        <PaginatedList
+          query={query}
+          emptyState={{ ...emptyState, action: addAction }}
+          {...listProps}
+        />
       </QueryBoundary>
     </Screen>
   );

@@ -21,26 +21,45 @@ export function FormFileField({ name, label, kind = "file" }) {
 
   if (pendingUpload) {
     return (
-      <FileCard label="Uploading" fileName={pendingUpload.name} removeLabel="Cancel upload" onRemove={cancelUpload}>
+      <FileCard
+        label="Uploading"
+        fileName={pendingUpload.name}
+        removeLabel="Cancel upload"
+        onRemove={cancelUpload}
+      >
         <ProgressBar label="Uploading" fraction={pendingUpload.progress} className="mt-1" />
       </FileCard>
     );
   }
   if (field.value) {
     return (
-      <FileCard label={`${label} · ${formatByteCount(field.value.byteCount)}`} fileName={field.value.name} removeLabel="Remove file" onRemove={() => field.onChange(null)}>
+      <FileCard
+        label={`${label} · ${formatByteCount(field.value.byteCount)}`}
+        fileName={field.value.name}
+        removeLabel="Remove file"
+        onRemove={() => field.onChange(null)}
+      >
         <FieldError message={fieldState.error?.message} />
       </FileCard>
     );
   }
-  return <PickerField icon={Upload} label={label} error={error ?? fieldState.error?.message} onPress={pickFile} />;
+  return (
+    <PickerField
+      icon={Upload}
+      label={label}
+      error={error ?? fieldState.error?.message}
+      onPress={pickFile}
+    />
+  );
 }
 
 function FileCard({ label, fileName, removeLabel, onRemove, children }) {
   return (
     <Card className="min-h-[58px] flex-row items-center gap-2 py-2 pl-4 pr-1">
       <View className="flex-1">
-        <Typography variant="metadata" tone="textMuted">{label}</Typography>
+        <Typography variant="metadata" tone="textMuted">
+          {label}
+        </Typography>
         <Typography numberOfLines={2}>{fileName}</Typography>
         {children}
       </View>

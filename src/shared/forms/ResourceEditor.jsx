@@ -8,7 +8,11 @@ import { useSchemaForm } from "./useSchemaForm";
  * is the request body. `buildDefaultValues` receives the stored row, or undefined.
  */
 export function ResourceEditor({ noun, ...formProps }) {
-  return formProps.rowId ? <StoredRowForm title={`Edit ${noun}`} {...formProps} /> : <RowForm title={`New ${noun}`} {...formProps} />;
+  return formProps.rowId ? (
+    <StoredRowForm title={`Edit ${noun}`} {...formProps} />
+  ) : (
+    <RowForm title={`New ${noun}`} {...formProps} />
+  );
 }
 
 function StoredRowForm(formProps) {

@@ -7,7 +7,16 @@ import { useDeleteResourceRow } from "../query/resource";
 import { useIsModerator } from "../session";
 
 /** A moderator's menu for `rowId` of `resource`: `actions`, Edit and Delete. Other users see nothing. */
-export function ResourceMenu({ resource, rowId, noun, deleteMessage, actions = [], surface, onEdit, onDeleted }) {
+export function ResourceMenu({
+  resource,
+  rowId,
+  noun,
+  deleteMessage,
+  actions = [],
+  surface,
+  onEdit,
+  onDeleted,
+}) {
   const sheet = useDisclosure();
   const { mutate: deleteRow } = useDeleteResourceRow(resource, onDeleted);
   if (!useIsModerator()) {
@@ -15,20 +24,37 @@ export function ResourceMenu({ resource, rowId, noun, deleteMessage, actions = [
   }
 
   async function confirmDeletion() {
-    if (await confirmAction({ title: `Delete this ${noun}?`, message: deleteMessage, confirmLabel: "Delete" })) {
+    if (
+      await confirmAction({
+        title: `Delete this ${noun}?`,
+        message: deleteMessage,
+        confirmLabel: "Delete",
+      })
+    ) {
       deleteRow(rowId);
     }
   }
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={`Manage ${noun}`} surface={surface} onPress={sheet.onOpen} />
+      <IconButton
+        icon={Ellipsis}
+        label={`Manage ${noun}`}
+        surface={surface}
+        onPress={sheet.onOpen}
+      />
       <ActionSheet
         {...sheet}
         actions={[
           ...actions,
           { icon: Pencil, label: `Edit ${noun}`, isWrite: true, onPress: onEdit },
-          { icon: Trash, label: `Delete ${noun}`, tone: "danger", isWrite: true, onPress: confirmDeletion },
+          {
+            icon: Trash,
+            label: `Delete ${noun}`,
+            tone: "danger",
+            isWrite: true,
+            onPress: confirmDeletion,
+          },
         ]}
       />
     </>

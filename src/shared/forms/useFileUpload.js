@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { formatRequestError } from "../http";
-import { uploadFile } from "../images";
+import { formatRequestError, httpClient } from "../http";
 import { useServices } from "../services";
 
 const MAX_BYTE_COUNT = 2 * 1024 ** 3;
@@ -16,7 +15,7 @@ const UPLOAD_KINDS = {
  * @param {keyof typeof UPLOAD_KINDS} kind
  */
 export function useFileUpload(kind, onUploaded) {
-  const { createUploadPart, documentPicker } = useServices();
+  const { documentPicker, documentUploadAdapter } = useServices();
   const { path, mimeType } = UPLOAD_KINDS[kind];
   const [{ pendingUpload, error }, setStatus] = useState({});
   const controllerRef = useRef(null);
@@ -27,10 +26,20 @@ export function useFileUpload(kind, onUploaded) {
     const { signal } = controllerRef.current;
     setStatus({ pendingUpload: { name: file.name, progress: 0 } });
     // A throttled progress event can arrive after the upload has ended.
-    const onProgress = (progress) =>
-      setStatus((status) => (status.pendingUpload ? { pendingUpload: { name: file.name, progress } } : status));
+    const onUploadProgress = ({ progress = 0 }) =>
+      setStatus((status) =>
+        status.pendingUpload ? { pendingUpload: { name: file.name, progress } } : status,
+      );
     try {
-      onUploaded(await uploadFile(path, await createUploadPart(file), { onProgress, signal }));
+      const response = await httpClient.post(path, file.uri, {
+        adapter: documentUploadAdapter,
+        params: { fileName: file.name },
+        headers: { "Content-Type": "application/octet-stream" },
+        timeout: 0,
+        signal,
+        onUploadProgress,
+      });
+      onUploaded(response.data);
       setStatus({});
     } catch (uploadError) {
       setStatus(signal.aborted ? {} : { error: formatRequestError(uploadError) });
@@ -38,7 +47,9 @@ export function useFileUpload(kind, onUploaded) {
   }
 
   async function pickFile() {
-    const file = await documentPicker.pickDocument(mimeType).catch(() => setStatus({ error: "That file couldn’t be opened. Try another one" }));
+    const file = await documentPicker
+      .pickDocument(mimeType)
+      .catch(() => setStatus({ error: "That file couldn’t be opened. Try another one" }));
     if (file?.byteCount > MAX_BYTE_COUNT) {
       setStatus({ error: "This file is too large. The limit is 2 GiB" });
     } else if (file) {

@@ -53,7 +53,14 @@ export function ImageViewer({ images, initialIndex, renderFooter, onEndReached, 
           </Typography>
         </View>
         {renderFooter && (
-          <View className="absolute inset-x-0 bottom-0 bg-backdrop" style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+          <View
+            className="absolute inset-x-0 bottom-0 bg-backdrop"
+            style={{
+              paddingBottom: insets.bottom,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}
+          >
             {renderFooter(index)}
           </View>
         )}

@@ -36,7 +36,9 @@ export function useResourceRow({ path, rootKey }, rowId, options) {
 export function useSaveResourceRow({ path, rootKey }, rowId) {
   return useIdempotentMutation({
     mutationFn: (input, idempotencyKey) =>
-      rowId ? sendJson("PUT", `${path}/${rowId}`, input) : sendJson("POST", path, input, idempotencyKey),
+      rowId
+        ? sendJson("PUT", `${path}/${rowId}`, input)
+        : sendJson("POST", path, input, idempotencyKey),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: rootKey }),
     meta: { isErrorShownInline: true },
   });

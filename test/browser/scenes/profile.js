@@ -5,7 +5,7 @@ const buildUserPath =
   () =>
     `users/${executeSql("SELECT id FROM users WHERE username = 'Brokkr'")}${suffix}`;
 
-const tabScenes = ["Story", "Guestbook", "Friends", "Posts"].map((name) => ({
+const tabScenes = ["Story", "Guestbook", "Friends", "Demos", "Photos", "Posts"].map((name) => ({
   name: `${name.toLowerCase()}-tab`,
   routeName: "UserDetail",
   path: buildUserPath(),
@@ -27,6 +27,13 @@ module.exports = [
   { name: "user", routeName: "UserDetail", path: buildUserPath() },
   { name: "by-name", routeName: "UserByName", path: "user?username=rusher" },
   { name: "story", routeName: "UserStory", path: buildUserPath("/story") },
+  {
+    name: "story-2004",
+    routeName: "UserStory",
+    path: buildUserPath("/story"),
+    interact: (page) => page.getByRole("button", { name: "2004", exact: true }).click(),
+  },
+  { name: "history", routeName: "SharedHistory", path: buildUserPath("/history") },
   { name: "medals", routeName: "UserMedals", path: buildUserPath("/medals") },
   { name: "editor", routeName: "ProfileEditor", path: "profile/edit" },
   {

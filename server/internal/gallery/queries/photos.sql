@@ -18,6 +18,13 @@ SELECT photo.* FROM photo_tags tag JOIN sized_photos photo ON photo.id = tag.pho
 WHERE tag.user_id = @user_id AND (photo.year, photo.id) > (@after_year::integer, @after_id::uuid)
 ORDER BY photo.year, photo.id LIMIT 21;
 
+-- name: ListSharedPhotos :many
+SELECT photo.* FROM photo_tags tag
+JOIN photo_tags viewer_tag ON viewer_tag.photo_id = tag.photo_id AND viewer_tag.user_id = @viewer_id::uuid
+JOIN sized_photos photo ON photo.id = tag.photo_id
+WHERE tag.user_id = @user_id::uuid AND (photo.year, photo.id) > (@after_year::integer, @after_id::uuid)
+ORDER BY photo.year, photo.id LIMIT 21;
+
 -- name: GetPhoto :one
 SELECT sqlc.embed(photo), galleries.title AS gallery_title, galleries.kind AS gallery_kind,
        previous_photo.id AS previous_id, next_photo.id AS next_id

@@ -2,6 +2,7 @@
 SELECT users.avatar_id, users.joined_at, users.points, users.role, cover.image_id AS cover_id, coalesce(profiles.bio, '')::text AS bio,
        (SELECT coalesce(sum(post_count), 0) FROM user_post_counts counts WHERE counts.user_id = users.id)::integer AS post_count,
        (SELECT count(*) FROM user_friendships friendship WHERE friendship.user_id = users.id AND status = 'accepted')::integer AS friend_count,
+       (SELECT count(played_at) FROM lobby_players player WHERE player.user_id = users.id)::integer AS lobby_count,
        (SELECT count(*) FROM beer_gifts WHERE to_id = users.id)::integer AS beer_count,
        (SELECT count(*) FROM user_medals award WHERE award.user_id = users.id)::integer AS medal_count,
        to_json(ARRAY(

@@ -1,7 +1,14 @@
 import Copy from "lucide-react-native/icons/copy";
 import Server from "lucide-react-native/icons/server";
 import { View } from "react-native";
-import { Card, Icon, PressableArea, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import {
+  Card,
+  Icon,
+  PressableArea,
+  RemoteImage,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { ProgressBar } from "@shared/components/ProgressBar";
 import { copyText } from "@shared/feedback";
 import { formatDateTime, joinDetails } from "@shared/format";
@@ -21,26 +28,54 @@ export function GameServerBadge({ status }) {
 
 /** @param {{ gameServer: Api.GameServer }} props */
 export function GameServerCard({ gameServer }) {
-  const { id, title, description, address, status, game, mapName, mapArtworkUrl, playerCount, maxPlayerCount, checkedAt } = gameServer;
+  const {
+    id,
+    title,
+    description,
+    address,
+    status,
+    game,
+    mapName,
+    mapArtworkUrl,
+    playerCount,
+    maxPlayerCount,
+    checkedAt,
+  } = gameServer;
   const isLargeText = useIsLargeText();
   return (
     <Card className="mx-4 mb-3">
-      <PressableArea className="flex-row items-center gap-3 p-3" onPress={() => openScreen("GameServer", { gameServerId: id })}>
+      <PressableArea
+        className="flex-row items-center gap-3 p-3"
+        onPress={() => openScreen("GameServer", { gameServerId: id })}
+      >
         {!isLargeText && (
-          <RemoteImage uri={mapArtworkUrl} className="size-[72px] items-center justify-center rounded-thumbnail bg-controlBackground">
+          <RemoteImage
+            uri={mapArtworkUrl}
+            className="size-[72px] items-center justify-center rounded-thumbnail bg-controlBackground"
+          >
             {!mapArtworkUrl && <Icon icon={Server} size={28} tone="textMuted" />}
           </RemoteImage>
         )}
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Typography variant="score" className="shrink">{title}</Typography>
+            <Typography variant="score" className="shrink">
+              {title}
+            </Typography>
             <GameServerBadge status={status} />
           </View>
-          <Typography variant="footnote" tone="textSecondary" numberOfLines={2}>{joinDetails(mapName, game) || description}</Typography>
+          <Typography variant="footnote" tone="textSecondary" numberOfLines={2}>
+            {joinDetails(mapName, game) || description}
+          </Typography>
           {maxPlayerCount > 0 && (
             <View className="flex-row items-center gap-2">
-              <ProgressBar label="Slots taken" fraction={playerCount / maxPlayerCount} className="flex-1" />
-              <Typography variant="label">{playerCount} / {maxPlayerCount}</Typography>
+              <ProgressBar
+                label="Slots taken"
+                fraction={playerCount / maxPlayerCount}
+                className="flex-1"
+              />
+              <Typography variant="label">
+                {playerCount} / {maxPlayerCount}
+              </Typography>
             </View>
           )}
         </View>
@@ -52,9 +87,15 @@ export function GameServerCard({ gameServer }) {
       >
         <View className="max-w-full flex-row items-center gap-2">
           <Icon icon={Copy} size={16} tone="textAccent" />
-          <Typography variant="label" tone="textAccent" className="shrink">{address}</Typography>
+          <Typography variant="label" tone="textAccent" className="shrink">
+            {address}
+          </Typography>
         </View>
-        {Boolean(checkedAt) && <Typography variant="metadata" tone="textMuted">Checked: {formatDateTime(checkedAt)}</Typography>}
+        {Boolean(checkedAt) && (
+          <Typography variant="metadata" tone="textMuted">
+            Checked: {formatDateTime(checkedAt)}
+          </Typography>
+        )}
       </PressableArea>
     </Card>
   );

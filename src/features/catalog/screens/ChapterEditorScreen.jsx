@@ -5,7 +5,11 @@ import { CHAPTERS } from "../services/catalogResources";
 const chapterSchema = z.object({
   title: z.string().trim().min(1, "Enter a title"),
   body: z.string().trim().min(1, "Write the chapter’s text"),
-  position: z.string().trim().regex(/^\d{0,6}$/, "Enter a whole number, such as 3").transform((text) => (text === "" ? undefined : Number(text))),
+  position: z
+    .string()
+    .trim()
+    .regex(/^\d{0,6}$/, "Enter a whole number, such as 3")
+    .transform((text) => (text === "" ? undefined : Number(text))),
   revision: z.number().optional(),
 });
 
@@ -15,9 +19,21 @@ function buildDefaultValues({ title = "", body = "", position = "", revision } =
 
 export function ChapterEditorScreen({ route }) {
   return (
-    <ResourceEditor resource={CHAPTERS} rowId={route.params?.chapterId} noun="chapter" glow="gold" schema={chapterSchema} buildDefaultValues={buildDefaultValues}>
+    <ResourceEditor
+      resource={CHAPTERS}
+      rowId={route.params?.chapterId}
+      noun="chapter"
+      glow="gold"
+      schema={chapterSchema}
+      buildDefaultValues={buildDefaultValues}
+    >
       <FormTextField name="title" label="Title" />
-      <FormTextField name="position" label="Chapter number" inputMode="numeric" hint="The others are renumbered. Without a number, a new chapter goes last." />
+      <FormTextField
+        name="position"
+        label="Chapter number"
+        inputMode="numeric"
+        hint="The others are renumbered. Without a number, a new chapter goes last."
+      />
       <FormMarkupField name="body" label="Text" />
     </ResourceEditor>
   );

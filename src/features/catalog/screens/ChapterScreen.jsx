@@ -1,5 +1,12 @@
 import { ScrollView, View } from "react-native";
-import { ListRow, QueryBoundary, RowCard, Screen, ScreenHeader, Typography } from "@shared/components";
+import {
+  ListRow,
+  QueryBoundary,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from "@shared/components";
 import { ProgressBar } from "@shared/components/ProgressBar";
 import { ResourceMenu } from "@shared/forms";
 import { MarkupBody } from "@shared/markup";
@@ -15,7 +22,14 @@ export function ChapterScreen({ navigation, route }) {
   const isBookmarkRestored = useBookmarkStore((state) => state.isRestored);
   const header = (
     <ScreenHeader isCompact title="Book">
-      <ResourceMenu resource={CHAPTERS} rowId={chapterId} noun="chapter" deleteMessage="Its text is deleted, and the later chapters move up." onEdit={() => openScreen("ChapterEditor", { chapterId })} onDeleted={navigation.goBack} />
+      <ResourceMenu
+        resource={CHAPTERS}
+        rowId={chapterId}
+        noun="chapter"
+        deleteMessage="Its text is deleted, and the later chapters move up."
+        onEdit={() => openScreen("ChapterEditor", { chapterId })}
+        onDeleted={navigation.goBack}
+      />
     </ScreenHeader>
   );
   return (
@@ -24,7 +38,10 @@ export function ChapterScreen({ navigation, route }) {
         {(chapter) =>
           isBookmarkRestored && (
             <Reader key={chapterId} chapterId={chapterId}>
-              <ChapterContent chapter={chapter} onSelect={(id) => navigation.setParams({ chapterId: id })} />
+              <ChapterContent
+                chapter={chapter}
+                onSelect={(id) => navigation.setParams({ chapterId: id })}
+              />
             </Reader>
           )
         }
@@ -39,7 +56,9 @@ function Reader({ chapterId, children }) {
   return (
     <>
       <ProgressBar label="Read" fraction={progress} className="mx-4" />
-      <ScrollView aria-label="Chapter text" {...scrollViewProps}>{children}</ScrollView>
+      <ScrollView aria-label="Chapter text" {...scrollViewProps}>
+        {children}
+      </ScrollView>
     </>
   );
 }
@@ -49,15 +68,33 @@ function ChapterContent({ chapter: { position, title, bodyNodes, previous, next 
   return (
     <View className="gap-6 px-6 py-8">
       <View className="items-center gap-1">
-        <Typography variant="overline" tone="gold">Chapter {position}</Typography>
-        <Typography role="heading" variant="display" className="text-center">{title}</Typography>
+        <Typography variant="overline" tone="gold">
+          Chapter {position}
+        </Typography>
+        <Typography role="heading" variant="display" className="text-center">
+          {title}
+        </Typography>
         <View className="mt-3 h-px w-12 bg-goldBorder" />
       </View>
       <MarkupBody nodes={bodyNodes} />
       {(previous || next) && (
         <RowCard>
-          {next && <ListRow hasChevron label={next.title} description="Next chapter" tone="textAccent" onPress={() => onSelect(next.id)} />}
-          {previous && <ListRow label={previous.title} description="Previous chapter" onPress={() => onSelect(previous.id)} />}
+          {next && (
+            <ListRow
+              hasChevron
+              label={next.title}
+              description="Next chapter"
+              tone="textAccent"
+              onPress={() => onSelect(next.id)}
+            />
+          )}
+          {previous && (
+            <ListRow
+              label={previous.title}
+              description="Previous chapter"
+              onPress={() => onSelect(previous.id)}
+            />
+          )}
         </RowCard>
       )}
     </View>

@@ -3,7 +3,13 @@ import { FormFileField, FormMarkupField, FormTextField, ResourceEditor } from "@
 import { DOWNLOADS } from "../services/catalogResources";
 
 const downloadSchema = z
-  .object({ title: z.string().trim().min(1, "Enter a title"), version: z.string(), body: z.string(), file: z.any(), url: z.string() })
+  .object({
+    title: z.string().trim().min(1, "Enter a title"),
+    version: z.string(),
+    body: z.string(),
+    file: z.any(),
+    url: z.string(),
+  })
   .transform(({ file, ...fields }) => ({ ...fields, fileId: file?.id }));
 
 function buildDefaultValues({ title = "", version = "", body = "", file = null, url = "" } = {}) {
@@ -12,11 +18,25 @@ function buildDefaultValues({ title = "", version = "", body = "", file = null, 
 
 export function DownloadEditorScreen({ route }) {
   return (
-    <ResourceEditor resource={DOWNLOADS} rowId={route.params?.downloadId} noun="download" glow="blue" schema={downloadSchema} buildDefaultValues={buildDefaultValues}>
+    <ResourceEditor
+      resource={DOWNLOADS}
+      rowId={route.params?.downloadId}
+      noun="download"
+      glow="blue"
+      schema={downloadSchema}
+      buildDefaultValues={buildDefaultValues}
+    >
       <FormTextField name="title" label="Title" />
       <FormTextField name="version" label="Version" autoCapitalize="none" />
       <FormFileField name="file" label="File" />
-      <FormTextField name="url" label="Link" inputMode="url" autoCapitalize="none" autoCorrect={false} hint="Instead of a file, when it is hosted elsewhere." />
+      <FormTextField
+        name="url"
+        label="Link"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint="Instead of a file, when it is hosted elsewhere."
+      />
       <FormMarkupField name="body" label="Description" />
     </ResourceEditor>
   );

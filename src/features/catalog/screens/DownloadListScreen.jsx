@@ -19,7 +19,11 @@ export function DownloadListScreen() {
       title="Downloads"
       glow="blue"
       query={useResourceList(DOWNLOADS)}
-      emptyState={{ icon: Download, title: "No downloads yet", message: "Configs, maps and tools will be listed here." }}
+      emptyState={{
+        icon: Download,
+        title: "No downloads yet",
+        message: "Configs, maps and tools will be listed here.",
+      }}
       skeletonClassName="h-[74px]"
       addLabel="New download"
       renderItem={({ item }) => <DownloadRow download={item} />}
@@ -33,7 +37,10 @@ function DownloadRow({ download: { id, title, version, file, url, releasedAt } }
   const isLargeText = useIsLargeText();
   return (
     <Card className="mx-4 mb-2 flex-row items-center pr-3">
-      <PressableArea className="flex-1 flex-row items-center gap-3 p-3" onPress={() => openScreen("Download", { downloadId: id })}>
+      <PressableArea
+        className="flex-1 flex-row items-center gap-3 p-3"
+        onPress={() => openScreen("Download", { downloadId: id })}
+      >
         {!isLargeText && (
           <View className="size-12 items-center justify-center rounded-thumbnail bg-controlBackground">
             <Icon icon={Package} tone="sideCt" />
@@ -42,11 +49,22 @@ function DownloadRow({ download: { id, title, version, file, url, releasedAt } }
         <View className="flex-1 gap-0.5">
           <Typography variant="bodyBold">{title}</Typography>
           <Typography variant="metadata" tone="textMuted">
-            {joinDetails(version && `Version ${version}`, file ? formatByteCount(file.byteCount) : "External link", formatDate(releasedAt))}
+            {joinDetails(
+              version && `Version ${version}`,
+              file ? formatByteCount(file.byteCount) : "External link",
+              formatDate(releasedAt),
+            )}
           </Typography>
         </View>
       </PressableArea>
-      <IconButton icon={file ? Download : ExternalLink} label={`Download ${title}`} size={20} tone="textAccent" surface="selected" onPress={() => openExternalLink(url)} />
+      <IconButton
+        icon={file ? Download : ExternalLink}
+        label={`Download ${title}`}
+        size={20}
+        tone="textAccent"
+        surface="selected"
+        onPress={() => openExternalLink(url)}
+      />
     </Card>
   );
 }

@@ -1,7 +1,15 @@
 import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import { ScrollView } from "react-native";
-import { ActionButton, ListRow, QueryBoundary, RowCard, Screen, ScreenHeader, Typography } from "@shared/components";
+import {
+  ActionButton,
+  ListRow,
+  QueryBoundary,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from "@shared/components";
 import { formatDate } from "@shared/format";
 import { formatByteCount } from "@shared/formatByteCount";
 import { ResourceMenu } from "@shared/forms";
@@ -16,12 +24,21 @@ export function DownloadScreen({ navigation, route }) {
   const { downloadId } = route.params;
   const header = (
     <ScreenHeader isCompact title="Download">
-      <ResourceMenu resource={DOWNLOADS} rowId={downloadId} noun="download" deleteMessage="An uploaded file is deleted with it." onEdit={() => openScreen("DownloadEditor", { downloadId })} onDeleted={navigation.goBack} />
+      <ResourceMenu
+        resource={DOWNLOADS}
+        rowId={downloadId}
+        noun="download"
+        deleteMessage="An uploaded file is deleted with it."
+        onEdit={() => openScreen("DownloadEditor", { downloadId })}
+        onDeleted={navigation.goBack}
+      />
     </ScreenHeader>
   );
   return (
     <Screen glow="blue" header={header}>
-      <QueryBoundary query={useResourceRow(DOWNLOADS, downloadId)}>{(download) => <DownloadContent download={download} />}</QueryBoundary>
+      <QueryBoundary query={useResourceRow(DOWNLOADS, downloadId)}>
+        {(download) => <DownloadContent download={download} />}
+      </QueryBoundary>
     </Screen>
   );
 }
@@ -30,7 +47,9 @@ export function DownloadScreen({ navigation, route }) {
 function DownloadContent({ download: { title, version, bodyNodes, file, url, releasedAt } }) {
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
-      <Typography role="heading" variant="display">{title}</Typography>
+      <Typography role="heading" variant="display">
+        {title}
+      </Typography>
       <MarkupBody nodes={bodyNodes} tone="textSecondary" />
       <RowCard>
         {Boolean(version) && <ListRow label="Version" detail={version} />}
@@ -38,7 +57,11 @@ function DownloadContent({ download: { title, version, bodyNodes, file, url, rel
         {file && <ListRow label="Size" detail={formatByteCount(file.byteCount)} />}
         <ListRow label={file ? "File" : "Link"} description={file?.name ?? url} />
       </RowCard>
-      <ActionButton icon={file ? Download : ExternalLink} label={file ? "Download" : "Open link"} onPress={() => openExternalLink(url)} />
+      <ActionButton
+        icon={file ? Download : ExternalLink}
+        label={file ? "Download" : "Open link"}
+        onPress={() => openExternalLink(url)}
+      />
     </ScrollView>
   );
 }

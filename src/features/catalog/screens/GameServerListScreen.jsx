@@ -12,7 +12,11 @@ export function GameServerListScreen() {
       title="Servers"
       glow="teal"
       query={useResourceList(GAME_SERVERS, {}, useStatusPolling())}
-      emptyState={{ icon: Server, title: "No servers yet", message: "The community’s game servers will be listed here." }}
+      emptyState={{
+        icon: Server,
+        title: "No servers yet",
+        message: "The community’s game servers will be listed here.",
+      }}
       skeletonClassName="h-[142px]"
       addLabel="New server"
       renderItem={({ item }) => <GameServerCard gameServer={item} />}

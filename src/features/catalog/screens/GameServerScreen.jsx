@@ -1,7 +1,17 @@
 import Copy from "lucide-react-native/icons/copy";
 import Terminal from "lucide-react-native/icons/terminal";
 import { ScrollView, View } from "react-native";
-import { ActionButton, Icon, ListRow, QueryBoundary, RemoteImage, RowCard, Screen, ScreenHeader, Typography } from "@shared/components";
+import {
+  ActionButton,
+  Icon,
+  ListRow,
+  QueryBoundary,
+  RemoteImage,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from "@shared/components";
 import { copyText } from "@shared/feedback";
 import { formatDateTime } from "@shared/format";
 import { ResourceMenu } from "@shared/forms";
@@ -16,7 +26,14 @@ export function GameServerScreen({ navigation, route }) {
   const { gameServerId } = route.params;
   const header = (
     <ScreenHeader isCompact title="Server">
-      <ResourceMenu resource={GAME_SERVERS} rowId={gameServerId} noun="server" deleteMessage="It will no longer be listed or checked." onEdit={() => openScreen("GameServerEditor", { gameServerId })} onDeleted={navigation.goBack} />
+      <ResourceMenu
+        resource={GAME_SERVERS}
+        rowId={gameServerId}
+        noun="server"
+        deleteMessage="It will no longer be listed or checked."
+        onEdit={() => openScreen("GameServerEditor", { gameServerId })}
+        onDeleted={navigation.goBack}
+      />
     </ScreenHeader>
   );
   return (
@@ -34,24 +51,45 @@ function GameServerContent({ gameServer }) {
   const facts = [
     { label: "Game", detail: gameServer.game },
     { label: "Map", detail: gameServer.mapName },
-    { label: "Players", detail: status === "online" && `${gameServer.playerCount} of ${gameServer.maxPlayerCount}` },
+    {
+      label: "Players",
+      detail: status === "online" && `${gameServer.playerCount} of ${gameServer.maxPlayerCount}`,
+    },
     { label: "Checked", detail: checkedAt ? formatDateTime(checkedAt) : "Not yet" },
   ].filter((fact) => fact.detail);
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
-      {Boolean(mapArtworkUrl) && <RemoteImage uri={mapArtworkUrl} className="aspect-[2.1] rounded-hero bg-controlBackground" />}
+      {Boolean(mapArtworkUrl) && (
+        <RemoteImage
+          uri={mapArtworkUrl}
+          className="aspect-[2.1] rounded-hero bg-controlBackground"
+        />
+      )}
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Typography role="heading" variant="display" className="shrink">{title}</Typography>
+        <Typography role="heading" variant="display" className="shrink">
+          {title}
+        </Typography>
         <GameServerBadge status={status} />
       </View>
       {Boolean(description) && <Typography tone="textSecondary">{description}</Typography>}
       <RowCard>
-        <ListRow aria-label={`Copy address ${address}`} label="Address" detail={address} detailTone="textAccent" trailing={<Icon icon={Copy} size={16} tone="textAccent" />} onPress={() => copyText(address)} />
+        <ListRow
+          aria-label={`Copy address ${address}`}
+          label="Address"
+          detail={address}
+          detailTone="textAccent"
+          trailing={<Icon icon={Copy} size={16} tone="textAccent" />}
+          onPress={() => copyText(address)}
+        />
         {facts.map((fact) => (
           <ListRow key={fact.label} detailTone="textSecondary" {...fact} />
         ))}
       </RowCard>
-      <ActionButton icon={Terminal} label="Copy connect command" onPress={() => copyText(`connect ${address}`)} />
+      <ActionButton
+        icon={Terminal}
+        label="Copy connect command"
+        onPress={() => copyText(`connect ${address}`)}
+      />
     </ScrollView>
   );
 }

@@ -26,7 +26,15 @@ export function useBookmark() {
 export function saveBookmark(chapterId, progress) {
   const readerId = getReaderId(getCurrentUser());
   useBookmarkStore.setState(({ bookmarksByReaderId }) => {
-    const progressByChapterId = { ...bookmarksByReaderId[readerId]?.progressByChapterId, [chapterId]: progress };
-    return { bookmarksByReaderId: { ...bookmarksByReaderId, [readerId]: { lastChapterId: chapterId, progressByChapterId } } };
+    const progressByChapterId = {
+      ...bookmarksByReaderId[readerId]?.progressByChapterId,
+      [chapterId]: progress,
+    };
+    return {
+      bookmarksByReaderId: {
+        ...bookmarksByReaderId,
+        [readerId]: { lastChapterId: chapterId, progressByChapterId },
+      },
+    };
   });
 }

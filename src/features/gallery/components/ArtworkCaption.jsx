@@ -10,8 +10,12 @@ export function ArtworkCaption({ label, title }) {
   return (
     <View className="mt-auto px-3.5 pb-3 pt-8">
       <GradientFill direction="down" colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} />
-      <Typography variant="overline" tone="gold">{label}</Typography>
-      <Typography variant="headline" numberOfLines={2}>{title}</Typography>
+      <Typography variant="overline" tone="gold">
+        {label}
+      </Typography>
+      <Typography variant="headline" numberOfLines={2}>
+        {title}
+      </Typography>
     </View>
   );
 }

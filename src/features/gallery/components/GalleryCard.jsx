@@ -11,7 +11,10 @@ export function GalleryCard({ gallery }) {
   return (
     <Card className="mx-4 mb-3" onPress={() => openScreen("Gallery", { galleryId: gallery.id })}>
       <View className="aspect-[2.5] w-full flex-row gap-0.5">
-        <RemoteImage uri={firstUrl} className="flex-[2] items-center justify-center bg-controlBackground">
+        <RemoteImage
+          uri={firstUrl}
+          className="flex-[2] items-center justify-center bg-controlBackground"
+        >
           {!firstUrl && <Icon icon={Images} size={32} tone="textMuted" />}
         </RemoteImage>
         {otherUrls.length > 0 && (

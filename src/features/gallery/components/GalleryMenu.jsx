@@ -6,7 +6,12 @@ import { openScreen } from "@shared/navigation";
 import { GALLERIES } from "../services/galleryResources";
 
 export function buildAddPhotosAction({ id, kind }) {
-  return { icon: ImagePlus, label: "Add photos", isWrite: true, onPress: () => openScreen("PhotoUpload", { galleryId: id, kind }) };
+  return {
+    icon: ImagePlus,
+    label: "Add photos",
+    isWrite: true,
+    onPress: () => openScreen("PhotoUpload", { galleryId: id, kind }),
+  };
 }
 
 export function GalleryMenu({ gallery }) {

@@ -2,7 +2,15 @@ import FilePlay from "lucide-react-native/icons/file-play";
 import Film from "lucide-react-native/icons/film";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import { Card, EmptyPlaceholder, QueryBoundary, SectionHeader, Skeleton, SkeletonBlock, useRefreshControl } from "@shared/components";
+import {
+  Card,
+  EmptyPlaceholder,
+  QueryBoundary,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  useRefreshControl,
+} from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useResourceList } from "@shared/query/resource";
@@ -26,14 +34,26 @@ export function MemoriesOverview({ year, emptyAction }) {
   const refreshControl = useRefreshControl(refreshGalleries);
 
   const listQueries = [videosQuery, photosQuery, demosQuery];
-  const pendingQuery = [countsQuery, videosQuery, photosQuery].find((query) => query.data === undefined);
+  const pendingQuery = [countsQuery, videosQuery, photosQuery].find(
+    (query) => query.data === undefined,
+  );
   if (pendingQuery) {
-    return <QueryBoundary query={{ ...pendingQuery, refetch: refreshGalleries }} skeleton={<OverviewSkeleton />} />;
+    return (
+      <QueryBoundary
+        query={{ ...pendingQuery, refetch: refreshGalleries }}
+        skeleton={<OverviewSkeleton />}
+      />
+    );
   }
   if (listQueries.every((query) => query.data?.length === 0)) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerClassName="grow">
-        <EmptyPlaceholder icon={Film} title={year ? `Nothing from ${year} yet` : "No memories yet"} message="Old photos, videos and demos will be kept here." action={emptyAction} />
+        <EmptyPlaceholder
+          icon={Film}
+          title={year ? `Nothing from ${year} yet` : "No memories yet"}
+          message="Old photos, videos and demos will be kept here."
+          action={emptyAction}
+        />
       </ScrollView>
     );
   }
@@ -43,8 +63,16 @@ export function MemoriesOverview({ year, emptyAction }) {
     <ScrollView refreshControl={refreshControl} contentContainerClassName="gap-2 pb-6 pt-1.5">
       {videosQuery.data.length > 0 && <VideoCarousel query={videosQuery} />}
       <View className="gap-1 px-4">
-        <PhotoStrip photos={photosQuery.data} photoCount={photoCount} onShowAll={() => openScreen("MemoryPhotos", { year })} />
-        <SectionHeader title={year ? `Demos from ${year}` : "Demos"} linkLabel={demoCount > 0 && `All ${formatNumber(demoCount)}`} onLinkPress={() => openScreen("DemoList", { year })} />
+        <PhotoStrip
+          photos={photosQuery.data}
+          photoCount={photoCount}
+          onShowAll={() => openScreen("MemoryPhotos", { year })}
+        />
+        <SectionHeader
+          title={year ? `Demos from ${year}` : "Demos"}
+          linkLabel={demoCount > 0 && `All ${formatNumber(demoCount)}`}
+          onLinkPress={() => openScreen("DemoList", { year })}
+        />
         <Card>
           <DemoTableHeader order={order} onChange={setOrder} />
           <QueryBoundary query={demosQuery}>
@@ -52,7 +80,9 @@ export function MemoriesOverview({ year, emptyAction }) {
               demos.length === 0 ? (
                 <EmptyPlaceholder isCompact icon={FilePlay} title="No demos yet" />
               ) : (
-                demos.slice(0, PREVIEW_ROW_COUNT).map((demo) => <DemoRow key={demo.id} item={demo} />)
+                demos
+                  .slice(0, PREVIEW_ROW_COUNT)
+                  .map((demo) => <DemoRow key={demo.id} item={demo} />)
               )
             }
           </QueryBoundary>

@@ -1,7 +1,14 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useState } from "react";
 import { View } from "react-native";
-import { ActionButton, PaginatedList, QueryBoundary, Skeleton, SkeletonBlock, Typography } from "@shared/components";
+import {
+  ActionButton,
+  PaginatedList,
+  QueryBoundary,
+  Skeleton,
+  SkeletonBlock,
+  Typography,
+} from "@shared/components";
 import { useIsTablet } from "@shared/hooks";
 import { ImageViewer } from "@shared/images";
 import { openScreen } from "@shared/navigation";
@@ -21,15 +28,21 @@ export function PhotoGrid({ query, ...listProps }) {
           <PaginatedList
             query={query}
             numColumns={columnCount}
-            renderItem={({ item, index }) => <PhotoTile item={item} onPress={() => setOpenIndex(index)} />}
+            renderItem={({ item, index }) => (
+              <PhotoTile item={item} onPress={() => setOpenIndex(index)} />
+            )}
             {...listProps}
           />
           {openIndex !== null && (
             <ImageViewer
               images={photos.map((photo) => photo.image)}
               initialIndex={openIndex}
-              renderFooter={(index) => photos[index] && <ViewerFooter photo={photos[index]} onClose={closeViewer} />}
-              onEndReached={query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined}
+              renderFooter={(index) =>
+                photos[index] && <ViewerFooter photo={photos[index]} onClose={closeViewer} />
+              }
+              onEndReached={
+                query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined
+              }
               onClose={closeViewer}
             />
           )}
@@ -48,7 +61,14 @@ function ViewerFooter({ photo, onClose }) {
   return (
     <View className="items-start gap-1 px-4 py-3">
       <Typography numberOfLines={3}>{describePhoto(photo)}</Typography>
-      <ActionButton isCompact variant="outline" icon={MessageCircle} label="People and comments" className="max-w-full" onPress={openPhoto} />
+      <ActionButton
+        isCompact
+        variant="outline"
+        icon={MessageCircle}
+        label="People and comments"
+        className="max-w-full"
+        onPress={openPhoto}
+      />
     </View>
   );
 }

@@ -20,15 +20,22 @@ export function PhotoStrip({ photos, photoCount, tileCount = 4, onShowAll }) {
         return (
           <PressableArea
             key={photo.id}
-            aria-label={opensList ? `All ${formatCount(photoCount, "photo")}` : describePhoto(photo)}
+            aria-label={
+              opensList ? `All ${formatCount(photoCount, "photo")}` : describePhoto(photo)
+            }
             className="px-1"
             style={{ width: `${100 / tileCount}%` }}
             onPress={opensList ? onShowAll : () => openScreen("Photo", { photoId: photo.id })}
           >
-            <RemoteImage uri={photo.image.thumbnailUrl} className="aspect-[1.4] rounded-thumbnail bg-controlBackground">
+            <RemoteImage
+              uri={photo.image.thumbnailUrl}
+              className="aspect-[1.4] rounded-thumbnail bg-controlBackground"
+            >
               {hasCount && (
                 <View className="flex-1 items-center justify-center bg-backdrop">
-                  <Typography variant="headline" maxFontSizeMultiplier={1.3}>+{formatNumber(remainingCount)}</Typography>
+                  <Typography variant="headline" maxFontSizeMultiplier={1.3}>
+                    +{formatNumber(remainingCount)}
+                  </Typography>
                   {!isLargeText && <Typography variant="metadata">photos</Typography>}
                 </View>
               )}

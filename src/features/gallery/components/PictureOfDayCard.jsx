@@ -16,11 +16,18 @@ export function PictureOfDayCard() {
   return (
     <View className="gap-1 px-4 pt-1">
       <PressableArea onPress={() => openScreen("Photo", { photoId: photo.id })}>
-        <RemoteImage uri={photo.image.thumbnailUrl} className="min-h-[200px] rounded-hero bg-controlBackground">
+        <RemoteImage
+          uri={photo.image.thumbnailUrl}
+          className="min-h-[200px] rounded-hero bg-controlBackground"
+        >
           <ArtworkCaption label="Picture of the day" title={photo.caption || galleryTitle} />
         </RemoteImage>
       </PressableArea>
-      <SectionHeader title="Albums" linkLabel={isModerator && "Picture schedule"} onLinkPress={() => openScreen("PictureSchedule")} />
+      <SectionHeader
+        title="Albums"
+        linkLabel={isModerator && "Picture schedule"}
+        onLinkPress={() => openScreen("PictureSchedule")}
+      />
     </View>
   );
 }

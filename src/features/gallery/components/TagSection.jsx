@@ -5,7 +5,16 @@ import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { View } from "react-native";
-import { ActionButton, ActionSheet, confirmAction, Nickname, PressableArea, SectionHeader, Typography, UserAvatar } from "@shared/components";
+import {
+  ActionButton,
+  ActionSheet,
+  confirmAction,
+  Nickname,
+  PressableArea,
+  SectionHeader,
+  Typography,
+  UserAvatar,
+} from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useDeleteResourceRow, useResourceList } from "@shared/query/resource";
@@ -39,25 +48,56 @@ export function TagSection({ targetType, targetId }) {
         {tagsQuery.data?.map((tag) => (
           <TagChip key={tag.id} tag={tag} onPress={() => selectTag(tag)} />
         ))}
-        {tagsQuery.isError && <ActionButton isCompact variant="secondary" label="Couldn’t load. Retry" onPress={tagsQuery.refetch} />}
-        {tagsQuery.hasNextPage && (
-          <ActionButton isCompact variant="secondary" label="More people" isLoading={tagsQuery.isFetchingNextPage} onPress={tagsQuery.fetchNextPage} />
+        {tagsQuery.isError && (
+          <ActionButton
+            isCompact
+            variant="secondary"
+            label="Couldn’t load. Retry"
+            onPress={tagsQuery.refetch}
+          />
         )}
-        <ActionButton isCompact isWrite variant="outline" icon={UserRoundSearch} label="Who is this?" onPress={() => openScreen("TagPicker", { targetType, targetId })} />
+        {tagsQuery.hasNextPage && (
+          <ActionButton
+            isCompact
+            variant="secondary"
+            label="More people"
+            isLoading={tagsQuery.isFetchingNextPage}
+            onPress={tagsQuery.fetchNextPage}
+          />
+        )}
+        <ActionButton
+          isCompact
+          isWrite
+          variant="outline"
+          icon={UserRoundSearch}
+          label="Who is this?"
+          onPress={() => openScreen("TagPicker", { targetType, targetId })}
+        />
       </View>
-      {selectedTag && <TagMenu tag={selectedTag} isOwnTag={selectedTag.user.id === currentUserId} {...menu} />}
+      {selectedTag && (
+        <TagMenu tag={selectedTag} isOwnTag={selectedTag.user.id === currentUserId} {...menu} />
+      )}
     </View>
   );
 }
 
 function TagChip({ tag, onPress }) {
-  const surface = tag.isConfirmed ? "border-borderSubtle bg-cardBackground" : "border-dashed border-borderStrong";
+  const surface = tag.isConfirmed
+    ? "border-borderSubtle bg-cardBackground"
+    : "border-dashed border-borderStrong";
   return (
-    <PressableArea className={`min-h-11 max-w-full flex-row items-center gap-2 rounded-full border py-1 pl-2 pr-3.5 ${surface}`} onPress={onPress}>
+    <PressableArea
+      className={`min-h-11 max-w-full flex-row items-center gap-2 rounded-full border py-1 pl-2 pr-3.5 ${surface}`}
+      onPress={onPress}
+    >
       <UserAvatar user={tag.user} size={26} />
       <View className="shrink">
         <Nickname user={tag.user} variant="label" />
-        {!tag.isConfirmed && <Typography variant="metadata" tone="textMuted">Not confirmed</Typography>}
+        {!tag.isConfirmed && (
+          <Typography variant="metadata" tone="textMuted">
+            Not confirmed
+          </Typography>
+        )}
       </View>
     </PressableArea>
   );
@@ -70,20 +110,36 @@ function TagMenu({ tag, isOwnTag, ...sheetProps }) {
   const { mutate: removeWrongTag } = useRemoveWrongTag();
 
   async function confirmRemoval() {
-    if (await confirmAction({ title: "Remove this tag?", message: `Nobody will be able to tag ${tag.user.username} here again.`, confirmLabel: "Remove" })) {
+    if (
+      await confirmAction({
+        title: "Remove this tag?",
+        message: `Nobody will be able to tag ${tag.user.username} here again.`,
+        confirmLabel: "Remove",
+      })
+    ) {
       removeWrongTag(tag.id);
     }
   }
 
   const removeAction =
     isOwnTag || !tag.isConfirmed
-      ? { icon: X, label: isOwnTag ? "Remove my tag" : "Withdraw suggestion", onPress: () => deleteTag(tag.id) }
+      ? {
+          icon: X,
+          label: isOwnTag ? "Remove my tag" : "Withdraw suggestion",
+          onPress: () => deleteTag(tag.id),
+        }
       : { icon: ShieldX, label: "Remove wrong tag", onPress: confirmRemoval };
   return (
     <ActionSheet
       title={tag.user.username}
       actions={[
-        isOwnTag && !tag.isConfirmed && { icon: Check, label: "That’s me", isWrite: true, onPress: () => confirmTag(tag.id) },
+        isOwnTag &&
+          !tag.isConfirmed && {
+            icon: Check,
+            label: "That’s me",
+            isWrite: true,
+            onPress: () => confirmTag(tag.id),
+          },
         { icon: UserRound, label: "View profile", onPress: () => openProfile(tag) },
         { ...removeAction, tone: "danger", isWrite: true },
       ]}

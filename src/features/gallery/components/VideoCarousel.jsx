@@ -17,8 +17,14 @@ const ASPECT_RATIO = 16 / 9;
 export function VideoCarousel({ query }) {
   const [listWidth, setListWidth] = useState(0);
   const [playingVideoId, setPlayingVideoId] = useState(null);
-  const stopVideo = useCallback((videoId) => setPlayingVideoId((playingId) => (playingId === videoId ? null : playingId)), []);
-  const cardWidth = Math.max(0, listWidth - 2 * GUTTER - (query.data.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0));
+  const stopVideo = useCallback(
+    (videoId) => setPlayingVideoId((playingId) => (playingId === videoId ? null : playingId)),
+    [],
+  );
+  const cardWidth = Math.max(
+    0,
+    listWidth - 2 * GUTTER - (query.data.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0),
+  );
   return (
     <FlatList
       horizontal
@@ -28,8 +34,15 @@ export function VideoCarousel({ query }) {
       decelerationRate="fast"
       contentContainerStyle={{ gap: GAP, paddingHorizontal: GUTTER }}
       renderItem={({ item: video }) => (
-        <View className="overflow-hidden rounded-hero bg-black" style={{ width: cardWidth, minHeight: cardWidth / ASPECT_RATIO }}>
-          {video.id === playingVideoId ? <VideoPlayer video={video} onClose={stopVideo} /> : <VideoPoster video={video} onPlay={() => setPlayingVideoId(video.id)} />}
+        <View
+          className="overflow-hidden rounded-hero bg-black"
+          style={{ width: cardWidth, minHeight: cardWidth / ASPECT_RATIO }}
+        >
+          {video.id === playingVideoId ? (
+            <VideoPlayer video={video} onClose={stopVideo} />
+          ) : (
+            <VideoPoster video={video} onPlay={() => setPlayingVideoId(video.id)} />
+          )}
         </View>
       )}
       onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
@@ -52,7 +65,14 @@ function VideoPoster({ video, onPlay }) {
         </RemoteImage>
       </PressableArea>
       <View className="absolute right-2 top-2">
-        <ResourceMenu resource={VIDEOS} rowId={video.id} noun="video" surface="artwork" deleteMessage="Its file is deleted too." onEdit={() => openScreen("VideoEditor", { videoId: video.id })} />
+        <ResourceMenu
+          resource={VIDEOS}
+          rowId={video.id}
+          noun="video"
+          surface="artwork"
+          deleteMessage="Its file is deleted too."
+          onEdit={() => openScreen("VideoEditor", { videoId: video.id })}
+        />
       </View>
     </>
   );

@@ -16,11 +16,27 @@ export function VideoPlayer({ video, onClose }) {
   if (status === "error") {
     return (
       <View className="grow items-center justify-center gap-2 p-4">
-        <Typography role="alert" tone="textSecondary" className="text-center">This video couldn’t be played. Check your connection.</Typography>
-        <ActionButton isCompact variant="secondary" label="Close" onPress={() => onClose(video.id)} />
+        <Typography role="alert" tone="textSecondary" className="text-center">
+          This video couldn’t be played. Check your connection.
+        </Typography>
+        <ActionButton
+          isCompact
+          variant="secondary"
+          label="Close"
+          onPress={() => onClose(video.id)}
+        />
       </View>
     );
   }
   // Android's default SurfaceView ignores the parent's rounded corners.
-  return <VideoView nativeControls playsInline aria-label={video.title} player={player} surfaceType="textureView" style={VIDEO_STYLE} />;
+  return (
+    <VideoView
+      nativeControls
+      playsInline
+      aria-label={video.title}
+      player={player}
+      surfaceType="textureView"
+      style={VIDEO_STYLE}
+    />
+  );
 }

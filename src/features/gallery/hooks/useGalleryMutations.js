@@ -2,7 +2,12 @@ import { useMutation } from "@tanstack/react-query";
 import { playHaptic, showToast } from "@shared/feedback";
 import { queryClient, useIdempotentMutation } from "@shared/query";
 import { GALLERY_KEY, TAGS_KEY } from "../services/galleryQueryKeys";
-import { confirmTag, createTag, removeWrongTag, schedulePicture } from "../services/galleryRequests";
+import {
+  confirmTag,
+  createTag,
+  removeWrongTag,
+  schedulePicture,
+} from "../services/galleryRequests";
 
 const CONFIRMED_MESSAGE = "Added to your profile and story";
 
@@ -17,20 +22,33 @@ function reportTagChange(message) {
 }
 
 export function useSchedulePicture() {
-  return useMutation({ mutationFn: schedulePicture, onSuccess: refreshGalleries, meta: { isErrorShownInline: true } });
+  return useMutation({
+    mutationFn: schedulePicture,
+    onSuccess: refreshGalleries,
+    meta: { isErrorShownInline: true },
+  });
 }
 
 export function useCreateTag() {
   return useIdempotentMutation({
     mutationFn: createTag,
-    onSuccess: (tag) => reportTagChange(tag.isConfirmed ? CONFIRMED_MESSAGE : `We’ll ask ${tag.user.username} to confirm`),
+    onSuccess: (tag) =>
+      reportTagChange(
+        tag.isConfirmed ? CONFIRMED_MESSAGE : `We’ll ask ${tag.user.username} to confirm`,
+      ),
   });
 }
 
 export function useConfirmTag() {
-  return useMutation({ mutationFn: confirmTag, onSuccess: () => reportTagChange(CONFIRMED_MESSAGE) });
+  return useMutation({
+    mutationFn: confirmTag,
+    onSuccess: () => reportTagChange(CONFIRMED_MESSAGE),
+  });
 }
 
 export function useRemoveWrongTag() {
-  return useMutation({ mutationFn: removeWrongTag, onSuccess: () => reportTagChange("Tag removed") });
+  return useMutation({
+    mutationFn: removeWrongTag,
+    onSuccess: () => reportTagChange("Tag removed"),
+  });
 }

@@ -20,7 +20,9 @@ export function useDemoList(year, order, searchQuery) {
     { year, ...order, q: searchQuery || undefined },
     { placeholderData: keepPreviousData, meta: { isPersisted: !searchQuery } },
   );
-  return demosQuery.isPlaceholderData && demosQuery.isPaused ? { ...demosQuery, data: undefined } : demosQuery;
+  return demosQuery.isPlaceholderData && demosQuery.isPaused
+    ? { ...demosQuery, data: undefined }
+    : demosQuery;
 }
 
 export function useTagSuggestions() {
@@ -28,5 +30,9 @@ export function useTagSuggestions() {
 }
 
 export function useTagCandidates(searchQuery) {
-  return useResourceList(TAG_CANDIDATES, { q: searchQuery }, { enabled: searchQuery !== "", meta: { isPersisted: false } });
+  return useResourceList(
+    TAG_CANDIDATES,
+    { q: searchQuery },
+    { enabled: searchQuery !== "", meta: { isPersisted: false } },
+  );
 }

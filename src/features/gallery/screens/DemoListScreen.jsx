@@ -1,7 +1,16 @@
 import FilePlay from "lucide-react-native/icons/file-play";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { Card, ChipGroup, IconButton, PaginatedList, QueryBoundary, Screen, ScreenHeader, SearchField } from "@shared/components";
+import {
+  Card,
+  ChipGroup,
+  IconButton,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from "@shared/components";
 import { useSearchQuery } from "@shared/hooks/useSearchQuery";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
@@ -19,12 +28,20 @@ export function DemoListScreen({ route }) {
 
   const header = (
     <ScreenHeader title="Demos">
-      {isModerator && <IconButton isWrite icon={Plus} label="New demo" onPress={() => openScreen("DemoEditor")} />}
+      {isModerator && (
+        <IconButton isWrite icon={Plus} label="New demo" onPress={() => openScreen("DemoEditor")} />
+      )}
     </ScreenHeader>
   );
   return (
     <Screen glow="ember" header={header}>
-      <SearchField autoFocus={Boolean(route.params?.isSearchFocused)} placeholder="Team, player, map or event" className="mx-4 mb-1" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        autoFocus={Boolean(route.params?.isSearchFocused)}
+        placeholder="Team, player, map or event"
+        className="mx-4 mb-1"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <ChipGroup options={YEAR_FILTER_OPTIONS} value={year} onChange={setYear} />
       <Card className="mx-4 mb-3 mt-1.5 flex-1">
         <DemoTableHeader order={order} onChange={setOrder} />
@@ -32,7 +49,12 @@ export function DemoListScreen({ route }) {
           <PaginatedList
             key={JSON.stringify([year, order, searchQuery])}
             query={demosQuery}
-            emptyState={{ isCompact: true, icon: FilePlay, title: "No demos found", message: "Try another year, or fewer words." }}
+            emptyState={{
+              isCompact: true,
+              icon: FilePlay,
+              title: "No demos found",
+              message: "Try another year, or fewer words.",
+            }}
             renderItem={({ item }) => <DemoRow item={item} />}
           />
         </QueryBoundary>

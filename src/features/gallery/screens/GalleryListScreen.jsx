@@ -15,7 +15,11 @@ export function GalleryListScreen({ route }) {
       title={isMemories ? "Memory albums" : "Galleries"}
       glow="ember"
       query={{ ...useResourceList(GALLERIES, { kind }), refetch: refreshGalleries }}
-      emptyState={{ icon: Images, title: "No albums yet", message: "Photos from LANs and meet-ups will appear here." }}
+      emptyState={{
+        icon: Images,
+        title: "No albums yet",
+        message: "Photos from LANs and meet-ups will appear here.",
+      }}
       skeletonClassName="h-[200px]"
       addLabel="New album"
       ListHeaderComponent={isMemories ? null : PictureOfDayCard}

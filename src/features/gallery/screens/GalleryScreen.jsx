@@ -17,7 +17,11 @@ export function GalleryScreen({ route }) {
   const isModerator = useIsModerator();
 
   const header = (
-    <ScreenHeader isCompact title={gallery?.title ?? "Album"} subtitle={gallery && joinDetails(gallery.subtitle, formatCount(gallery.photoCount, "photo"))}>
+    <ScreenHeader
+      isCompact
+      title={gallery?.title ?? "Album"}
+      subtitle={gallery && joinDetails(gallery.subtitle, formatCount(gallery.photoCount, "photo"))}
+    >
       {gallery && <GalleryMenu gallery={gallery} />}
     </ScreenHeader>
   );
@@ -25,7 +29,12 @@ export function GalleryScreen({ route }) {
     <Screen glow="ember" header={header}>
       <PhotoGrid
         query={{ ...photosQuery, refetch: refreshGalleries }}
-        emptyState={{ icon: Images, title: "No photos yet", message: "This album is still being put together.", action: isModerator && gallery && buildAddPhotosAction(gallery) }}
+        emptyState={{
+          icon: Images,
+          title: "No photos yet",
+          message: "This album is still being put together.",
+          action: isModerator && gallery && buildAddPhotosAction(gallery),
+        }}
         ListHeaderComponent={
           <View className="px-4 pb-3">
             <MarkupBody nodes={gallery?.bodyNodes ?? []} tone="textSecondary" />

@@ -22,7 +22,14 @@ export function MemorialScreen({ route }) {
   return (
     <Screen isKeyboardAvoiding backdrop={false} header={header}>
       <QueryBoundary query={memorialQuery} skeleton={<PageSkeleton />}>
-        {(memorial) => <CommentList targetType="gallery" targetId={galleryId} header={<MemorialContent memorial={memorial} />} onRefresh={refreshGalleries} />}
+        {(memorial) => (
+          <CommentList
+            targetType="gallery"
+            targetId={galleryId}
+            header={<MemorialContent memorial={memorial} />}
+            onRefresh={refreshGalleries}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );
@@ -34,12 +41,21 @@ function MemorialContent({ memorial }) {
     <View className="gap-4 px-4 pt-2">
       <View className="items-center gap-1">
         <Portrait uri={memorial.coverUrl} size={120} />
-        <Typography role="heading" variant="display" className="mt-2 text-center">{memorial.title}</Typography>
-        <Typography tone="textMuted" className="text-center">{memorial.subtitle}</Typography>
+        <Typography role="heading" variant="display" className="mt-2 text-center">
+          {memorial.title}
+        </Typography>
+        <Typography tone="textMuted" className="text-center">
+          {memorial.subtitle}
+        </Typography>
         <View className="mt-3 h-px w-12 bg-borderStrong" />
       </View>
       <MarkupBody nodes={memorial.bodyNodes} tone="textSecondary" />
-      <PhotoStrip photos={photos} photoCount={memorial.photoCount} tileCount={3} onShowAll={() => openScreen("Gallery", { galleryId: memorial.id })} />
+      <PhotoStrip
+        photos={photos}
+        photoCount={memorial.photoCount}
+        tileCount={3}
+        onShowAll={() => openScreen("Gallery", { galleryId: memorial.id })}
+      />
       <SectionHeader title="Memories and condolences" />
     </View>
   );

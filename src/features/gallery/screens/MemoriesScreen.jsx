@@ -12,7 +12,12 @@ import { MemoriesOverview } from "../components/MemoriesOverview";
 import { YEAR_FILTER_OPTIONS } from "../services/years";
 
 const ADD_ACTIONS = [
-  { icon: Images, label: "Photos", description: "Choose or create an album", onPress: () => openScreen("GalleryList", { kind: "memories" }) },
+  {
+    icon: Images,
+    label: "Photos",
+    description: "Choose or create an album",
+    onPress: () => openScreen("GalleryList", { kind: "memories" }),
+  },
   { icon: Film, label: "Video", onPress: () => openScreen("VideoEditor") },
   { icon: FilePlay, label: "Demo", onPress: () => openScreen("DemoEditor") },
 ];
@@ -20,11 +25,20 @@ const ADD_ACTIONS = [
 export function MemoriesScreen({ route }) {
   const [year, setYear] = useState(route.params?.year);
   const addSheet = useDisclosure();
-  const addAction = useIsModerator() && { icon: Plus, label: "Add a memory", isWrite: true, onPress: addSheet.onOpen };
+  const addAction = useIsModerator() && {
+    icon: Plus,
+    label: "Add a memory",
+    isWrite: true,
+    onPress: addSheet.onOpen,
+  };
 
   const header = (
     <ScreenHeader title="Memories 2002–2005">
-      <IconButton icon={Search} label="Search demos" onPress={() => openScreen("DemoList", { year, isSearchFocused: true })} />
+      <IconButton
+        icon={Search}
+        label="Search demos"
+        onPress={() => openScreen("DemoList", { year, isSearchFocused: true })}
+      />
       {addAction && <IconButton {...addAction} />}
     </ScreenHeader>
   );

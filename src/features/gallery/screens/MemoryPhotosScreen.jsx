@@ -11,7 +11,13 @@ export function MemoryPhotosScreen({ route }) {
   const [year, setYear] = useState(route.params?.year);
   const header = (
     <ScreenHeader title="Photos">
-      <ActionButton isCompact variant="outline" label="Albums" className="mr-2" onPress={() => openScreen("GalleryList", { kind: "memories" })} />
+      <ActionButton
+        isCompact
+        variant="outline"
+        label="Albums"
+        className="mr-2"
+        onPress={() => openScreen("GalleryList", { kind: "memories" })}
+      />
     </ScreenHeader>
   );
   return (

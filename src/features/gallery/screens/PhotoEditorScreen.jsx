@@ -9,7 +9,14 @@ const buildDefaultValues = ({ photo }) => ({ caption: photo.caption, year: Strin
 
 export function PhotoEditorScreen({ route }) {
   return (
-    <ResourceEditor resource={PHOTOS} rowId={route.params.photoId} noun="photo" glow="ember" schema={photoSchema} buildDefaultValues={buildDefaultValues}>
+    <ResourceEditor
+      resource={PHOTOS}
+      rowId={route.params.photoId}
+      noun="photo"
+      glow="ember"
+      schema={photoSchema}
+      buildDefaultValues={buildDefaultValues}
+    >
       <FormTextField multiline name="caption" label="Caption" />
       <FormTextField name="year" label="Year taken" inputMode="numeric" />
     </ResourceEditor>

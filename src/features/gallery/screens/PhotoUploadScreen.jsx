@@ -6,17 +6,35 @@ import { typedYearSchema } from "../services/years";
 const MAX_BATCH_SIZE = 20;
 
 const batchSchema = z
-  .object({ images: z.array(z.any()).min(1, "Add at least one photo"), year: typedYearSchema, caption: z.string() })
+  .object({
+    images: z.array(z.any()).min(1, "Add at least one photo"),
+    year: typedYearSchema,
+    caption: z.string(),
+  })
   .transform(({ images, ...fields }) => ({ ...fields, imageIds: images.map((image) => image.id) }));
 
 export function PhotoUploadScreen({ route }) {
   const { galleryId, kind } = route.params;
-  const buildDefaultValues = () => ({ images: [], year: kind === "gallery" ? String(new Date().getFullYear()) : "", caption: "" });
+  const buildDefaultValues = () => ({
+    images: [],
+    year: kind === "gallery" ? String(new Date().getFullYear()) : "",
+    caption: "",
+  });
   return (
-    <ResourceEditor resource={buildGalleryPhotosResource(galleryId)} noun="photos" glow="ember" schema={batchSchema} buildDefaultValues={buildDefaultValues}>
+    <ResourceEditor
+      resource={buildGalleryPhotosResource(galleryId)}
+      noun="photos"
+      glow="ember"
+      schema={batchSchema}
+      buildDefaultValues={buildDefaultValues}
+    >
       <FormImageField name="images" label="Photos" maxCount={MAX_BATCH_SIZE} />
       <FormTextField name="year" label="Year taken" inputMode="numeric" />
-      <FormTextField name="caption" label="Caption" hint="Shared by these photos. You can change each one later." />
+      <FormTextField
+        name="caption"
+        label="Caption"
+        hint="Shared by these photos. You can change each one later."
+      />
     </ResourceEditor>
   );
 }

@@ -8,7 +8,9 @@ import { ArtworkCaption } from "../components/ArtworkCaption";
 import { useSchedulePicture } from "../hooks/useGalleryMutations";
 import { PHOTOS } from "../services/galleryResources";
 
-const daySchema = z.object({ date: z.date().transform((date) => formatISO(date, { representation: "date" })) });
+const daySchema = z.object({
+  date: z.date().transform((date) => formatISO(date, { representation: "date" })),
+});
 
 export function PictureDayEditorScreen({ route }) {
   const { photoId } = route.params;
@@ -22,9 +24,23 @@ export function PictureDayEditorScreen({ route }) {
   }
 
   return (
-    <FormScreen form={form} title="Picture of the day" glow="ember" submitLabel="Schedule" onSubmit={submitDay}>
-      <RemoteImage uri={detail?.photo.image.thumbnailUrl} className="min-h-[200px] rounded-hero bg-controlBackground">
-        {detail && <ArtworkCaption label="Picture of the day" title={detail.photo.caption || detail.galleryTitle} />}
+    <FormScreen
+      form={form}
+      title="Picture of the day"
+      glow="ember"
+      submitLabel="Schedule"
+      onSubmit={submitDay}
+    >
+      <RemoteImage
+        uri={detail?.photo.image.thumbnailUrl}
+        className="min-h-[200px] rounded-hero bg-controlBackground"
+      >
+        {detail && (
+          <ArtworkCaption
+            label="Picture of the day"
+            title={detail.photo.caption || detail.galleryTitle}
+          />
+        )}
       </RemoteImage>
       <FormDateTimeField name="date" label="Day" mode="date" />
     </FormScreen>

@@ -1,7 +1,14 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import { confirmAction, IconButton, PressableArea, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import {
+  confirmAction,
+  IconButton,
+  PressableArea,
+  RemoteImage,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { StaffListScreen } from "@shared/components/StaffListScreen";
 import { showToast } from "@shared/feedback";
 import { formatDate } from "@shared/format";
@@ -24,7 +31,11 @@ export function PictureScheduleScreen() {
       glow="ember"
       query={useResourceList(PICTURE_SCHEDULE)}
       keyExtractor={(picture) => picture.date}
-      emptyState={{ icon: CalendarDays, title: "Nothing scheduled", message: "Any photo of an album can be the picture of a day." }}
+      emptyState={{
+        icon: CalendarDays,
+        title: "Nothing scheduled",
+        message: "Any photo of an album can be the picture of a day.",
+      }}
       skeletonClassName="h-[66px]"
       addLabel="Choose a photo"
       ListHeaderComponent={
@@ -32,7 +43,9 @@ export function PictureScheduleScreen() {
           Days change at midnight UTC. A day without a picture keeps the one before it.
         </Typography>
       }
-      renderItem={({ item }) => <ScheduleRow picture={item} isCurrent={item.date === currentDate} />}
+      renderItem={({ item }) => (
+        <ScheduleRow picture={item} isCurrent={item.date === currentDate} />
+      )}
       onAdd={openGalleries}
     />
   );
@@ -43,24 +56,45 @@ function ScheduleRow({ picture: { date, photo, galleryTitle }, isCurrent }) {
   const layout = useIsLargeText() ? "gap-1" : "flex-row items-center gap-3";
 
   async function confirmRemoval() {
-    if (await confirmAction({ title: `Clear ${formatDate(date)}?`, message: "The photo stays in its album.", confirmLabel: "Clear day" })) {
+    if (
+      await confirmAction({
+        title: `Clear ${formatDate(date)}?`,
+        message: "The photo stays in its album.",
+        confirmLabel: "Clear day",
+      })
+    ) {
       unschedulePicture(date);
     }
   }
 
   return (
     <View className="flex-row items-center py-1.5 pl-4 pr-2">
-      <PressableArea className={`flex-1 ${layout}`} onPress={() => openScreen("Photo", { photoId: photo.id })}>
-        <RemoteImage uri={photo.image.thumbnailUrl} className="h-[66px] w-[104px] rounded-thumbnail bg-controlBackground" />
+      <PressableArea
+        className={`flex-1 ${layout}`}
+        onPress={() => openScreen("Photo", { photoId: photo.id })}
+      >
+        <RemoteImage
+          uri={photo.image.thumbnailUrl}
+          className="h-[66px] w-[104px] rounded-thumbnail bg-controlBackground"
+        />
         <View className="shrink">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Typography variant="score">{formatDate(date)}</Typography>
             {isCurrent && <StatusBadge label="On Home" />}
           </View>
-          <Typography variant="footnote" tone="textMuted" numberOfLines={2}>{photo.caption || galleryTitle}</Typography>
+          <Typography variant="footnote" tone="textMuted" numberOfLines={2}>
+            {photo.caption || galleryTitle}
+          </Typography>
         </View>
       </PressableArea>
-      <IconButton isWrite icon={X} label={`Clear ${formatDate(date)}`} size={20} tone="textMuted" onPress={confirmRemoval} />
+      <IconButton
+        isWrite
+        icon={X}
+        label={`Clear ${formatDate(date)}`}
+        size={20}
+        tone="textMuted"
+        onPress={confirmRemoval}
+      />
     </View>
   );
 }

@@ -1,7 +1,17 @@
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import { ActionButton, EmptyPlaceholder, PaginatedList, QueryBoundary, Screen, ScreenHeader, SearchField, SignInPlaceholder, UserIdentity } from "@shared/components";
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SignInPlaceholder,
+  UserIdentity,
+} from "@shared/components";
 import { useSearchQuery } from "@shared/hooks/useSearchQuery";
 import { useCurrentUser } from "@shared/session";
 import { useCreateTag } from "../hooks/useGalleryMutations";
@@ -10,9 +20,17 @@ import { useTagCandidates } from "../hooks/useGalleryQueries";
 export function TagPickerScreen({ navigation, route }) {
   const currentUser = useCurrentUser();
   return (
-    <Screen isKeyboardAvoiding glow="ember" header={<ScreenHeader title="Who is this?" leading="close" />}>
+    <Screen
+      isKeyboardAvoiding
+      glow="ember"
+      header={<ScreenHeader title="Who is this?" leading="close" />}
+    >
       {currentUser ? (
-        <CandidateSearch target={route.params} currentUser={currentUser} onTagged={() => navigation.goBack()} />
+        <CandidateSearch
+          target={route.params}
+          currentUser={currentUser}
+          onTagged={() => navigation.goBack()}
+        />
       ) : (
         <SignInPlaceholder title="Recognise someone?" message="Sign in to put a name to them." />
       )}
@@ -35,26 +53,42 @@ function CandidateSearch({ target: { targetType, targetId }, currentUser, onTagg
         variant="confirm"
         label={user.id === currentUser.id ? "That’s me" : "Suggest"}
         disabled={isPending}
-        onPress={() => createTag({ targetType, targetId, userId: user.id }, { onSuccess: onTagged })}
+        onPress={() =>
+          createTag({ targetType, targetId, userId: user.id }, { onSuccess: onTagged })
+        }
       />
     </View>
   );
   return (
     <>
-      <SearchField placeholder="Search members" className="mx-4" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        placeholder="Search members"
+        className="mx-4"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {searchQuery ? (
         <QueryBoundary query={candidatesQuery}>
           <PaginatedList
             query={candidatesQuery}
-            keyExtractor={({ user }) => user.id}
-            emptyState={{ isCompact: true, icon: UserRoundSearch, title: "Nobody by that name", message: "They may have had another nickname back then." }}
+            emptyState={{
+              isCompact: true,
+              icon: UserRoundSearch,
+              title: "Nobody by that name",
+              message: "They may have had another nickname back then.",
+            }}
             renderItem={({ item }) => renderCandidate(item.user)}
           />
         </QueryBoundary>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {renderCandidate(currentUser)}
-          <EmptyPlaceholder isCompact icon={UserRoundSearch} title="Someone else?" message="Find them by nickname. Their name appears only after they confirm." />
+          <EmptyPlaceholder
+            isCompact
+            icon={UserRoundSearch}
+            title="Someone else?"
+            message="Find them by nickname. Their name appears only after they confirm."
+          />
         </ScrollView>
       )}
     </>

@@ -1,7 +1,20 @@
 import FilePlay from "lucide-react-native/icons/file-play";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import { View } from "react-native";
-import { ActionButton, Card, Icon, PaginatedList, PressableArea, QueryBoundary, RemoteImage, Screen, ScreenHeader, SignInPlaceholder, TileGrid, Typography } from "@shared/components";
+import {
+  ActionButton,
+  Card,
+  Icon,
+  PaginatedList,
+  PressableArea,
+  QueryBoundary,
+  RemoteImage,
+  Screen,
+  ScreenHeader,
+  SignInPlaceholder,
+  TileGrid,
+  Typography,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useDeleteResourceRow } from "@shared/query/resource";
 import { useCurrentUser } from "@shared/session";
@@ -29,33 +42,60 @@ export function TagSuggestionsScreen() {
           />
         </QueryBoundary>
       ) : (
-        <SignInPlaceholder title="Were you there?" message="Sign in to see where members have spotted you." />
+        <SignInPlaceholder
+          title="Were you there?"
+          message="Sign in to see where members have spotted you."
+        />
       )}
     </Screen>
   );
 }
 
 /** @param {{ suggestion: Api.TagSuggestion }} props */
-function SuggestionCard({ suggestion: { id, suggester, targetType, targetId, title, year, thumbnailUrl } }) {
+function SuggestionCard({
+  suggestion: { id, suggester, targetType, targetId, title, year, thumbnailUrl },
+}) {
   const confirmation = useConfirmTag();
   const deletion = useDeleteResourceRow(USER_TAGS);
   const isPhoto = targetType === "photo";
   return (
     <Card className="mx-4 mb-3">
-      <PressableArea onPress={() => (isPhoto ? openScreen("Photo", { photoId: targetId }) : openScreen("Demo", { demoId: targetId }))}>
-        {isPhoto && <RemoteImage uri={thumbnailUrl} className="aspect-video bg-controlBackground" />}
+      <PressableArea
+        onPress={() =>
+          isPhoto
+            ? openScreen("Photo", { photoId: targetId })
+            : openScreen("Demo", { demoId: targetId })
+        }
+      >
+        {isPhoto && (
+          <RemoteImage uri={thumbnailUrl} className="aspect-video bg-controlBackground" />
+        )}
         <View className="flex-row items-center gap-3 p-3">
           {!isPhoto && <Icon icon={FilePlay} size={28} tone="textAccent" />}
           <View className="flex-1">
             <Typography variant="bodyBold">{title}</Typography>
-            <Typography variant="footnote" tone="textMuted">{suggester.username} spotted you in this {targetType} from {year}</Typography>
+            <Typography variant="footnote" tone="textMuted">
+              {suggester.username} spotted you in this {targetType} from {year}
+            </Typography>
           </View>
         </View>
       </PressableArea>
       <View className="px-3 pb-3">
         <TileGrid columnCount={2}>
-          <ActionButton isWrite variant="secondary" label="Not me" isLoading={deletion.isPending} onPress={() => deletion.mutate(id)} />
-          <ActionButton isWrite variant="confirm" label="That’s me" isLoading={confirmation.isPending} onPress={() => confirmation.mutate(id)} />
+          <ActionButton
+            isWrite
+            variant="secondary"
+            label="Not me"
+            isLoading={deletion.isPending}
+            onPress={() => deletion.mutate(id)}
+          />
+          <ActionButton
+            isWrite
+            variant="confirm"
+            label="That’s me"
+            isLoading={confirmation.isPending}
+            onPress={() => confirmation.mutate(id)}
+          />
         </TileGrid>
       </View>
     </Card>

@@ -12,4 +12,5 @@ export const USER_TAGS = buildResource("/user-tags", TAGS_KEY);
 export const TAG_SUGGESTIONS = buildResource("/tag-suggestions", TAGS_KEY);
 export const TAG_CANDIDATES = buildResource("/friend-candidates");
 
-export const buildGalleryPhotosResource = (galleryId) => buildResource(`/galleries/${galleryId}/photos`);
+export const buildGalleryPhotosResource = (galleryId) =>
+  buildResource(`/galleries/${galleryId}/photos`);

@@ -16,7 +16,13 @@ import { PROFILE_TABS } from "./profileTabs";
 export function ProfileList({ profile, onScroll }) {
   const { user } = profile;
   const [tabValue, setTabValue] = useState(PROFILE_TABS[0].value);
-  const { Panel, listName, Row, emptyState } = PROFILE_TABS.find((tab) => tab.value === tabValue);
+  const {
+    Panel,
+    listName,
+    Row,
+    columnCount = 1,
+    emptyState,
+  } = PROFILE_TABS.find((tab) => tab.value === tabValue);
   const rowsQuery = useUserList(user.id, listName);
   const refreshControl = useRefreshControl(refreshProfiles);
 
@@ -36,6 +42,7 @@ export function ProfileList({ profile, onScroll }) {
     <PaginatedList
       query={rowsQuery}
       refreshControl={refreshControl}
+      numColumns={columnCount}
       getItemType={() => tabValue}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}

@@ -11,6 +11,7 @@ import { formatDate, formatNumber, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { ProfileActions } from "./ProfileActions";
+import { SharedHistoryLink } from "./SharedHistoryLink";
 import { MedalIcon } from "./Thumbnail";
 /** @import * as Api from "@shared/http/schema" */
 
@@ -18,6 +19,7 @@ const STATISTICS = [
   { fieldName: "postCount", label: "Posts" },
   { fieldName: "points", label: "Points" },
   { fieldName: "friendCount", label: "Friends" },
+  { fieldName: "lobbyCount", label: "5v5" },
   { fieldName: "beerCount", label: "Beers", tone: "gold" },
 ];
 
@@ -30,6 +32,7 @@ export function ProfileSummary({ profile }) {
       <ProfileActions profile={profile} />
       <View>
         <Statistics profile={profile} />
+        <SharedHistoryLink user={profile.user} />
         {profile.medals.length > 0 && <MedalShelf profile={profile} />}
       </View>
     </View>

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { Animated } from "react-native";
 import { QueryBoundary, Screen } from "@shared/components";
-import { useRefetchOnFocus } from "@shared/query";
-import { useProfile } from "../hooks/useProfileQueries";
+import { useProfile, useProfileRefreshOnFocus } from "../hooks/useProfileQueries";
 import { ProfileCover } from "./ProfileCover";
 import { ProfileList } from "./ProfileList";
 import { ProfileSkeleton } from "./ProfileSkeleton";
@@ -17,7 +16,7 @@ export function ProfileView({ userId, isTabRoot = false }) {
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const interpolateScroll = (inputRange, outputRange) =>
     scrollOffset.interpolate({ inputRange, outputRange, extrapolate: "clamp" });
-  useRefetchOnFocus(profileQuery);
+  useProfileRefreshOnFocus(userId);
 
   return (
     <Screen

@@ -1,16 +1,17 @@
 import { View } from "react-native";
-import { Card, Glow, Typography } from "@shared/components";
+import { PhotoStrip } from "@features/gallery";
+import { Typography } from "@shared/components";
 import { formatCount } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { glowColors } from "@shared/theme/tokens";
-import { describeEvents, formatCounts } from "../services/storyKinds";
-import { Thumbnail } from "./Thumbnail";
+import { describeEvents, formatCounts, getStoryCount, listPhotos } from "../services/storyKinds";
+import { EventCard } from "./EventCard";
 /** @import * as Api from "@shared/http/schema" */
 
 /** @param {{ storyYear: Api.StoryYear, isSelected?: boolean }} props */
 export function StoryYearRow({ storyYear, isSelected = false }) {
   const isLargeText = useIsLargeText();
   const events = describeEvents(storyYear);
+  const photos = listPhotos(storyYear);
   const yearLabel = (
     <Typography role="heading" variant="score" tone={isSelected ? "gold" : "text"}>
       {storyYear.year}
@@ -34,31 +35,14 @@ export function StoryYearRow({ storyYear, isSelected = false }) {
         {events.map((event, index) => (
           <EventCard key={index} {...event} />
         ))}
+        {photos.length > 0 && (
+          <PhotoStrip
+            photos={photos}
+            photoCount={getStoryCount(storyYear, "photos")}
+            tileCount={3}
+          />
+        )}
       </View>
     </View>
-  );
-}
-
-function EventCard({ icon, imageUrl, title, detail, date, isHighlight = false, onPress }) {
-  return (
-    <Card
-      accessible
-      className="min-h-14 flex-row items-center gap-2.5 px-3 py-2.5"
-      onPress={onPress}
-    >
-      {isHighlight && <Glow color={glowColors.gold} x={40} y="50%" radius={150} opacity={0.36} />}
-      <Thumbnail uri={imageUrl} icon={icon} size={isHighlight ? 56 : 28} />
-      <View className="flex-1">
-        <Typography variant={isHighlight ? "bodyBold" : "label"}>{title}</Typography>
-        {Boolean(detail) && (
-          <Typography variant="metadata" tone="textSecondary">
-            {detail}
-          </Typography>
-        )}
-        <Typography variant="metadata" tone="textMuted">
-          {date}
-        </Typography>
-      </View>
-    </Card>
   );
 }

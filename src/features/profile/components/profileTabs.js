@@ -1,16 +1,20 @@
 import BookOpen from "lucide-react-native/icons/book-open";
+import FilePlay from "lucide-react-native/icons/file-play";
+import Images from "lucide-react-native/icons/images";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import UsersRound from "lucide-react-native/icons/users-round";
+import { DemoRow, PhotoTile } from "@features/gallery";
 import { DetailsPanel } from "./DetailsPanel";
 import { FriendRow } from "./FriendRow";
 import { GuestbookPanel } from "./GuestbookPanel";
 import { GuestbookRow } from "./GuestbookRow";
 import { StoryPanel } from "./StoryPanel";
+import { SuggestionPanel } from "./SuggestionPanel";
 import { UserPostRow } from "./UserPostRow";
 
 /**
  * A tab has a `Panel`, which receives `user`, a list, or both. The list loads `/users/{id}/{listName}`,
- * passes each `item` to `Row`, and otherwise shows `emptyState`.
+ * passes each `item` to `Row`, in `columnCount` columns, and otherwise shows `emptyState`.
  */
 export const PROFILE_TABS = [
   { value: "gear", label: "Gear", Panel: DetailsPanel },
@@ -36,6 +40,31 @@ export const PROFILE_TABS = [
       icon: UsersRound,
       title: "No friends yet",
       message: "Add friend is on every member’s profile.",
+    },
+  },
+  {
+    value: "demos",
+    label: "Demos",
+    Panel: SuggestionPanel,
+    listName: "demos",
+    Row: DemoRow,
+    emptyState: {
+      icon: FilePlay,
+      title: "No demos yet",
+      message: "Confirmed tags in Memories appear here.",
+    },
+  },
+  {
+    value: "photos",
+    label: "Photos",
+    Panel: SuggestionPanel,
+    listName: "photos",
+    Row: PhotoTile,
+    columnCount: 3,
+    emptyState: {
+      icon: Images,
+      title: "No photos yet",
+      message: "Confirmed tags in Memories and Galleries appear here.",
     },
   },
   {

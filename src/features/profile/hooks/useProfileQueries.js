@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { FORM_QUERY_OPTIONS } from "@shared/forms";
-import { usePaginatedQuery } from "@shared/query";
+import { queryClient, usePaginatedQuery, useRefetchOnFocus } from "@shared/query";
 import { useCurrentUser } from "@shared/session";
 import {
   buildEditedProfileKey,
@@ -13,6 +14,7 @@ import {
   fetchFavouriteOptionPage,
   fetchProfile,
   fetchProfileDetails,
+  fetchSharedHistory,
   fetchStory,
   fetchUserByName,
   fetchUserListPage,
@@ -20,6 +22,15 @@ import {
 
 export function useProfile(userId) {
   return useQuery({ queryKey: buildProfileKey(userId), queryFn: () => fetchProfile(userId) });
+}
+
+/** Refreshes every part of a profile when the user returns to the screen, since other features change them. */
+export function useProfileRefreshOnFocus(userId) {
+  const refetch = useCallback(
+    () => queryClient.invalidateQueries({ queryKey: buildProfileKey(userId) }),
+    [userId],
+  );
+  useRefetchOnFocus({ refetch });
 }
 
 export function useUserByName(username) {
@@ -41,6 +52,13 @@ export function useStory(userId) {
     queryKey: buildProfilePartKey(userId, "story"),
     queryFn: () => fetchStory(userId),
     select: (story) => story.years,
+  });
+}
+
+export function useSharedHistory(userId) {
+  return useQuery({
+    queryKey: buildProfilePartKey(userId, "sharedHistory"),
+    queryFn: () => fetchSharedHistory(userId),
   });
 }
 

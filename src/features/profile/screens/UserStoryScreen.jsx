@@ -3,7 +3,7 @@ import { IconButton, QueryBoundary, Screen, ScreenHeader } from "@shared/compone
 import { formatCount, joinDetails } from "@shared/format";
 import { useShareLink } from "@shared/links";
 import { StoryTimeline } from "../components/StoryTimeline";
-import { useProfile, useStory } from "../hooks/useProfileQueries";
+import { useProfile, useProfileRefreshOnFocus, useStory } from "../hooks/useProfileQueries";
 
 function formatSubtitle({ joinedAt, postCount }) {
   return joinDetails(
@@ -17,6 +17,7 @@ export function UserStoryScreen({ route }) {
   const { data: profile } = useProfile(userId);
   const storyQuery = useStory(userId);
   const shareLink = useShareLink();
+  useProfileRefreshOnFocus(userId);
   const title = profile ? `${profile.user.username}’s story` : "Story";
 
   const header = (

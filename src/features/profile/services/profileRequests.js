@@ -21,6 +21,11 @@ export function fetchStory(userId) {
   return fetchJson(`/users/${userId}/story`);
 }
 
+/** @returns {Promise<Api.SharedHistory>} */
+export function fetchSharedHistory(userId) {
+  return fetchJson(`/users/${userId}/shared-history`);
+}
+
 /** Returns one page of a list below a user, such as "posts". */
 export function fetchUserListPage(userId, listName, after) {
   return fetchJson(`/users/${userId}/${listName}`, { after });

@@ -1,8 +1,12 @@
 import Beer from "lucide-react-native/icons/beer";
+import FilePlay from "lucide-react-native/icons/file-play";
 import House from "lucide-react-native/icons/house";
 import Medal from "lucide-react-native/icons/medal";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import Newspaper from "lucide-react-native/icons/newspaper";
 import Shield from "lucide-react-native/icons/shield";
+import Swords from "lucide-react-native/icons/swords";
+import Trophy from "lucide-react-native/icons/trophy";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 /** @import * as Api from "@shared/http/schema" */
@@ -14,8 +18,20 @@ const TEAM_ROLE_LABELS = {
   coach: "Coach",
 };
 
+const PLACING_LABELS = { 1: "Champion", 2: "Runner-up", 3: "Third place" };
+
 /** The singular and plural nouns of each StoryCountKind. */
-const COUNT_NOUNS = { posts: ["post", "posts"], beers: ["beer", "beers"] };
+const COUNT_NOUNS = {
+  posts: ["post", "posts"],
+  matches: ["match", "matches"],
+  tournaments: ["tournament", "tournaments"],
+  lobbies: ["5v5 game", "5v5 games"],
+  demos: ["demo", "demos"],
+  photos: ["photo", "photos"],
+  articles: ["article", "articles"],
+  predictions: ["prediction", "predictions"],
+  beers: ["beer", "beers"],
+};
 
 /** By the API's StoryEventKind. Each returns the props of an event's card. */
 const EVENT_DESCRIBERS = {
@@ -44,6 +60,31 @@ const EVENT_DESCRIBERS = {
     title: `First beer, from ${name || "a former member"}`,
     onPress: name ? () => openScreen("UserDetail", { userId: refId }) : undefined,
   }),
+  placing: ({ name, detail, refId }) => ({
+    icon: Trophy,
+    title: PLACING_LABELS[detail],
+    detail: name,
+    onPress: () => openScreen("Tournament", { tournamentId: refId }),
+  }),
+  first_lobby: ({ name, refId }) => ({
+    icon: Swords,
+    title: "First 5v5",
+    detail: name,
+    onPress: () => openScreen("Lobby", { lobbyId: refId }),
+  }),
+  first_article: ({ name, refId }) => ({
+    icon: Newspaper,
+    title: "First article",
+    detail: name,
+    onPress: () => openScreen("Article", { articleId: refId }),
+  }),
+  demo: ({ name, detail, refId }) => ({
+    icon: FilePlay,
+    title: name,
+    detail: joinDetails("Demo", detail),
+    date: undefined,
+    onPress: () => openScreen("Demo", { demoId: refId }),
+  }),
 };
 
 /**
@@ -71,7 +112,19 @@ export function formatCounts({ counts }) {
   );
 }
 
+/** Returns the photo events of storyYear in the form that PhotoStrip takes. */
+export function listPhotos({ year, events }) {
+  return events
+    .filter((event) => event.kind === "photo")
+    .map(({ refId, name, imageUrl }) => ({
+      id: refId,
+      year,
+      caption: name,
+      image: { thumbnailUrl: imageUrl },
+    }));
+}
+
 /** @param {Api.StoryYear | undefined} storyYear */
-export function getPostCount(storyYear) {
-  return storyYear?.counts.find(({ kind }) => kind === "posts")?.count ?? 0;
+export function getStoryCount(storyYear, countKind) {
+  return storyYear?.counts.find(({ kind }) => kind === countKind)?.count ?? 0;
 }
