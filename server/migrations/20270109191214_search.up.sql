@@ -5,9 +5,9 @@ CREATE INDEX ON users USING gin (search_vector) WITH (fastupdate = off);
 CREATE INDEX ON articles USING gin (search_vector) WITH (fastupdate = off);
 CREATE INDEX ON ads USING gin (search_vector) WITH (fastupdate = off);
 
--- Returns every matching post, visible or not, in no order. A NULL filter selects all.
+-- Returns every matching post, visible or not, newest first. A NULL filter selects all.
 -- The statement is planned for each call, because the best index depends on how common the words are and on the
--- size of the author's, section's or year's share. work_mem keeps the bitmap of a common word exact.
+-- size of the author's, section's or year's share. work_mem holds the bitmap and the sort of a common word.
 CREATE FUNCTION find_post_ids(search_query tsquery, min_id uuid, before_id uuid, filter_author_id uuid, filter_section_id uuid)
 RETURNS SETOF uuid
 LANGUAGE plpgsql STABLE
@@ -23,9 +23,13 @@ BEGIN
         section_topic_ids := ARRAY(SELECT id FROM topics WHERE section_id = filter_section_id);
     END IF;
     RETURN QUERY
-    SELECT id FROM posts
-    WHERE search_vector @@ search_query AND id >= min_id AND id < before_id
-      AND (filter_author_id IS NULL OR author_id = filter_author_id)
-      AND (filter_section_id IS NULL OR topic_id = ANY (section_topic_ids));
+    SELECT id FROM (
+        SELECT id FROM posts
+        WHERE search_vector @@ search_query AND id >= min_id AND id < before_id
+          AND (filter_author_id IS NULL OR author_id = filter_author_id)
+          AND (filter_section_id IS NULL OR topic_id = ANY (section_topic_ids))
+        OFFSET 0 -- Keeps the planner from walking the primary key to avoid the sort.
+    ) matched
+    ORDER BY id DESC;
 END
 $$;

@@ -41,7 +41,10 @@ func TestSectionFilterAppliesToTopics(t *testing.T) {
 	author := testserver.New(t).CreateMember(t)
 	sectionID := author.Server.InsertSection(t)
 	author.CreateTopic(t, sectionID, "Frag movie", "Watch it")
-	author.CreateTopic(t, author.Server.InsertSection(t), "Frag count", "Post yours")
+	otherSectionID := author.Server.InsertSection(t)
+	for range 21 {
+		author.CreateTopic(t, otherSectionID, "Frag count", "Post yours")
+	}
 
 	require.Equal(t, []string{"Frag movie"}, listTitles(fetchResults(t, author, "topics", "frag", "sectionId="+sectionID.String())))
 }

@@ -14,30 +14,14 @@ import (
 	"homespawn/internal/viewer"
 )
 
-func findTopics(ctx context.Context, db database.Executor, criteria criteria) ([]match, *string, error) {
-	minID, beforeID, err := criteria.decodeIDRange()
-	if err != nil {
-		return nil, nil, err
-	}
-	rows, err := searchdb.New(db).SearchTopics(ctx, searchdb.SearchTopicsParams{
-		ViewerID: viewer.GetUserID(ctx), SearchQuery: criteria.searchQuery, MinID: minID, BeforeID: beforeID,
-		AuthorID: criteria.AuthorID, SectionID: criteria.SectionID,
-	})
-	rows, nextCursor := pagination.TrimPage(rows, func(row searchdb.SearchTopicsRow) uuid.UUID { return row.ID })
-	return slice.Map(rows, func(row searchdb.SearchTopicsRow) match {
-		return match{userID: row.AuthorID, plainText: markup.Parse(row.Body).PlainText(), result: searchapi.SearchResult{
-			ID: row.ID, Title: row.Title, CreatedAt: row.CreatedAt, Category: &row.SectionTitle, ReplyCount: &row.ReplyCount,
-		}}
-	}), nextCursor, err
-}
-
 func findPosts(ctx context.Context, db database.Executor, criteria criteria) ([]match, *string, error) {
-	postIDs, err := findPostIDs(ctx, db, criteria)
+	queries := searchdb.New(db)
+	postIDs, err := phases{scanRecentRows: queries.FindRecentPostIDs, readIndex: queries.FindIndexedPostIDs}.findIDs(ctx, criteria)
 	if err != nil || len(postIDs) == 0 {
 		return nil, nil, err
 	}
-	postIDs, nextCursor := pagination.TrimPage(postIDs, func(postID uuid.UUID) uuid.UUID { return postID })
-	rows, err := searchdb.New(db).ListPostsByID(ctx, postIDs)
+	rows, err := queries.ListPostsByID(ctx, postIDs)
+	rows, nextCursor := pagination.TrimPage(rows, func(row searchdb.ListPostsByIDRow) uuid.UUID { return row.ID })
 	return slice.Map(rows, func(row searchdb.ListPostsByIDRow) match {
 		return match{userID: row.AuthorID, plainText: markup.Parse(row.Body).PlainText(), result: searchapi.SearchResult{
 			ID: row.ID, Title: row.Title, CreatedAt: row.CreatedAt, Category: &row.SectionTitle, TopicID: &row.TopicID, PostNumber: &row.PostNumber,
@@ -45,21 +29,34 @@ func findPosts(ctx context.Context, db database.Executor, criteria criteria) ([]
 	}), nextCursor, err
 }
 
-// findPostIDs scans the newest posts, where a common word fills the page at once. Otherwise the matches
-// are few, and it takes them all from the indexes.
-func findPostIDs(ctx context.Context, db database.Executor, criteria criteria) ([]uuid.UUID, error) {
-	minID, beforeID, err := criteria.decodeIDRange()
-	if err != nil {
-		return nil, err
+func findTopics(ctx context.Context, db database.Executor, criteria criteria) ([]match, *string, error) {
+	queries := searchdb.New(db)
+	topicIDs, err := buildTopicPhases(queries).findIDs(ctx, criteria)
+	if err != nil || len(topicIDs) == 0 {
+		return nil, nil, err
 	}
-	queries, viewerID := searchdb.New(db), viewer.GetUserID(ctx)
-	postIDs, err := queries.FindRecentPostIDs(ctx, searchdb.FindRecentPostIDsParams{
-		ViewerID: viewerID, SearchQuery: criteria.searchQuery, MinID: minID, BeforeID: beforeID, AuthorID: criteria.AuthorID, SectionID: criteria.SectionID,
-	})
-	if err != nil || len(postIDs) > pagination.PageSize {
-		return postIDs, err
+	rows, err := queries.ListTopicsByID(ctx, searchdb.ListTopicsByIDParams{ViewerID: viewer.GetUserID(ctx), Ids: topicIDs})
+	rows, nextCursor := pagination.TrimPage(rows, func(row searchdb.ListTopicsByIDRow) uuid.UUID { return row.ID })
+	return slice.Map(rows, func(row searchdb.ListTopicsByIDRow) match {
+		return match{userID: row.AuthorID, plainText: markup.Parse(row.Body).PlainText(), result: searchapi.SearchResult{
+			ID: row.ID, Title: row.Title, CreatedAt: row.CreatedAt, Category: &row.SectionTitle, ReplyCount: &row.ReplyCount,
+		}}
+	}), nextCursor, err
+}
+
+func buildTopicPhases(queries *searchdb.Queries) phases {
+	return phases{
+		scanRecentRows: func(ctx context.Context, params scanParams) ([]uuid.UUID, error) {
+			return queries.FindRecentTopicIDs(ctx, searchdb.FindRecentTopicIDsParams{
+				ViewerID: params.ViewerID, SearchQuery: params.SearchQuery, MinID: params.MinID, BeforeID: params.BeforeID,
+				AuthorID: params.AuthorID, SectionID: params.SectionID, ScannedRowCount: params.ScannedRowCount,
+			})
+		},
+		readIndex: func(ctx context.Context, params indexParams) ([]uuid.UUID, error) {
+			return queries.FindIndexedTopicIDs(ctx, searchdb.FindIndexedTopicIDsParams{
+				ViewerID: params.ViewerID, SearchQuery: params.SearchQuery, MinID: params.MinID, BeforeID: params.BeforeID,
+				AuthorID: params.AuthorID, SectionID: params.SectionID,
+			})
+		},
 	}
-	return queries.FindIndexedPostIDs(ctx, searchdb.FindIndexedPostIDsParams{
-		ViewerID: viewerID, SearchQuery: criteria.searchQuery, MinID: minID, BeforeID: beforeID, AuthorID: criteria.AuthorID, SectionID: criteria.SectionID,
-	})
 }

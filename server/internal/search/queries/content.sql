@@ -2,23 +2,6 @@
 -- a B-tree in the result's order instead, which reads the whole table for a rare word.
 -- A parameter in a scalar subquery is hidden from the planner, which therefore keeps one plan.
 
--- name: SearchTopics :many
-SELECT topic.id, topic.author_id, topic.title, topic.reply_count, topic.created_at, section.title AS section_title,
-       coalesce((SELECT post.body FROM visible_posts(@viewer_id::uuid) post
-                 WHERE post.topic_id = topic.id AND post.post_number = 1), '')::text AS body
-FROM topics topic
-JOIN forum_sections section ON section.id = topic.section_id
-WHERE topic.id = ANY (ARRAY(
-    SELECT matched.id FROM (
-        SELECT candidate.id, candidate.author_id, candidate.section_id FROM visible_topics(@viewer_id::uuid) candidate
-        WHERE candidate.search_vector @@ (SELECT CAST(@search_query::text AS tsquery)) OFFSET 0
-    ) matched
-    WHERE matched.id >= (SELECT @min_id::uuid) AND matched.id < (SELECT @before_id::uuid)
-      AND coalesce(matched.author_id = (SELECT sqlc.narg(author_id)::uuid), true)
-      AND coalesce(matched.section_id = (SELECT sqlc.narg(section_id)::uuid), true)
-    ORDER BY matched.id DESC LIMIT 21))
-ORDER BY topic.id DESC;
-
 -- name: SearchAds :many
 SELECT ad.id, ad.seller_id, ad.title, ad.body, ad.price::text AS price, ad.currency, ad.status, ad.created_at
 FROM ads ad

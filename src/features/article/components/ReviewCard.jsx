@@ -9,7 +9,7 @@ export function ReviewCard({ article, onPress }) {
   const isLargeText = useIsLargeText();
   return (
     <Card onPress={onPress}>
-      <ArticleCover article={article} className="aspect-[3/1]" />
+      <ArticleCover article={article} className="aspect-[5/2]" />
       <View className={`gap-3 p-3.5 ${isLargeText ? "" : "flex-row items-center"}`}>
         {article.score !== undefined && <ScoreRing score={article.score} />}
         <View className="shrink gap-1">

@@ -63,7 +63,7 @@ function ContactCard() {
         Stuck? Ask a moderator
       </Typography>
       <Typography variant="footnote" tone="textSecondary">
-        We answer by email, and you don’t need to be signed in.
+        We answer by email. No account needed.
       </Typography>
       <ActionButton
         isCompact

@@ -16,8 +16,8 @@ export function RecentSearchList({ onSelect }) {
       {queries.length === 0 ? (
         <EmptyPlaceholder
           icon={Search}
-          title="Search every year since 2002"
-          message="Type two or more characters of a nickname, a map or a LAN."
+          title="It’s all still here"
+          message="Type two or more characters to search everything since 2002."
         />
       ) : (
         <View className="px-4 pb-6 pt-1">
