@@ -18,8 +18,9 @@ export function createFakeServices({ apiUrl = "http://api.test", token = null, p
         byteCount: 4096,
       })),
     },
-    // The URI stands in for the content.
-    documentUploadAdapter: (config) => getAdapter(httpClient.defaults.adapter)(config),
+    // The content is valid JSON, because fakeServer parses every text body.
+    documentUploadAdapter: (config) =>
+      getAdapter(httpClient.defaults.adapter)({ ...config, data: "{}" }),
     imagePicker: {
       requestPermission: jest.fn(async () => true),
       pickImages: jest.fn(async () => [

@@ -5,12 +5,14 @@ const buildUserPath =
   () =>
     `users/${executeSql("SELECT id FROM users WHERE username = 'Brokkr'")}${suffix}`;
 
-const tabScenes = ["Story", "Guestbook", "Friends", "Demos", "Photos", "Posts"].map((name) => ({
-  name: `${name.toLowerCase()}-tab`,
-  routeName: "UserDetail",
-  path: buildUserPath(),
-  interact: (page) => page.getByRole("tab", { name }).last().click(),
-}));
+const tabScenes = ["Story", "Guestbook", "Friends", "Demos", "Photos", "5v5", "Posts"].map(
+  (name) => ({
+    name: `${name.toLowerCase()}-tab`,
+    routeName: "UserDetail",
+    path: buildUserPath(),
+    interact: (page) => page.getByRole("tab", { name }).last().click(),
+  }),
+);
 
 const staffScenes = [
   {

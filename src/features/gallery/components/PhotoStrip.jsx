@@ -6,26 +6,23 @@ import { openScreen } from "@shared/navigation";
 import { describePhoto } from "./PhotoTile";
 
 /**
- * One row of the first of `photoCount` photos. When more exist, the last tile shows their number and
- * calls `onShowAll`, if that is given. Other tiles open their photo.
+ * One row of photos, each of which opens its screen. When `photoCount` exceeds the row,
+ * the last tile shows the remaining number and calls `onShowAll`.
  */
-export function PhotoStrip({ photos, photoCount, tileCount = 4, onShowAll }) {
+export function PhotoStrip({ photos, photoCount = photos.length, tileCount = 4, onShowAll }) {
   const isLargeText = useIsLargeText();
   const remainingCount = photoCount - tileCount + 1;
   return (
     <View className="-mx-1 flex-row">
       {photos.slice(0, tileCount).map((photo, index) => {
         const hasCount = index === tileCount - 1 && remainingCount > 1;
-        const opensList = hasCount && onShowAll;
         return (
           <PressableArea
             key={photo.id}
-            aria-label={
-              opensList ? `All ${formatCount(photoCount, "photo")}` : describePhoto(photo)
-            }
+            aria-label={hasCount ? `All ${formatCount(photoCount, "photo")}` : describePhoto(photo)}
             className="px-1"
             style={{ width: `${100 / tileCount}%` }}
-            onPress={opensList ? onShowAll : () => openScreen("Photo", { photoId: photo.id })}
+            onPress={hasCount ? onShowAll : () => openScreen("Photo", { photoId: photo.id })}
           >
             <RemoteImage
               uri={photo.image.thumbnailUrl}

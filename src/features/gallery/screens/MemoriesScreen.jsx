@@ -32,8 +32,9 @@ export function MemoriesScreen({ route }) {
     onPress: addSheet.onOpen,
   };
 
+  // The years do not fit beside a second button.
   const header = (
-    <ScreenHeader title="Memories 2002–2005">
+    <ScreenHeader title={addAction ? "Memories" : "Memories 2002–2005"}>
       <IconButton
         icon={Search}
         label="Search demos"

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
-import { getStoryCount } from "../services/storyKinds";
+import { getPostCount } from "../services/storyKinds";
 /** @import * as Api from "@shared/http/schema" */
 
 const CHART_HEIGHT = 54;
@@ -17,10 +17,7 @@ export function PostChart({ years, selectedYear }) {
   const lastYear = new Date().getUTCFullYear();
   const firstYear = Math.min(lastYear - MIN_YEAR_COUNT + 1, ...years.map(({ year }) => year));
   const counts = Array.from({ length: lastYear - firstYear + 1 }, (_, index) =>
-    getStoryCount(
-      years.find(({ year }) => year === firstYear + index),
-      "posts",
-    ),
+    getPostCount(years.find(({ year }) => year === firstYear + index)),
   );
   const maxCount = Math.max(...counts);
   const busiestYear = firstYear + counts.lastIndexOf(maxCount);

@@ -3,7 +3,7 @@ import { PhotoStrip } from "@features/gallery";
 import { Typography } from "@shared/components";
 import { formatCount } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { describeEvents, formatCounts, getStoryCount, listPhotos } from "../services/storyKinds";
+import { describeEvents, formatCounts, listPhotos } from "../services/storyKinds";
 import { EventCard } from "./EventCard";
 /** @import * as Api from "@shared/http/schema" */
 
@@ -35,13 +35,7 @@ export function StoryYearRow({ storyYear, isSelected = false }) {
         {events.map((event, index) => (
           <EventCard key={index} {...event} />
         ))}
-        {photos.length > 0 && (
-          <PhotoStrip
-            photos={photos}
-            photoCount={getStoryCount(storyYear, "photos")}
-            tileCount={3}
-          />
-        )}
+        {photos.length > 0 && <PhotoStrip photos={photos} tileCount={3} />}
       </View>
     </View>
   );

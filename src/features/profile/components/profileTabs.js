@@ -2,6 +2,7 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import FilePlay from "lucide-react-native/icons/file-play";
 import Images from "lucide-react-native/icons/images";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import Swords from "lucide-react-native/icons/swords";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { DemoRow, PhotoTile } from "@features/gallery";
 import { DetailsPanel } from "./DetailsPanel";
@@ -10,6 +11,7 @@ import { GuestbookPanel } from "./GuestbookPanel";
 import { GuestbookRow } from "./GuestbookRow";
 import { StoryPanel } from "./StoryPanel";
 import { SuggestionPanel } from "./SuggestionPanel";
+import { UserLobbyRow } from "./UserLobbyRow";
 import { UserPostRow } from "./UserPostRow";
 
 /**
@@ -65,6 +67,17 @@ export const PROFILE_TABS = [
       icon: Images,
       title: "No photos yet",
       message: "Confirmed tags in Memories and Galleries appear here.",
+    },
+  },
+  {
+    value: "lobbies",
+    label: "5v5",
+    listName: "lobby-results",
+    Row: UserLobbyRow,
+    emptyState: {
+      icon: Swords,
+      title: "No 5v5 games yet",
+      message: "Finished lobbies appear here.",
     },
   },
   {

@@ -9,6 +9,7 @@ import {
   renderScreen,
   waitForNavigation,
 } from "@test";
+import { buildPhoto } from "@test/builders/gallery";
 import { buildGuestbookEntry, buildProfile } from "@test/builders/profile";
 import { UserDetailScreen } from "./UserDetailScreen";
 
@@ -100,4 +101,22 @@ test("offers a visitor only Report on another member's entry", async () => {
 
   expect(await screen.findByRole("button", { name: "Report" })).toBeOnTheScreen();
   expect(screen.queryByText(/Hide from|Delete entry/)).not.toBeOnTheScreen();
+});
+
+test("a photo of the Photos tab opens its screen", async () => {
+  const photo = buildPhoto();
+  fakeServer.setResponse(`GET ${USER_PATH}/photos`, buildPage([photo]));
+  await renderProfile();
+
+  await pressControl("tab", "Photos");
+  await pressButton(photo.caption);
+
+  expect(await waitForNavigation("Photo")).toEqual({ photoId: photo.id });
+});
+
+test("offers no shared history to a guest", async () => {
+  await renderProfile({ user: null });
+
+  await screen.findByText("Glide Pro 2");
+  expect(screen.queryByText("Our history")).not.toBeOnTheScreen();
 });

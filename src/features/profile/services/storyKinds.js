@@ -125,6 +125,6 @@ export function listPhotos({ year, events }) {
 }
 
 /** @param {Api.StoryYear | undefined} storyYear */
-export function getStoryCount(storyYear, countKind) {
-  return storyYear?.counts.find(({ kind }) => kind === countKind)?.count ?? 0;
+export function getPostCount(storyYear) {
+  return storyYear?.counts.find(({ kind }) => kind === "posts")?.count ?? 0;
 }
