@@ -25,9 +25,7 @@ export function ChallengeScreen({ route }) {
       backdrop={
         challengeQuery.data && <TeamGlows match={challengeQuery.data} y={150} radius={280} />
       }
-      header={
-        <ScreenHeader title="Clan match" subtitle="Private to both rosters and the moderators" />
-      }
+      header={<ScreenHeader title="Clan match" subtitle="Private to both rosters" />}
     >
       <QueryBoundary query={challengeQuery} skeleton={<CardSkeleton />}>
         {(challenge) => (

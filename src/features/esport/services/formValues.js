@@ -48,7 +48,7 @@ const scoreSchema = z
   .transform(Number);
 
 /** The schema of MapScoreFields. Its output is the API's list of MatchMap. */
-export const mapScoresSchema = z.array(
+const mapScoresSchema = z.array(
   z.object({
     mapName: z.string(),
     startingSideA: z.string().transform((side) => side || undefined),

@@ -52,7 +52,7 @@ function BracketHalf({ semiFinal, quarterFinals, isMirrored = false }) {
           <Connector />
         </>
       )}
-      <View className={isLargeText ? "" : "w-[82%] self-center"}>
+      <View className={isLargeText ? "" : "w-[82%] min-w-72 self-center"}>
         <SemiFinalNode node={semiFinal} />
       </View>
       <Connector />
