@@ -13,7 +13,8 @@ function createAd(seller, title = "Spare mouse") {
   });
 }
 
-async function reportAd() {
+async function reportAd(session, ad) {
+  await launchApp(session, `ads/${ad.id}`);
   await pressButton("Ad options");
   await pressButton("Report");
   await pressButton("Spam or advertising");
@@ -32,11 +33,11 @@ async function waitForMessage(recipient, sender, expectedFields) {
 
 test("check 11: the second report of an ad is refused", async () => {
   const [session, seller] = await Promise.all([createMember(), createMember()]);
-  await launchApp(session, `ads/${(await createAd(seller)).id}`);
-  await reportAd();
-  await waitFor(() => expect(screen.queryByText("Spam or advertising")).toBeNull());
+  const ad = await createAd(seller);
+  await reportAd(session, ad);
+  await screen.findByText("Thanks. A moderator will take a look");
 
-  await reportAd();
+  await reportAd(session, ad);
 
   expect(await screen.findByText("Already reported")).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 const { expect, test } = require("@playwright/test");
 const { openPreview } = require("../browser/preview");
+const { createMember } = require("../realServer/client");
 
 const TWO_PANE_SECTIONS = [
   { path: "articles", rowTitle: "Winter Cup final sells out", detailText: "Tickets went on sale" },
@@ -24,4 +25,15 @@ test("a question expands to its whole answer", async ({ page }) => {
   await page.getByRole("button", { name: "How do I earn points?" }).click();
 
   await expect(page.getByText("Spend them in the shop")).toBeInViewport({ ratio: 1 });
+});
+
+test("the report sheet closes once an ad is reported", async ({ page }) => {
+  await openPreview(page, "ads", { session: await createMember() });
+  await page.getByRole("button", { name: "60% keyboard" }).click();
+  await page.getByRole("button", { name: "Ad options" }).click();
+  await page.getByRole("button", { name: "Report" }).click();
+
+  await page.getByText("Spam or advertising").click();
+
+  await expect(page.getByText("Spam or advertising")).toBeHidden();
 });
