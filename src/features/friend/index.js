@@ -1,5 +1,5 @@
 export { FriendActionButton } from "./components/FriendActionButton";
-export { useFriends, useRelationshipStatus } from "./hooks/useFriendQueries";
+export { useRelationshipStatus } from "./hooks/useFriendQueries";
 export { useFriendEvents } from "./hooks/useFriendEvents";
 export { useBlockAction } from "./hooks/useBlockAction";
 export { friendRoutes } from "./routes";
