@@ -33,6 +33,9 @@ SELECT @id::uuid, @from_id::uuid, @to_id::uuid WHERE NOT has_block_between(@from
 -- name: ListUserPosts :many
 SELECT post.id, post.topic_id, post.post_number, post.body, post.created_at,
        (SELECT title FROM topics WHERE topics.id = post.topic_id)::text AS topic_title
-FROM visible_posts(@viewer_id::uuid) post
+FROM posts post
 WHERE post.author_id = @user_id::uuid AND (post.created_at, post.id) < (@after_time::timestamptz, @after_id::uuid)
+  AND get_relationship_status(@viewer_id::uuid, @user_id::uuid) <> 'blocked'
+  -- A scalar subquery, because a join lets the planner start from topics and read all of the user's posts.
+  AND (SELECT true FROM visible_posts(@viewer_id::uuid) visible WHERE visible.id = post.id)
 ORDER BY post.created_at DESC, post.id DESC LIMIT 21;

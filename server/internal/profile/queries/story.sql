@@ -33,8 +33,11 @@ UNION ALL
 SELECT 'joined', joined_at, users.id, username, '', NULL FROM users WHERE users.id = @user_id::uuid
 UNION ALL (
     SELECT 'first_post', post.created_at, post.id, (SELECT title FROM topics WHERE topics.id = post.topic_id), '', NULL
-    FROM visible_posts(@viewer_id::uuid) post
-    WHERE post.author_id = @user_id::uuid AND (SELECT true FROM public_topics WHERE public_topics.id = post.topic_id)
+    FROM posts post
+    WHERE post.author_id = @user_id::uuid AND get_relationship_status(@viewer_id::uuid, @user_id::uuid) <> 'blocked'
+      -- Scalar subqueries, because a join lets the planner start from topics and read all of the user's posts.
+      AND (SELECT true FROM public_topics WHERE public_topics.id = post.topic_id)
+      AND (SELECT true FROM visible_posts(@viewer_id::uuid) visible WHERE visible.id = post.id)
     ORDER BY post.created_at LIMIT 1
 )
 UNION ALL

@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { ActionSheet, ChipGroup, IconButton, Screen, ScreenHeader } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { useDisclosure, useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { MemoriesOverview } from "../components/MemoriesOverview";
@@ -32,9 +32,9 @@ export function MemoriesScreen({ route }) {
     onPress: addSheet.onOpen,
   };
 
-  // The years do not fit beside a second button.
+  const isTitleShort = useIsLargeText() || Boolean(addAction);
   const header = (
-    <ScreenHeader title={addAction ? "Memories" : "Memories 2002–2005"}>
+    <ScreenHeader title={isTitleShort ? "Memories" : "Memories 2002–2005"}>
       <IconButton
         icon={Search}
         label="Search demos"
