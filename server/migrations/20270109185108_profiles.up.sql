@@ -23,7 +23,7 @@ CREATE TABLE favourites (
 
 -- One branch per kind of favourite that refers to a row.
 CREATE VIEW favourite_options AS
-SELECT 'team'::text AS kind, id, name, name_key, logo_id AS image_id FROM teams
+SELECT 'team'::text AS kind, id, name, name_key, logo_id AS image_id FROM teams WHERE NOT hidden
 UNION ALL
 SELECT 'player'::text, id, nickname, name_key, NULL::uuid FROM players
 UNION ALL

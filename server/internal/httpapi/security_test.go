@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"regexp"
 	"slices"
 	"testing"
 
@@ -11,49 +10,42 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/moderation/moderationapi"
+	"homespawn/internal/testapi"
 	"homespawn/internal/testserver"
 )
 
-var pathParameterPattern = regexp.MustCompile(`\{[^}]+\}`)
-
-// runForEachOperation runs one subtest per OpenAPI operation, with unknown IDs in its path.
-func runForEachOperation(t *testing.T, test func(t *testing.T, method, path string, operation *openapi3.Operation)) {
+// sendEmptyRequest calls operation with unknown IDs and no body, and returns the status.
+func sendEmptyRequest(t *testing.T, client *testserver.Client, operation testapi.Operation) int {
 	t.Helper()
-	document, err := testserver.LoadOpenAPIDocument()
-	require.NoError(t, err)
-	for pattern, pathItem := range document.Paths.Map() {
-		for method, operation := range pathItem.Operations() {
-			t.Run(operation.OperationID, func(t *testing.T) {
-				require.NotNil(t, operation.Security, "operation declares no security")
-				test(t, method, pathParameterPattern.ReplaceAllString(pattern, uuid.NewString()), operation)
-			})
-		}
-	}
+	return client.SendRequest(t, operation.Method, operation.BuildPath(func(string) string { return uuid.NewString() }), "", nil).Status
 }
+
+func isAnonymous(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 }
+
+func isBearer(requirement openapi3.SecurityRequirement) bool { return len(requirement) > 0 }
 
 func TestGuestIsRefusedExactlyWhereSecurityRequiresToken(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	runForEachOperation(t, func(t *testing.T, method, path string, operation *openapi3.Operation) {
-		allowsGuests := slices.ContainsFunc(*operation.Security, func(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 })
+	for _, operation := range testapi.ListOperations() {
+		t.Run(operation.OperationID, func(t *testing.T) {
+			status := sendEmptyRequest(t, server.Guest, operation)
 
-		response := server.Guest.SendRequest(t, method, path, "", nil)
-
-		require.Equal(t, !allowsGuests, response.Status == http.StatusUnauthorized, "status %d", response.Status)
-	})
+			require.Equal(t, !slices.ContainsFunc(*operation.Security, isAnonymous), status == http.StatusUnauthorized, "status %d", status)
+		})
+	}
 }
 
 func TestMemberIsRefusedExactlyWhereOperationRequiresRole(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	runForEachOperation(t, func(t *testing.T, method, path string, operation *openapi3.Operation) {
-		_, requiresRole := operation.Extensions["x-role"]
+	for _, operation := range testapi.ListOperations() {
+		t.Run(operation.OperationID, func(t *testing.T) {
+			status := sendEmptyRequest(t, server.CreateMember(t), operation)
 
-		response := server.CreateMember(t).SendRequest(t, method, path, "", nil)
-
-		isRefused := response.Status == http.StatusUnauthorized || response.Status == http.StatusForbidden
-		require.Equal(t, requiresRole, isRefused, "status %d", response.Status)
-	})
+			require.Equal(t, operation.RequiresModerator(), status == http.StatusUnauthorized || status == http.StatusForbidden, "status %d", status)
+		})
+	}
 }
 
 func TestBannedMemberIsRefusedExactlyWhereOperationReadsToken(t *testing.T) {
@@ -61,11 +53,11 @@ func TestBannedMemberIsRefusedExactlyWhereOperationReadsToken(t *testing.T) {
 	server := testserver.New(t)
 	member := server.CreateMember(t)
 	server.CreateModerator(t).PutJSON(t, "/users/"+member.UserID.String()+"/ban", moderationapi.BanInput{Reason: "Spam"})
-	runForEachOperation(t, func(t *testing.T, method, path string, operation *openapi3.Operation) {
-		readsToken := slices.ContainsFunc(*operation.Security, func(requirement openapi3.SecurityRequirement) bool { return len(requirement) > 0 })
+	for _, operation := range testapi.ListOperations() {
+		t.Run(operation.OperationID, func(t *testing.T) {
+			status := sendEmptyRequest(t, member, operation)
 
-		response := member.SendRequest(t, method, path, "", nil)
-
-		require.Equal(t, readsToken, response.Status == http.StatusUnauthorized, "status %d", response.Status)
-	})
+			require.Equal(t, slices.ContainsFunc(*operation.Security, isBearer), status == http.StatusUnauthorized, "status %d", status)
+		})
+	}
 }

@@ -1,17 +1,10 @@
 import { ScrollView } from "react-native";
-import { CompactTopicRow } from "@features/forum";
-import {
-  EmptyPlaceholder,
-  QueryBoundary,
-  RowCard,
-  Screen,
-  SectionHeader,
-  useRefreshControl,
-} from "@shared/components";
-import { openTab } from "@shared/navigation";
+import { QueryBoundary, Screen, useRefreshControl } from "@shared/components";
 import { useRefetchOnFocus } from "@shared/query";
 import { HomeHeader } from "../components/HomeHeader";
-import { useHomeFeed } from "../hooks/useHomeFeed";
+import { HomeSections } from "../components/HomeSections";
+import { HomeSkeleton } from "../components/HomeSkeleton";
+import { useHomeFeed } from "../hooks/useHomeQueries";
 
 export function HomeFeedScreen() {
   const feedQuery = useHomeFeed();
@@ -20,22 +13,10 @@ export function HomeFeedScreen() {
 
   return (
     <Screen glow="green" header={<HomeHeader />}>
-      <QueryBoundary query={feedQuery}>
-        {({ activeTopics }) => (
-          <ScrollView refreshControl={refreshControl} contentContainerClassName="grow px-4 pb-6">
-            <SectionHeader
-              title="Active topics"
-              linkLabel="Forum"
-              onLinkPress={() => openTab("ForumTab")}
-            />
-            <RowCard>
-              {activeTopics.length === 0 && <EmptyPlaceholder isCompact title="No topics yet" />}
-              {activeTopics.map((topic) => (
-                <CompactTopicRow key={topic.id} topic={topic} />
-              ))}
-            </RowCard>
-          </ScrollView>
-        )}
+      <QueryBoundary query={feedQuery} skeleton={<HomeSkeleton />}>
+        <ScrollView refreshControl={refreshControl} contentContainerClassName="grow px-4 pb-6">
+          <HomeSections feed={feedQuery.data} />
+        </ScrollView>
       </QueryBoundary>
     </Screen>
   );

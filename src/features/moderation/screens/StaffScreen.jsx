@@ -10,6 +10,7 @@ import Gamepad2 from "lucide-react-native/icons/gamepad-2";
 import Images from "lucide-react-native/icons/images";
 import Inbox from "lucide-react-native/icons/inbox";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import LogOut from "lucide-react-native/icons/log-out";
 import Medal from "lucide-react-native/icons/medal";
 import MessageSquareOff from "lucide-react-native/icons/message-square-off";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
@@ -60,6 +61,7 @@ const TOOLS_BY_GROUP = {
   Competition: [
     defineTool(Radio, "Matches, teams and rankings", "EsportAdmin"),
     defineTool(Trophy, "Tournaments", "TournamentList"),
+    defineTool(LogOut, "Late lobby leaves", "LobbyLateLeaveList"),
   ],
   Publishing: [
     defineTool(Newspaper, "News", "ArticleList", { kind: "news" }),

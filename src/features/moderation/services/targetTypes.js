@@ -12,6 +12,7 @@ const TARGET_TYPES = {
   team: { noun: "clan", routeName: "Clan", paramName: "teamId" },
   lobby: { noun: "lobby", routeName: "Lobby", paramName: "lobbyId" },
   lobby_post: { noun: "lobby post", routeName: "LobbyPost", paramName: "postId" },
+  clan_challenge: { noun: "clan match", routeName: "ClanChallenge", paramName: "challengeId" },
   article: { noun: "article", routeName: "Article", paramName: "articleId" },
   match: { noun: "match", routeName: "Match", paramName: "matchId" },
   tournament: { noun: "tournament", routeName: "Tournament", paramName: "tournamentId" },
