@@ -36,3 +36,4 @@ import-mapping:
   ./help.yaml: homespawn/internal/help/helpapi
   ./search.yaml: homespawn/internal/search/searchapi
   ./moderation.yaml: homespawn/internal/moderation/moderationapi
+  ./media.yaml: homespawn/internal/media/mediaapi

@@ -10,7 +10,7 @@ import (
 	"homespawn/internal/jobs"
 )
 
-//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -import-mapping ./common.yaml:homespawn/internal/commonapi,./media.yaml:homespawn/internal/media/mediaapi -package catalogapi -o catalogapi/api.gen.go ../../api/catalog.yaml
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package catalogapi -o catalogapi/api.gen.go ../../api/catalog.yaml
 
 // Handler implements the operations of api/catalog.yaml.
 type Handler struct {

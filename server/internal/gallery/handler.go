@@ -9,7 +9,7 @@ import (
 	"homespawn/internal/httpapi"
 )
 
-//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -import-mapping ./common.yaml:homespawn/internal/commonapi,./media.yaml:homespawn/internal/media/mediaapi -package galleryapi -o galleryapi/api.gen.go ../../api/gallery.yaml
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package galleryapi -o galleryapi/api.gen.go ../../api/gallery.yaml
 
 // Handler implements the operations of api/gallery.yaml.
 type Handler struct {
