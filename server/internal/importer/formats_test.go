@@ -25,7 +25,7 @@ func TestImportNumbersPostsByTimeAndThenByID(t *testing.T) {
 	t.Parallel()
 	server := startImportedServer(t, archiveFiles{"posts.jsonl": `
 		{"id":10,"topicId":1,"authorId":1,"body":"Third","createdAt":1040000000}
-		{"id":9,"topicId":1,"authorId":1,"body":"Second","createdAt":1040000000}
+		{"id":9,"topicId":1,"authorId":1,"body":"Second","createdAt":"2002-12-16 01:53:20+01"}
 		{"id":11,"topicId":1,"authorId":1,"body":"First","createdAt":"2002-09-01T10:00:00+02:00"}`})
 
 	require.Equal(t, []string{"First", "Second", "Third"}, fetchBodies(t, server))

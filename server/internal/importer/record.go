@@ -16,8 +16,8 @@ const maxIDBytes = 200
 
 var (
 	integerPattern = regexp.MustCompile(`^(-?\d+)(\.0+)?$`)
-	offsetLayouts  = []string{time.RFC3339, "2006-01-02 15:04:05Z07:00"}
-	localLayouts   = []string{time.DateTime, "2006-01-02T15:04:05", time.DateOnly}
+	offsetLayouts  = []string{time.RFC3339, "2006-01-02T15:04:05Z0700", "2006-01-02T15:04:05Z07"}
+	localLayouts   = []string{"2006-01-02T15:04:05", time.DateOnly}
 )
 
 // record is the JSON object of one line, by field name.
@@ -131,6 +131,7 @@ func parseTime(text string, timeZone *time.Location) (value time.Time, expectati
 	if seconds, err := strconv.ParseInt(strings.TrimSuffix(text, ".0"), 10, 48); err == nil {
 		return time.Unix(seconds, 0), ""
 	}
+	text = strings.Replace(text, " ", "T", 1)
 	for _, layout := range offsetLayouts {
 		if value, err := time.Parse(layout, text); err == nil {
 			return value, ""

@@ -33,8 +33,9 @@ type Token struct {
 // SplitTokens returns each word of text, followed by its runs of letters and of digits when it mixes both:
 // "cs1.6" gives "cs1.6", "cs" and "1.6".
 func SplitTokens(text string) []Token {
-	var tokens []Token
-	for _, word := range splitWords(text) {
+	words := splitWords(text)
+	tokens := make([]Token, 0, len(words))
+	for _, word := range words {
 		tokens = append(tokens, word)
 		if runs := splitRuns(text, word); len(runs) > 1 {
 			tokens = append(tokens, runs...)
@@ -45,10 +46,7 @@ func SplitTokens(text string) []Token {
 
 // ListIndexTerms returns the distinct terms of text, for the SQL function array_to_tsvector.
 func ListIndexTerms(text string) []string {
-	terms := []string{}
-	for _, token := range SplitTokens(text) {
-		terms = append(terms, token.Term)
-	}
+	terms := slice.Map(SplitTokens(text), getTerm)
 	slices.Sort(terms)
 	return slices.Compact(terms)
 }
@@ -70,7 +68,11 @@ func BuildQuery(query string) string {
 
 // FoldWords returns the words of text without case and accents, separated by single spaces.
 func FoldWords(text string) string {
-	return strings.Join(slice.Map(splitWords(text), func(word Token) string { return word.Term }), " ")
+	return strings.Join(slice.Map(splitWords(text), getTerm), " ")
+}
+
+func getTerm(token Token) string {
+	return token.Term
 }
 
 func splitWords(text string) []Token {
@@ -114,19 +116,22 @@ func appendToken(tokens []Token, text string, startIndex, endIndex int) []Token 
 
 // foldTerm removes case and accents. The result has only letters, digits and points, so it is safe in a tsquery.
 func foldTerm(word string) string {
-	term := strings.Map(func(character rune) rune {
-		if isAlphanumeric(character) || character == '.' {
-			return unicode.ToLower(character)
-		}
-		return -1
-	}, norm.NFKD.String(word))
-	if isASCII := utf8.RuneCountInString(term) == len(term); !isASCII {
-		term = letterReplacer.Replace(term)
+	term := strings.ToLower(word)
+	if isASCII := utf8.RuneCountInString(word) == len(word); !isASCII {
+		term = letterReplacer.Replace(strings.Map(foldCharacter, norm.NFKD.String(word)))
 	}
 	if utf8.RuneCountInString(term) > maxTermLength {
 		return string([]rune(term)[:maxTermLength])
 	}
 	return term
+}
+
+// foldCharacter returns -1, which strings.Map drops, for an accent.
+func foldCharacter(character rune) rune {
+	if isAlphanumeric(character) || character == '.' {
+		return unicode.ToLower(character)
+	}
+	return -1
 }
 
 func isAlphanumeric(character rune) bool {
