@@ -33,10 +33,13 @@ DECLARE
     function_name text := (SELECT visibility_function FROM target_types WHERE name = target_type);
     matching_ids uuid[];
 BEGIN
-    -- Every reply runs this. A static statement keeps its plan, which takes longer to make than to run.
+    -- Every reply and message runs this. A static statement keeps its plan, which takes longer to make than to run.
     IF target_type = 'post' THEN
         RETURN ARRAY(SELECT viewer.id FROM unnest((SELECT viewer_ids)) viewer (id)
                      WHERE EXISTS (SELECT FROM visible_posts(viewer.id) target WHERE target.id = target_id));
+    ELSIF target_type = 'user' THEN
+        RETURN ARRAY(SELECT viewer.id FROM unnest((SELECT viewer_ids)) viewer (id)
+                     WHERE EXISTS (SELECT FROM visible_users(viewer.id) target WHERE target.id = target_id));
     END IF;
     EXECUTE format('SELECT ARRAY(SELECT viewer.id FROM unnest($1) viewer (id)
                     WHERE EXISTS (SELECT FROM %I(viewer.id) target WHERE target.id = $2))', function_name)

@@ -18,14 +18,25 @@ SET work_mem = '32MB'
 AS $$
 DECLARE
     section_topic_ids uuid[];
+    index_query tsquery := search_query;
 BEGIN
+    -- GIN reads every entry of a prefix. A word that is over 10 times as common in the newest posts as the
+    -- query's rarest word is cheaper to check on the rows that the other words select.
+    IF numnode(search_query) > 1 THEN
+        WITH recent AS MATERIALIZED (SELECT search_vector FROM posts ORDER BY id DESC LIMIT 500),
+        operands AS MATERIALIZED (SELECT unnest(string_to_array(search_query::text, ' & '))::tsquery AS operand),
+        counted AS (SELECT operand, (SELECT count(*) FROM recent WHERE search_vector @@ operand) AS match_count FROM operands)
+        SELECT string_agg(operand::text, ' & ')::tsquery INTO index_query
+        FROM counted WHERE match_count <= 10 * (SELECT min(match_count) + 1 FROM counted);
+    END IF;
     IF filter_section_id IS NOT NULL THEN
         section_topic_ids := ARRAY(SELECT id FROM topics WHERE section_id = filter_section_id);
     END IF;
     RETURN QUERY
     SELECT id FROM (
         SELECT id FROM posts
-        WHERE search_vector @@ search_query AND id >= min_id AND id < before_id
+        WHERE search_vector @@ index_query AND id >= min_id AND id < before_id
+          AND (search_vector @@ search_query) IS TRUE -- IS TRUE keeps this condition out of the index scan.
           AND (filter_author_id IS NULL OR author_id = filter_author_id)
           AND (filter_section_id IS NULL OR topic_id = ANY (section_topic_ids))
         OFFSET 0 -- Keeps the planner from walking the primary key to avoid the sort.

@@ -10,9 +10,11 @@ import (
 	"homespawn/internal/viewer"
 )
 
-// scannedRowCounts are the sizes of the first phase's scans. A word that is absent from one is unlikely
-// to fill a page in the next, so a rare word costs the smallest scan only.
-var scannedRowCounts = []int64{1000, 10000}
+// scannedRowCounts are the sizes of the first phase's scans.
+var scannedRowCounts = []int64{600, 10000}
+
+// minScanMatchCount is the number of matches in one scan below which the index is cheaper than the next scan.
+const minScanMatchCount = 3
 
 // The statements for topics take the same parameters as those for posts.
 type (
@@ -42,7 +44,7 @@ func (p phases) findIDs(ctx context.Context, criteria criteria) ([]uuid.UUID, er
 		if err != nil || len(ids) > pagination.PageSize {
 			return ids, err
 		}
-		if len(ids) == 0 {
+		if len(ids) < minScanMatchCount {
 			break
 		}
 	}

@@ -130,6 +130,16 @@ func TestPagesContinueBeyondTheNewestPosts(t *testing.T) {
 	require.Equal(t, slices.Concat(slices.Repeat([]string{"wallbangs"}, 5), slices.Repeat([]string{"wallbang"}, 30)), snippets)
 }
 
+func TestRareWordStillRequiresTheCommonWord(t *testing.T) {
+	t.Parallel()
+	author, topicID := createThread(t)
+	insertLegacyPosts(t, author, topicID, 2003, 1, "wallbang")
+	insertLegacyPosts(t, author, topicID, 2004, 1, "other wallbang")
+	insertLegacyPosts(t, author, topicID, 2005, 100, "other")
+
+	require.Equal(t, []string{"other wallbang"}, listSnippets(fetchAllPages(t, author, "posts", "other wallbang")))
+}
+
 func TestInvalidParametersAreRefused(t *testing.T) {
 	t.Parallel()
 	guest := testserver.New(t).Guest
