@@ -45,15 +45,16 @@ func ListActiveTopics(ctx context.Context, db database.Executor) ([]forumapi.Top
 
 func listTopicRows(ctx context.Context, db database.Executor, params forumapi.ListTopicsParams, cursor pagination.TimeCursor) ([]forumdb.TopicListing, error) {
 	queries, viewerID := forumdb.New(db), viewer.GetUserID(ctx)
+	filterParams := forumdb.ListUnreadTopicsParams{ViewerID: viewerID, SectionID: params.SectionID, AfterTime: cursor.Time, AfterID: cursor.ID}
 	switch filter := *cmp.Or(params.Filter, new(forumapi.TopicFilterAll)); {
 	case filter == forumapi.TopicFilterUnread:
-		return queries.ListUnreadTopics(ctx, forumdb.ListUnreadTopicsParams{
-			ViewerID: viewerID, SectionID: params.SectionID, AfterTime: cursor.Time, AfterID: cursor.ID,
-		})
-	case filter != forumapi.TopicFilterAll:
-		return queries.ListFilteredTopics(ctx, forumdb.ListFilteredTopicsParams{
-			ViewerID: viewerID, SectionID: params.SectionID, FilterName: string(filter), AfterTime: cursor.Time, AfterID: cursor.ID,
-		})
+		return queries.ListUnreadTopics(ctx, filterParams)
+	case filter == forumapi.TopicFilterPinned:
+		return queries.ListPinnedTopics(ctx, forumdb.ListPinnedTopicsParams(filterParams))
+	case filter == forumapi.TopicFilterMine:
+		return queries.ListOwnTopics(ctx, forumdb.ListOwnTopicsParams(filterParams))
+	case filter == forumapi.TopicFilterFollowing:
+		return queries.ListFollowedTopics(ctx, forumdb.ListFollowedTopicsParams(filterParams))
 	case params.SectionID != nil:
 		return queries.ListSectionTopics(ctx, forumdb.ListSectionTopicsParams{
 			ViewerID: viewerID, SectionID: *params.SectionID, AfterTime: cursor.Time, AfterID: cursor.ID,

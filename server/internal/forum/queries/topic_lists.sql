@@ -1,4 +1,4 @@
--- Each unfiltered list has its own statement, because a statement with optional filters is planned again on every call.
+-- Each list has its own statement, because each needs another index.
 
 -- name: ListTopics :many
 SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
@@ -11,16 +11,25 @@ WHERE topic.section_id = @section_id::uuid
   AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 
--- name: ListFilteredTopics :many
--- The filtered lists share one statement: planning it for the given values removes the other filters' branches.
+-- name: ListPinnedTopics :many
 SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
 WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(section_id)::uuid)
   AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
-  AND CASE @filter_name::text
-      WHEN 'pinned' THEN topic.pinned
-      WHEN 'mine' THEN topic.author_id = @viewer_id::uuid
-      WHEN 'following' THEN topic.id = ANY (ARRAY(SELECT topic_id FROM topic_follows WHERE topic_follows.user_id = @viewer_id::uuid))
-  END
+  AND topic.pinned
+ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
+
+-- name: ListOwnTopics :many
+SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
+WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(section_id)::uuid)
+  AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
+  AND topic.author_id = @viewer_id::uuid
+ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
+
+-- name: ListFollowedTopics :many
+SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
+WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(section_id)::uuid)
+  AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
+  AND topic.id = ANY (ARRAY(SELECT topic_id FROM topic_follows WHERE topic_follows.user_id = @viewer_id::uuid))
 ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 
 -- name: ListUnreadTopics :many
