@@ -1,4 +1,5 @@
 const BACKGROUND_COLOR = "#121212";
+const ACCENT_COLOR = "#6F9D48";
 const APPLICATION_ID = "org.homespawn.app";
 
 module.exports = {
@@ -37,8 +38,10 @@ module.exports = {
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 96, backgroundColor: BACKGROUND_COLOR },
     ],
-    "expo-localization",
-    "expo-notifications",
+    // The text is English, and Android would mirror the layout under a right-to-left system language.
+    ["expo-localization", { supportsRTL: false }],
+    // Android draws only the icon's alpha channel, so the opaque launcher icon cannot serve.
+    ["expo-notifications", { icon: "./assets/splash-icon.png", color: ACCENT_COLOR }],
     "expo-video",
     "expo-web-browser",
   ],
