@@ -18,19 +18,28 @@ function probeUnreachableApi() {
   }
 }
 
+function handleAppStateChange(appState) {
+  const isActive = appState === "active";
+  focusManager.setFocused(isActive);
+  if (isActive) {
+    // iOS reports no network change to an app in the background.
+    NetInfo.refresh();
+  }
+}
+
 /** Makes queries follow the network, the API and the app state. Returns the function that stops it. */
 export function startConnectivityMonitor() {
   const unsubscribeFromStore = useConnectivityStore.subscribe(() =>
     onlineManager.setOnline(!getIsOffline()),
   );
   useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  // NetInfo's own reachability test would request a Google address every minute on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     useConnectivityStore.setState({ hasNetwork: isConnected !== false });
     probeUnreachableApi();
   });
-  const appStateSubscription = AppState.addEventListener("change", (appState) =>
-    focusManager.setFocused(appState === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
   const probeTimer = setInterval(probeUnreachableApi, PROBE_INTERVAL_MS);
 
   return () => {
