@@ -1,6 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useRef } from "react";
+import { useContext, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAndroidBack, useIsTablet } from "../hooks";
@@ -43,8 +44,15 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isDialog = useIsTablet();
+  const sideMargin = isDialog ? (width - DIALOG_WIDTH) / 2 : Math.max(insets.left, insets.right);
+  const screenNavigation = useContext(NavigationContext);
 
   useAndroidBack(isOpen, onClose);
+  // A sheet is drawn above the navigator, so it would cover a screen that a notification or a link opens.
+  useEffect(
+    () => (isOpen ? screenNavigation?.addListener("blur", () => onClose()) : undefined),
+    [isOpen, onClose, screenNavigation],
+  );
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
@@ -75,7 +83,7 @@ export function BottomSheet({
       enableContentPanningGesture={isContentDraggable}
       handleIndicatorStyle={HANDLE_STYLE}
       stackBehavior="push"
-      style={{ marginHorizontal: isDialog ? (width - DIALOG_WIDTH) / 2 : 0 }}
+      style={{ marginHorizontal: sideMargin }}
       topInset={insets.top + 16}
       onDismiss={handleDismiss}
     >

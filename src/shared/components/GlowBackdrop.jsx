@@ -42,8 +42,9 @@ export function Glow({ color, x, y, radius, opacity = 0.26 }) {
 
 /** @param {{ glow: keyof typeof glowColors }} props */
 export function GlowBackdrop({ glow }) {
+  // A phone keeps a bitmap as large as each Svg, so this view ends where the lower glow does.
   return (
-    <>
+    <View className="pointer-events-none absolute inset-x-0 top-0 h-[410px]">
       <Glow color={glowColors[glow]} x="10%" y={20} radius={300} opacity={0.3} />
       <Glow
         color={glowColors[SECONDARY_GLOWS[glow]]}
@@ -52,6 +53,6 @@ export function GlowBackdrop({ glow }) {
         radius={240}
         opacity={0.16}
       />
-    </>
+    </View>
   );
 }

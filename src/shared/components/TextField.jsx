@@ -9,6 +9,9 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Typography } from "./Typography";
 
+// With a line height, a single-line iOS input draws its text too low and cuts long text off at a word break.
+const SINGLE_LINE_STYLE = Platform.select({ ios: { lineHeight: undefined } });
+
 /** A TextInput in the theme's colours, with no frame. `fontClassName` replaces the body font. */
 export function PlainTextInput({
   className = "",
@@ -19,7 +22,11 @@ export function PlainTextInput({
   return (
     <TextInput
       className={`min-w-0 text-text ${fontClassName} ${className}`}
-      style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
+      style={[
+        { outlineWidth: 0, outlineStyle: "solid" },
+        !inputProps.multiline && SINGLE_LINE_STYLE,
+        style,
+      ]}
       cursorColor={colors.textAccent}
       keyboardAppearance="dark"
       maxFontSizeMultiplier={2}

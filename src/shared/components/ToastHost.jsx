@@ -16,7 +16,14 @@ const TOAST_OPTIONS = {
 };
 
 export function ToastHost() {
+  // The iOS overlay is modal for VoiceOver, so it would hide the screen while a toast is shown.
   return (
-    <Toaster theme="dark" position="top-center" duration={4000} toastOptions={TOAST_OPTIONS} />
+    <Toaster
+      theme="dark"
+      position="top-center"
+      duration={4000}
+      fullWindowOverlay={false}
+      toastOptions={TOAST_OPTIONS}
+    />
   );
 }
