@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,12 +17,15 @@ export function ImageViewer({ images, initialIndex, renderFooter, onEndReached, 
   const [index, setIndex] = useState(initialIndex);
   const insets = useSafeAreaInsets();
 
-  function selectIndex(newIndex) {
-    setIndex(newIndex);
-    if (newIndex >= images.length - PRELOAD_DISTANCE) {
+  // Gallery keeps its first onIndexChange, so that callback cannot read the current images.
+  const reportEndReached = useEffectEvent((shownIndex) => {
+    if (shownIndex >= images.length - PRELOAD_DISTANCE) {
       onEndReached?.();
     }
-  }
+  });
+  useEffect(() => {
+    reportEndReached(index);
+  }, [index]);
 
   return (
     <Modal
@@ -39,7 +42,7 @@ export function ImageViewer({ images, initialIndex, renderFooter, onEndReached, 
           initialIndex={initialIndex}
           keyExtractor={(image) => image.id}
           renderItem={(image) => <FittedImage image={image} />}
-          onIndexChange={selectIndex}
+          onIndexChange={setIndex}
           onSwipe={(direction) => direction === "down" && onClose()}
         />
         <View
