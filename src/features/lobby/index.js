@@ -1,3 +1,2 @@
 export { LobbyResultRow } from "./components/LobbyResultRow";
-export { useUserLobbyResults } from "./hooks/useLobbyQueries";
 export { lobbyRoutes } from "./routes";

@@ -1,5 +1,6 @@
 export { mapPageItems, usePaginatedQuery } from "./pagination";
 export { clearQueryCache, queryClient } from "./queryClient";
+export { useDeleteResourceRow, useResourceList, useResourceRow } from "./resource";
 export { restartQueries } from "./restartQueries";
 export { useIdempotentMutation } from "./useIdempotentMutation";
 export { useRefetchOnFocus } from "./useRefetchOnFocus";

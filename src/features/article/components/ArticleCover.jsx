@@ -1,4 +1,4 @@
-import { CoverImage } from "@shared/components/CoverImage";
+import { CoverImage } from "@shared/components";
 import { ARTICLE_KINDS } from "../services/articleKinds";
 
 export function ArticleCover({ article, ...imageProps }) {

@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
-import { HeaderAddButton } from "@shared/components/HeaderAddButton";
+import { HeaderAddButton, ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { ArticleFilterBar } from "../components/ArticleFilterBar";

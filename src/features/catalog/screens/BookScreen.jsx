@@ -1,19 +1,9 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import { View } from "react-native";
-import {
-  ActionButton,
-  Card,
-  Glow,
-  GradientFill,
-  LogoMark,
-  PressableArea,
-  SectionHeader,
-  Typography,
-} from "@shared/components";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { ActionButton, Card, Glow, GradientFill, LogoMark, PressableArea, SectionHeader, StaffListScreen, Typography } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { glowColors, teamGradients } from "@shared/theme/tokens";
 import { CHAPTERS } from "../services/catalogResources";
 import { useBookmark } from "../store/useBookmarkStore";

@@ -1,17 +1,9 @@
 import { ScrollView, View } from "react-native";
-import {
-  ListRow,
-  QueryBoundary,
-  RowCard,
-  Screen,
-  ScreenHeader,
-  Typography,
-} from "@shared/components";
-import { ProgressBar } from "@shared/components/ProgressBar";
+import { ListRow, ProgressBar, QueryBoundary, RowCard, Screen, ScreenHeader, Typography } from "@shared/components";
 import { ResourceMenu } from "@shared/forms";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
-import { useResourceRow } from "@shared/query/resource";
+import { useResourceRow } from "@shared/query";
 import { useReadingPosition } from "../hooks/useReadingPosition";
 import { CHAPTERS } from "../services/catalogResources";
 import { useBookmarkStore } from "../store/useBookmarkStore";

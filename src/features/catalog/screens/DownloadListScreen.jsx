@@ -2,14 +2,13 @@ import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Package from "lucide-react-native/icons/package";
 import { View } from "react-native";
-import { Card, Icon, IconButton, PressableArea, Typography } from "@shared/components";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { Card, Icon, IconButton, PressableArea, StaffListScreen, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { formatByteCount } from "@shared/formatByteCount";
 import { useIsLargeText } from "@shared/hooks";
 import { openExternalLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { DOWNLOADS } from "../services/catalogResources";
 /** @import * as Api from "@shared/http/schema" */
 

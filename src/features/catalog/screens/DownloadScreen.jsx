@@ -16,7 +16,7 @@ import { ResourceMenu } from "@shared/forms";
 import { openExternalLink } from "@shared/links";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
-import { useResourceRow } from "@shared/query/resource";
+import { useResourceRow } from "@shared/query";
 import { DOWNLOADS } from "../services/catalogResources";
 /** @import * as Api from "@shared/http/schema" */
 

@@ -1,7 +1,7 @@
 import Server from "lucide-react-native/icons/server";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { StaffListScreen } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { GameServerCard } from "../components/GameServerCard";
 import { useStatusPolling } from "../hooks/useStatusPolling";
 import { GAME_SERVERS } from "../services/catalogResources";

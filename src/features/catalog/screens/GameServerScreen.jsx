@@ -16,7 +16,7 @@ import { copyText } from "@shared/feedback";
 import { formatDateTime } from "@shared/format";
 import { ResourceMenu } from "@shared/forms";
 import { openScreen } from "@shared/navigation";
-import { useResourceRow } from "@shared/query/resource";
+import { useResourceRow } from "@shared/query";
 import { GameServerBadge } from "../components/GameServerCard";
 import { useStatusPolling } from "../hooks/useStatusPolling";
 import { GAME_SERVERS } from "../services/catalogResources";

@@ -1,15 +1,7 @@
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import { MapScoreCard, TeamGlows } from "@features/esport";
-import {
-  Card,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-  Typography,
-} from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { Card, CardSkeleton, QueryBoundary, Screen, ScreenHeader, SectionHeader, Typography } from "@shared/components";
 import { ImageGrid } from "@shared/images";
 import { ChallengeActions } from "../components/ChallengeActions";
 import { ChallengeScoreboard } from "../components/ChallengeList";

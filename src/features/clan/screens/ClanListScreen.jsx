@@ -11,8 +11,7 @@ import {
   ScreenHeader,
   SearchField,
 } from "@shared/components";
-import { useIsLargeText } from "@shared/hooks";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useIsLargeText, useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { ClanRow } from "../components/ClanRow";
 import { OwnClans } from "../components/OwnClans";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { PaginatedList, QueryBoundary, SearchField } from "@shared/components";
 import { joinDetails } from "@shared/format";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { useRecordSearch, useTransferList } from "../hooks/useEsportQueries";
 import { PlayerRow, TeamRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";

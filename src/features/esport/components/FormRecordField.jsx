@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { Card, ListRow, ListSkeleton, QueryBoundary, SearchField } from "@shared/components";
 import { PickerField } from "@shared/forms";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { useRecordSearch } from "../hooks/useEsportQueries";
 
 const MAX_RESULT_COUNT = 8;

@@ -2,15 +2,7 @@ import Shield from "lucide-react-native/icons/shield";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useMemo } from "react";
 import { View } from "react-native";
-import {
-  EmptyPlaceholder,
-  Icon,
-  PaginatedList,
-  QueryBoundary,
-  RowCard,
-  Typography,
-} from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
+import { CardSkeleton, EmptyPlaceholder, Icon, PaginatedList, QueryBoundary, RowCard, Typography } from "@shared/components";
 import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";

@@ -1,15 +1,7 @@
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState } from "react";
 import { View } from "react-native";
-import {
-  ActionButton,
-  ChipRow,
-  EmptyPlaceholder,
-  QueryBoundary,
-  SelectChip,
-  TileGrid,
-} from "@shared/components";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { ActionButton, ChipRow, EmptyPlaceholder, QueryBoundary, RefreshablePage, SelectChip, TileGrid } from "@shared/components";
 import { formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";

@@ -1,15 +1,5 @@
 import { View } from "react-native";
-import {
-  Card,
-  QueryBoundary,
-  RowCard,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-  Typography,
-} from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { Card, CardSkeleton, QueryBoundary, RefreshablePage, RowCard, Screen, ScreenHeader, SectionHeader, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { colors } from "@shared/theme/tokens";
 import { EditButton } from "../components/EditButton";

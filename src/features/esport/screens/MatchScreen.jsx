@@ -4,19 +4,9 @@ import Radio from "lucide-react-native/icons/radio";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import {
-  ActionSheet,
-  IconButton,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  SegmentTabs,
-} from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { ActionSheet, CardSkeleton, IconButton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
 import { joinDetails } from "@shared/format";
-import { useDisclosure } from "@shared/hooks";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { useDisclosure, useRouteTabs } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
 import { EditButton } from "../components/EditButton";

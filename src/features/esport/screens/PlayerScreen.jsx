@@ -1,18 +1,6 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { View } from "react-native";
-import {
-  Card,
-  ListRow,
-  QueryBoundary,
-  RowCard,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-  Typography,
-  UserIdentity,
-} from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { Card, CardSkeleton, ListRow, QueryBoundary, RefreshablePage, RowCard, Screen, ScreenHeader, SectionHeader, Typography, UserIdentity } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { EditButton } from "../components/EditButton";

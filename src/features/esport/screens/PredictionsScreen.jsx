@@ -1,7 +1,7 @@
 import Target from "lucide-react-native/icons/target";
 import { View } from "react-native";
 import { Screen, ScreenHeader, SegmentTabs, SignInPlaceholder } from "@shared/components";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { LeaderboardTab } from "../components/LeaderboardTab";

@@ -1,10 +1,8 @@
 import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
-import { IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { CardSkeleton, IconButton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { FormDots } from "../components/Charts";
 import { EditButton } from "../components/EditButton";

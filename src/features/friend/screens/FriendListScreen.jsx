@@ -11,7 +11,7 @@ import {
   SignInPlaceholder,
 } from "@shared/components";
 import { joinDetails } from "@shared/format";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { OwnFriendList } from "../components/OwnFriendList";

@@ -13,7 +13,7 @@ import {
 } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { refreshGalleries } from "../hooks/useGalleryMutations";
 import { useDemoList, useMemoryCounts } from "../hooks/useGalleryQueries";
 import { MEMORY_PHOTOS, VIDEOS } from "../services/galleryResources";

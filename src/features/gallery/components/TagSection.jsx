@@ -17,7 +17,7 @@ import {
 } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useDeleteResourceRow, useResourceList } from "@shared/query/resource";
+import { useDeleteResourceRow, useResourceList } from "@shared/query";
 import { useCurrentUser, useIsModerator } from "@shared/session";
 import { useConfirmTag, useRemoveWrongTag } from "../hooks/useGalleryMutations";
 import { USER_TAGS } from "../services/galleryResources";

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { useCurrentUser } from "@shared/session";
 import { buildMemoryCountsKey, PICTURE_OF_DAY_KEY } from "../services/galleryQueryKeys";
 import { fetchMemoryCounts, fetchPictureOfDay } from "../services/galleryRequests";

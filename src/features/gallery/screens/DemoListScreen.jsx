@@ -11,7 +11,7 @@ import {
   ScreenHeader,
   SearchField,
 } from "@shared/components";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { DEFAULT_DEMO_ORDER, DemoRow, DemoTableHeader } from "../components/DemoTable";

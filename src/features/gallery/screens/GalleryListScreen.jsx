@@ -1,7 +1,7 @@
 import Images from "lucide-react-native/icons/images";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { StaffListScreen } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { GalleryCard } from "../components/GalleryCard";
 import { PictureOfDayCard } from "../components/PictureOfDayCard";
 import { refreshGalleries } from "../hooks/useGalleryMutations";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Screen, ScreenHeader } from "@shared/components";
 import { formatCount, joinDetails } from "@shared/format";
 import { MarkupBody } from "@shared/markup";
-import { useResourceList, useResourceRow } from "@shared/query/resource";
+import { useResourceList, useResourceRow } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { buildAddPhotosAction, GalleryMenu } from "../components/GalleryMenu";
 import { PhotoGrid } from "../components/PhotoGrid";

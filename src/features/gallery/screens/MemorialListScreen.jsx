@@ -1,8 +1,7 @@
 import Flame from "lucide-react-native/icons/flame";
-import { PressableArea, Typography } from "@shared/components";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { PressableArea, StaffListScreen, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { Portrait } from "../components/Portrait";
 import { GALLERIES } from "../services/galleryResources";
 

@@ -3,7 +3,7 @@ import { CommentList } from "@features/comment";
 import { QueryBoundary, Screen, ScreenHeader, SectionHeader, Typography } from "@shared/components";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
-import { useResourceList, useResourceRow } from "@shared/query/resource";
+import { useResourceList, useResourceRow } from "@shared/query";
 import { GalleryMenu } from "../components/GalleryMenu";
 import { PageSkeleton } from "../components/PageSkeleton";
 import { PhotoStrip } from "../components/PhotoStrip";

@@ -2,7 +2,7 @@ import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { ActionButton, ChipGroup, Screen, ScreenHeader, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useResourceList } from "@shared/query/resource";
+import { useResourceList } from "@shared/query";
 import { PhotoGrid } from "../components/PhotoGrid";
 import { MEMORY_PHOTOS } from "../services/galleryResources";
 import { YEAR_FILTER_OPTIONS } from "../services/years";

@@ -19,7 +19,7 @@ import { useDisclosure } from "@shared/hooks";
 import { ImageViewer } from "@shared/images";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
-import { useResourceRow } from "@shared/query/resource";
+import { useResourceRow } from "@shared/query";
 import { PageSkeleton } from "../components/PageSkeleton";
 import { describePhoto } from "../components/PhotoTile";
 import { TagSection } from "../components/TagSection";

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { RemoteImage } from "@shared/components";
 import { showToast } from "@shared/feedback";
 import { FormDateTimeField, FormScreen, useSchemaForm } from "@shared/forms";
-import { useResourceRow } from "@shared/query/resource";
+import { useResourceRow } from "@shared/query";
 import { ArtworkCaption } from "../components/ArtworkCaption";
 import { useSchedulePicture } from "../hooks/useGalleryMutations";
 import { PHOTOS } from "../services/galleryResources";

@@ -1,20 +1,12 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import {
-  confirmAction,
-  IconButton,
-  PressableArea,
-  RemoteImage,
-  StatusBadge,
-  Typography,
-} from "@shared/components";
-import { StaffListScreen } from "@shared/components/StaffListScreen";
+import { confirmAction, IconButton, PressableArea, RemoteImage, StaffListScreen, StatusBadge, Typography } from "@shared/components";
 import { showToast } from "@shared/feedback";
 import { formatDate } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useDeleteResourceRow, useResourceList } from "@shared/query/resource";
+import { useDeleteResourceRow, useResourceList } from "@shared/query";
 import { usePictureOfDay } from "../hooks/useGalleryQueries";
 import { PICTURE_SCHEDULE } from "../services/galleryResources";
 

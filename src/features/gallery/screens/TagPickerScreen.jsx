@@ -12,7 +12,7 @@ import {
   SignInPlaceholder,
   UserIdentity,
 } from "@shared/components";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { useCurrentUser } from "@shared/session";
 import { useCreateTag } from "../hooks/useGalleryMutations";
 import { useTagCandidates } from "../hooks/useGalleryQueries";

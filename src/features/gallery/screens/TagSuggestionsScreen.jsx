@@ -16,7 +16,7 @@ import {
   Typography,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useDeleteResourceRow } from "@shared/query/resource";
+import { useDeleteResourceRow } from "@shared/query";
 import { useCurrentUser } from "@shared/session";
 import { useConfirmTag } from "../hooks/useGalleryMutations";
 import { useTagSuggestions } from "../hooks/useGalleryQueries";

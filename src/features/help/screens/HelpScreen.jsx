@@ -1,21 +1,7 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import Mail from "lucide-react-native/icons/mail";
 import { ScrollView, View } from "react-native";
-import {
-  ActionButton,
-  Card,
-  Glow,
-  IconButton,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-  Skeleton,
-  SkeletonBlock,
-  Typography,
-  useRefreshControl,
-} from "@shared/components";
-import { HeaderAddButton } from "@shared/components/HeaderAddButton";
+import { ActionButton, Card, Glow, HeaderAddButton, IconButton, QueryBoundary, Screen, ScreenHeader, SectionHeader, Skeleton, SkeletonBlock, Typography, useRefreshControl } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { glowColors } from "@shared/theme/tokens";

@@ -8,7 +8,6 @@ import {
   buildPostGamesKey,
   buildPostKey,
   buildPostListKey,
-  buildUserResultsKey,
   LATE_LEAVES_KEY,
   LOBBY_LISTS_KEY,
 } from "../services/lobbyQueryKeys";
@@ -19,7 +18,6 @@ import {
   fetchPost,
   fetchPostGames,
   fetchPostPage,
-  fetchUserResultPage,
 } from "../services/lobbyRequests";
 
 export function useLobbyList(filter) {
@@ -37,13 +35,6 @@ export function useLobby(lobbyId) {
     if (id === lobbyId) restartQueries(queryKey);
   });
   return useQuery({ queryKey, queryFn: () => fetchLobby(lobbyId), ...LIVE_QUERY_OPTIONS });
-}
-
-export function useUserLobbyResults(userId) {
-  return usePaginatedQuery({
-    queryKey: buildUserResultsKey(userId),
-    fetchPage: (after) => fetchUserResultPage(userId, after),
-  });
 }
 
 export function useLateLeaveList() {

@@ -1,8 +1,7 @@
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import Plus from "lucide-react-native/icons/plus";
 import { ActionButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
-import { useIsLargeText } from "@shared/hooks";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { LobbyList } from "../components/LobbyList";

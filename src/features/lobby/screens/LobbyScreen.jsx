@@ -1,6 +1,4 @@
-import { QueryBoundary, Screen, ScreenHeader, TileGrid } from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { RefreshablePage } from "@shared/components/RefreshablePage";
+import { CardSkeleton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, TileGrid } from "@shared/components";
 import { useNow } from "@shared/hooks";
 import { LobbyFooter } from "../components/LobbyFooter";
 import { LobbyHero } from "../components/LobbyHero";

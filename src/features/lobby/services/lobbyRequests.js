@@ -40,11 +40,6 @@ export function setLobbyResult(lobbyId, score) {
   return sendJson("PUT", `/lobbies/${lobbyId}/result`, score);
 }
 
-/** @returns {Promise<Api.LobbyResultPage>} */
-export function fetchUserResultPage(userId, after) {
-  return fetchJson(`/users/${userId}/lobby-results`, { after });
-}
-
 /** @returns {Promise<Api.LobbyLateLeavePage>} */
 export function fetchLateLeavePage(after) {
   return fetchJson("/lobby-late-leaves", { after });

@@ -1,7 +1,6 @@
 import Tag from "lucide-react-native/icons/tag";
 import { View } from "react-native";
-import { Card, Typography } from "@shared/components";
-import { CoverImage } from "@shared/components/CoverImage";
+import { Card, CoverImage, Typography } from "@shared/components";
 import { isClientError } from "@shared/http";
 import { openScreen } from "@shared/navigation";
 import { useAd } from "../hooks/useAdQueries";

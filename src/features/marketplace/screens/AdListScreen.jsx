@@ -1,13 +1,6 @@
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
-import {
-  ChipGroup,
-  ListDetailLayout,
-  Screen,
-  ScreenHeader,
-  useDetailSelection,
-} from "@shared/components";
-import { HeaderAddButton } from "@shared/components/HeaderAddButton";
+import { ChipGroup, HeaderAddButton, ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { AdGrid } from "../components/AdGrid";

@@ -1,6 +1,5 @@
 import Search from "lucide-react-native/icons/search";
-import { PaginatedList, QueryBoundary } from "@shared/components";
-import { SearchSnippet } from "@shared/components/SearchSnippet";
+import { PaginatedList, QueryBoundary, SearchSnippet } from "@shared/components";
 import { useMessageSearch } from "../hooks/useMessageQueries";
 import { ConversationRow } from "./ConversationRow";
 

@@ -11,7 +11,7 @@ import {
   SignInPlaceholder,
   useDetailSelection,
 } from "@shared/components";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { ConversationList } from "../components/ConversationList";

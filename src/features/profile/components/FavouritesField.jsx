@@ -15,7 +15,7 @@ import {
   SegmentTabs,
   Typography,
 } from "@shared/components";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useSearchQuery } from "@shared/hooks";
 import { formatRequestError } from "@shared/http";
 import { useFavouriteOptions } from "../hooks/useProfileQueries";
 import { FAVOURITE_KINDS, getFavouriteKey, sortByKind } from "../services/detailKinds";

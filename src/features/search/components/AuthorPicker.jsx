@@ -10,8 +10,7 @@ import {
   ScreenHeader,
   SearchField,
 } from "@shared/components";
-import { useAndroidBack } from "@shared/hooks";
-import { useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { useAndroidBack, useSearchQuery } from "@shared/hooks";
 import { ResultList } from "./ResultList";
 
 /** Replaces the search screen while the user looks for the author to filter by. */

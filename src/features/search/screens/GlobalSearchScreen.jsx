@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { Screen, ScreenHeader, SearchField, SegmentTabs } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
-import { parseSearchQuery, useSearchQuery } from "@shared/hooks/useSearchQuery";
+import { parseSearchQuery, useDisclosure, useSearchQuery } from "@shared/hooks";
 import { AuthorPicker } from "../components/AuthorPicker";
 import { FilterBar } from "../components/FilterBar";
 import { RecentSearchList } from "../components/RecentSearchList";

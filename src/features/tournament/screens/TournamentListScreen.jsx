@@ -10,7 +10,7 @@ import {
   ScreenHeader,
   SegmentTabs,
 } from "@shared/components";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { useTournamentList } from "../hooks/useTournamentQueries";

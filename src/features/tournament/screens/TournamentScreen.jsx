@@ -1,9 +1,8 @@
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { TournamentSummary } from "@features/esport";
-import { IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
-import { CardSkeleton } from "@shared/components/CardSkeleton";
-import { useRouteTabs } from "@shared/hooks/useRouteTabs";
+import { CardSkeleton, IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { useRouteTabs } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { BracketTab } from "../components/BracketTab";
 import { EntriesTab } from "../components/EntriesTab";
