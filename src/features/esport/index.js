@@ -35,7 +35,6 @@ export { formatScore, summarizeMatch } from "./services/matchText";
 export {
   BRACKET_FORMAT_LABELS,
   buildBestOfOptions,
-  buildOptions,
   ROLE_LABELS,
   TOURNAMENT_STATUS_LABELS,
 } from "./services/options";

@@ -1,2 +1,3 @@
 export { CompactTopicRow } from "./components/CompactTopicRow";
+export { useSections } from "./hooks/useForumQueries";
 export { forumRoutes } from "./routes";

@@ -1,13 +1,7 @@
 import { useState } from "react";
-import {
-  buildOptions,
-  buildResultInput,
-  buildResultValues,
-  imageSchema,
-  MatchResultFields,
-  resultSchema,
-} from "@features/esport";
+import { buildResultInput, buildResultValues, imageSchema, MatchResultFields, resultSchema } from "@features/esport";
 import { FormImageField, FormQueryBoundary, FormScreen, useSchemaForm } from "@shared/forms";
+import { buildOptions } from "@shared/options";
 import { useClanFormSubmit } from "../hooks/useClanMutations";
 import { useChallenge } from "../hooks/useClanQueries";
 import { reportResult, settleResult } from "../services/challengeRequests";

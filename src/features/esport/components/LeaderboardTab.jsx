@@ -10,9 +10,9 @@ import {
 } from "@shared/components";
 import { formatCount, formatNumber, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
+import { buildOptions } from "@shared/options";
 import { requireSession, useCurrentUser } from "@shared/session";
 import { useLeaderboard, useOwnLeaderboardEntry } from "../hooks/usePredictions";
-import { buildOptions } from "../services/options";
 
 const SCOPE_OPTIONS = buildOptions({ month: "This month", all: "All time", friends: "Friends" });
 const MAX_GOLD_RANK = 3;

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { FormSelectField } from "@shared/forms";
-import { buildOptions } from "../services/options";
+import { buildOptions } from "@shared/options";
 import { MapScoreFields } from "./MapScoreFields";
 
 /** The fields of resultSchema. */

@@ -2,9 +2,10 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
 import { EmptyPlaceholder, RowCard, SectionHeader, SelectChip } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
+import { buildOptions } from "@shared/options";
 import { useIsModerator } from "@shared/session";
 import { useSetMemberRole } from "../hooks/useEsportMutations";
-import { buildOptions, ROLE_LABELS } from "../services/options";
+import { ROLE_LABELS } from "../services/options";
 import { LineupTimeline } from "./LineupTimeline";
 import { PlayerRow } from "./RecordRows";
 

@@ -1,7 +1,7 @@
+import { buildOptions } from "@shared/options";
 import { MatchResultFields } from "../components/MatchResultFields";
 import { RecordEditor } from "../components/RecordEditor";
 import { buildResultInput, buildResultValues, resultSchema } from "../services/formValues";
-import { buildOptions } from "../services/options";
 
 const STATUS_OPTIONS = buildOptions({
   scheduled: "Scheduled",

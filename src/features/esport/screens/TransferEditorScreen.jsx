@@ -5,11 +5,12 @@ import { useFormContext } from "react-hook-form";
 import { z } from "zod";
 import { ActionButton, confirmAction } from "@shared/components";
 import { FormDateTimeField, FormSelectField } from "@shared/forms";
+import { buildOptions } from "@shared/options";
 import { FormRecordField } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
 import { useDeleteTransfer } from "../hooks/useEsportMutations";
 import { buildRecordSchema, optionalRecordSchema } from "../services/formValues";
-import { buildOptions, ROLE_LABELS } from "../services/options";
+import { ROLE_LABELS } from "../services/options";
 
 const TRANSFER_TYPE = {
   noun: "transfer",

@@ -20,7 +20,3 @@ export const BRACKET_FORMAT_LABELS = {
 export function buildBestOfOptions(mapCounts) {
   return mapCounts.map((value) => ({ value, label: `Best of ${value}` }));
 }
-
-export function buildOptions(labelsByValue) {
-  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
-}

@@ -1,6 +1,4 @@
-import Plus from "lucide-react-native/icons/plus";
-import { ActionButton, IconButton } from "@shared/components";
-import { useIsLargeText, useIsTablet } from "@shared/hooks";
+import { HeaderAddButton } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { requireSession } from "@shared/session";
 
@@ -12,16 +10,5 @@ export function openTopicComposer(sectionId) {
 }
 
 export function NewTopicButton({ sectionId }) {
-  const isLargeText = useIsLargeText();
-  const isTablet = useIsTablet();
-  const buttonProps = {
-    icon: Plus,
-    label: "New topic",
-    onPress: () => openTopicComposer(sectionId),
-  };
-  return isLargeText || isTablet ? (
-    <IconButton surface="accent" tone="onAccent" {...buttonProps} />
-  ) : (
-    <ActionButton isCompact variant="confirm" className="mr-2" {...buttonProps} />
-  );
+  return <HeaderAddButton label="New topic" onPress={() => openTopicComposer(sectionId)} />;
 }

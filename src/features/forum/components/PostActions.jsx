@@ -25,15 +25,12 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
   const reactionCount = post.reactions.reduce((sum, { count }) => sum + count, 0);
 
   async function confirmDeletion() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: "Delete this post?",
         message: "Its text and images are removed for everyone.",
         confirmLabel: "Delete",
-      })
-    ) {
-      deletePost(post);
-    }
+      });
+    if (isConfirmed) deletePost(post);
   }
 
   const actions = [

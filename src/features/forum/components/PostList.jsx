@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
-import { PageLoadIndicator, QueryBoundary, useRefreshControl } from "@shared/components";
+import { QueryBoundary, renderPageIndicator, useRefreshControl } from "@shared/components";
 import { useReadTracking } from "../hooks/useReadTracking";
 import { useThreadPosts } from "../hooks/useThreadPosts";
 import { invalidateTopic } from "../services/forumCache";
@@ -31,14 +31,6 @@ export function PostList({ topic, startPostNumber, ...listProps }) {
 function findStartIndex(posts, startPostNumber) {
   const index = posts.findIndex((post) => post.postNumber >= startPostNumber);
   return index < 0 ? Math.max(0, posts.length - 1) : index;
-}
-
-function renderPageIndicator(page) {
-  return (
-    page && (
-      <PageLoadIndicator isError={page.isError} isPaused={page.isPaused} onRetry={page.refetch} />
-    )
-  );
 }
 
 function LoadedPostList({

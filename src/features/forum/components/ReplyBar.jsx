@@ -1,15 +1,7 @@
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Lock from "lucide-react-native/icons/lock";
 import { Keyboard, View } from "react-native";
-import {
-  ActionButton,
-  FieldError,
-  IconButton,
-  ListRow,
-  PlainTextInput,
-  Typography,
-} from "@shared/components";
+import { ActionButton, FieldError, IconButton, ListRow, SendField, Typography } from "@shared/components";
 import { useDraft } from "@shared/drafts";
 import { formatCount } from "@shared/format";
 import { formatRequestError } from "@shared/http";
@@ -55,32 +47,14 @@ function ReplyField({ target }) {
           {formatCount(images.length, "image")} attached
         </Typography>
       )}
-      <View className="flex-row items-end gap-1.5 pl-1.5 pr-3">
+      <SendField label="Your reply" placeholder="Write a reply…" sendLabel="Send reply" className="pl-1.5 pr-3" value={body} isSendDisabled={isPending || body === ""} onChangeText={changeBody} onSend={() => sendDraft({ body, images }, { onSuccess: () => Keyboard.dismiss() })}>
         <IconButton
           icon={ImagePlus}
           label="Add images, smileys or formatting"
           tone="textSecondary"
           onPress={() => openScreen("Composer", target)}
         />
-        <PlainTextInput
-          multiline
-          aria-label="Your reply"
-          placeholder="Write a reply…"
-          className="max-h-32 min-h-11 flex-1 rounded-[22px] bg-controlBackground px-4 py-[11px]"
-          rows={body === "" ? 1 : undefined}
-          value={body}
-          onChangeText={changeBody}
-        />
-        <IconButton
-          isWrite
-          icon={ArrowUp}
-          label="Send reply"
-          surface="accent"
-          tone="onAccent"
-          disabled={isPending || body === ""}
-          onPress={() => sendDraft({ body, images }, { onSuccess: () => Keyboard.dismiss() })}
-        />
-      </View>
+</SendField>
     </View>
   );
 }

@@ -18,16 +18,13 @@ export function TopicFilterBar({ sectionId, filter, onChange }) {
 
   async function confirmMarkAllRead() {
     const message = `Every topic in ${sectionId ? "this section" : "the forum"} will open at its last post.`;
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: "Mark all read?",
         message,
         confirmLabel: "Mark read",
         isDestructive: false,
-      })
-    ) {
-      markAllRead();
-    }
+      });
+    if (isConfirmed) markAllRead();
   }
 
   return (

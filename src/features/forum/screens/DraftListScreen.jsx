@@ -41,15 +41,12 @@ export function DraftListScreen() {
 
 function DraftCard({ draft }) {
   async function confirmDeletion() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: "Delete this draft?",
         message: "It can’t be brought back.",
         confirmLabel: "Delete",
-      })
-    ) {
-      deleteDraft(draft.id);
-    }
+      });
+    if (isConfirmed) deleteDraft(draft.id);
   }
 
   return (

@@ -48,15 +48,12 @@ function SectionRow({ section }) {
   const { icon, title: groupTitle } = SECTION_KINDS[section.kind];
 
   async function confirmDeletion() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: `Delete ${section.title}?`,
         message: "Only a section without topics can be deleted.",
         confirmLabel: "Delete",
-      })
-    ) {
-      deleteSection(section.id);
-    }
+      });
+    if (isConfirmed) deleteSection(section.id);
   }
 
   return (

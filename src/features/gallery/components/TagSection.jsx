@@ -110,15 +110,12 @@ function TagMenu({ tag, isOwnTag, ...sheetProps }) {
   const { mutate: removeWrongTag } = useRemoveWrongTag();
 
   async function confirmRemoval() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: "Remove this tag?",
         message: `Nobody will be able to tag ${tag.user.username} here again.`,
         confirmLabel: "Remove",
-      })
-    ) {
-      removeWrongTag(tag.id);
-    }
+      });
+    if (isConfirmed) removeWrongTag(tag.id);
   }
 
   const removeAction =

@@ -48,15 +48,12 @@ function ScheduleRow({ picture: { date, photo, galleryTitle }, isCurrent }) {
   const layout = useIsLargeText() ? "gap-1" : "flex-row items-center gap-3";
 
   async function confirmRemoval() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: `Clear ${formatDate(date)}?`,
         message: "The photo stays in its album.",
         confirmLabel: "Clear day",
-      })
-    ) {
-      unschedulePicture(date);
-    }
+      });
+    if (isConfirmed) unschedulePicture(date);
   }
 
   return (

@@ -1,9 +1,7 @@
 import { z } from "zod";
+import { buildYearOptions } from "@shared/options";
 
-export const MEMORY_YEAR_OPTIONS = [2002, 2003, 2004, 2005].map((year) => ({
-  value: year,
-  label: String(year),
-}));
+export const MEMORY_YEAR_OPTIONS = buildYearOptions([2002, 2003, 2004, 2005]);
 export const YEAR_FILTER_OPTIONS = [{ value: undefined, label: "All" }, ...MEMORY_YEAR_OPTIONS];
 
 export const typedYearSchema = z

@@ -62,15 +62,12 @@ function FaqActions({ faq }) {
   const { mutate: deleteFaq, isPending } = useDeleteFaq();
 
   async function confirmDeletion() {
-    if (
-      await confirmAction({
+    const isConfirmed = await confirmAction({
         title: "Delete this question?",
         message: faq.title,
         confirmLabel: "Delete",
-      })
-    ) {
-      deleteFaq(faq.id);
-    }
+      });
+    if (isConfirmed) deleteFaq(faq.id);
   }
 
   return (

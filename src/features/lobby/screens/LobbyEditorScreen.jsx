@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { buildOptions, MapNameField } from "@features/esport";
+import { MapNameField } from "@features/esport";
 import {
   FormDateTimeField,
   FormQueryBoundary,
@@ -8,6 +8,7 @@ import {
   FormTextField,
   useSchemaForm,
 } from "@shared/forms";
+import { buildOptions } from "@shared/options";
 import { useLobbyFormSubmit } from "../hooks/useLobbyMutations";
 import { useLobby } from "../hooks/useLobbyQueries";
 import { saveLobby } from "../services/lobbyRequests";

@@ -1,9 +1,8 @@
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { AdAttachment } from "@features/marketplace";
-import { IconButton, PlainTextInput } from "@shared/components";
+import { IconButton, SendField } from "@shared/components";
 import { saveDraft, useDraft } from "@shared/drafts";
 import { AttachmentStrip, useImageAttachments } from "@shared/images";
 import { useSendMessage } from "../hooks/useSendMessage";
@@ -44,7 +43,7 @@ export function MessageComposer({ userId, canSend = true, onSend }) {
           <AttachmentStrip attachments={attachments} />
         </View>
       )}
-      <View className="flex-row items-end gap-1.5 pl-1.5 pr-3">
+      <SendField label="Your message" placeholder="Message…" sendLabel="Send message" className="pl-1.5 pr-3" value={body} isSendDisabled={!canSend || isEmpty || attachments.hasPendingUploads} onChangeText={(newBody) => saveDraft(draftKey, { body: newBody })} onSend={sendDraft}>
         <IconButton
           isWrite
           icon={ImagePlus}
@@ -53,25 +52,7 @@ export function MessageComposer({ userId, canSend = true, onSend }) {
           disabled={hasAttachment}
           onPress={attachments.pickImages}
         />
-        <PlainTextInput
-          multiline
-          aria-label="Your message"
-          placeholder="Message…"
-          className="max-h-32 min-h-11 flex-1 rounded-[22px] bg-controlBackground px-4 py-[11px]"
-          rows={body === "" ? 1 : undefined}
-          value={body}
-          onChangeText={(newBody) => saveDraft(draftKey, { body: newBody })}
-        />
-        <IconButton
-          isWrite
-          icon={ArrowUp}
-          label="Send message"
-          surface="accent"
-          tone="onAccent"
-          disabled={!canSend || isEmpty || attachments.hasPendingUploads}
-          onPress={sendDraft}
-        />
-      </View>
+</SendField>
     </View>
   );
 }

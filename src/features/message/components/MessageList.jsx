@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useMemo, useState } from "react";
 import { ScrollView } from "react-native";
-import { EmptyPlaceholder, PageLoadIndicator, QueryBoundary } from "@shared/components";
+import { EmptyPlaceholder, QueryBoundary, renderPageIndicator } from "@shared/components";
 import { useConversationMessages } from "../hooks/useConversationMessages";
 import { useMessageReadTracking } from "../hooks/useMessageReadTracking";
 import { usePendingMessages } from "../hooks/usePendingMessages";
@@ -29,8 +29,6 @@ export function MessageList(props) {
   );
 }
 
-const renderPageIndicator = (page) =>
-  page ? <PageLoadIndicator {...page} onRetry={page.refetch} /> : null;
 
 function LoadedMessageList({ listRef, conversation, targetMessage, messages, pages, onOpenMenu }) {
   const { user } = conversation;

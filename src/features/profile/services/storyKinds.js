@@ -7,16 +7,10 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import Trophy from "lucide-react-native/icons/trophy";
+import { ROLE_LABELS } from "@features/esport";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 /** @import * as Api from "@shared/http/schema" */
-
-const TEAM_ROLE_LABELS = {
-  captain: "Captain",
-  player: "Player",
-  substitute: "Substitute",
-  coach: "Coach",
-};
 
 const PLACING_LABELS = { 1: "Champion", 2: "Runner-up", 3: "Third place" };
 
@@ -46,7 +40,7 @@ const EVENT_DESCRIBERS = {
   team_joined: ({ name, detail, refId }) => ({
     icon: Shield,
     title: `Joined ${name}`,
-    detail: TEAM_ROLE_LABELS[detail],
+    detail: ROLE_LABELS[detail],
     onPress: () => openScreen("Team", { teamId: refId }),
   }),
   team_left: ({ name, refId }) => ({

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { Chip, ChipRow, OptionSheet } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
+import { buildYearOptions } from "@shared/options";
 import { useSectionOptions } from "../hooks/useSearchQueries";
 
 const FIRST_YEAR = 2002;
@@ -13,7 +14,7 @@ function listYearOptions() {
     { length: currentYear - FIRST_YEAR + 1 },
     (_, index) => currentYear - index,
   );
-  return years.map((year) => ({ value: year, label: String(year) }));
+  return buildYearOptions(years);
 }
 
 export function FilterBar({ filters, hasSections, onChange, onPickAuthor }) {

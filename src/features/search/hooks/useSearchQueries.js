@@ -1,7 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
+import { useSections } from "@features/forum";
 import { usePaginatedQuery } from "@shared/query";
-import { buildResultListKey, SECTION_OPTIONS_KEY } from "../services/searchQueryKeys";
-import { fetchResultPage, fetchSearchableSections } from "../services/searchRequests";
+import { buildResultListKey } from "../services/searchQueryKeys";
+import { fetchResultPage } from "../services/searchRequests";
 
 /** A change of criteria cancels the request in progress, because fetchPage uses its signal. */
 export function useSearchResults(criteria) {
@@ -14,6 +14,6 @@ export function useSearchResults(criteria) {
 
 /** @returns {{ value: string, label: string }[]} Empty until the sections are loaded. */
 export function useSectionOptions() {
-  const { data } = useQuery({ queryKey: SECTION_OPTIONS_KEY, queryFn: fetchSearchableSections });
-  return data?.items.map(({ id, title }) => ({ value: id, label: title })) ?? [];
+  const { data: sections } = useSections();
+  return sections?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
 }

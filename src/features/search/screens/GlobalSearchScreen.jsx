@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { Screen, ScreenHeader, SearchField, SegmentTabs } from "@shared/components";
 import { parseSearchQuery, useDisclosure, useSearchQuery } from "@shared/hooks";
+import { buildDefinitionOptions } from "@shared/options";
 import { AuthorPicker } from "../components/AuthorPicker";
 import { FilterBar } from "../components/FilterBar";
 import { RecentSearchList } from "../components/RecentSearchList";
@@ -9,7 +10,7 @@ import { ResultList } from "../components/ResultList";
 import { useRecentSearches } from "../hooks/useRecentSearches";
 import { buildFilterParams, SEARCH_TYPES } from "../services/searchTypes";
 
-const TYPE_OPTIONS = Object.entries(SEARCH_TYPES).map(([value, { label }]) => ({ value, label }));
+const TYPE_OPTIONS = buildDefinitionOptions(SEARCH_TYPES);
 
 export function GlobalSearchScreen() {
   const [searchText, setSearchText] = useState("");

@@ -8,7 +8,3 @@ import { fetchJson } from "@shared/http";
 export function fetchResultPage(criteria, after, signal) {
   return fetchJson("/search", { ...criteria, after }, { signal });
 }
-
-export function fetchSearchableSections() {
-  return fetchJson("/sections");
-}

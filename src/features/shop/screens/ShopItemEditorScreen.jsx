@@ -11,6 +11,7 @@ import {
   FormTextField,
   useSchemaForm,
 } from "@shared/forms";
+import { buildDefinitionOptions } from "@shared/options";
 import { useCurrentUser } from "@shared/session";
 import { useSaveShopItem } from "../hooks/useShopMutations";
 import { useShopItems } from "../hooks/useShopQueries";
@@ -26,7 +27,7 @@ const itemSchema = z.object({
 });
 
 const NEW_ITEM = { kind: "hat", name: "", price: "", isOnSale: true };
-const KIND_OPTIONS = Object.entries(ITEM_KINDS).map(([value, { label }]) => ({ value, label }));
+const KIND_OPTIONS = buildDefinitionOptions(ITEM_KINDS);
 
 export function ShopItemEditorScreen({ route }) {
   const itemId = route.params?.itemId;

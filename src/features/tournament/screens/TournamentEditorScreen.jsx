@@ -1,10 +1,5 @@
 import { z } from "zod";
-import {
-  buildOptions,
-  imageSchema,
-  RecordEditor,
-  TOURNAMENT_STATUS_LABELS,
-} from "@features/esport";
+import { imageSchema, RecordEditor, TOURNAMENT_STATUS_LABELS } from "@features/esport";
 import {
   buildImageFieldValue,
   FormDateTimeField,
@@ -12,6 +7,7 @@ import {
   FormSelectField,
   FormTextField,
 } from "@shared/forms";
+import { buildOptions } from "@shared/options";
 
 const TOURNAMENT_TYPE = {
   noun: "tournament",

@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
-import { buildOptions, TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
+import { TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
 import {
   IconButton,
   PaginatedList,
@@ -12,6 +12,7 @@ import {
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { buildOptions } from "@shared/options";
 import { useIsModerator } from "@shared/session";
 import { useTournamentList } from "../hooks/useTournamentQueries";
 

@@ -1,13 +1,8 @@
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import {
-  BRACKET_FORMAT_LABELS,
-  buildBestOfOptions,
-  buildIntegerSchema,
-  buildOptions,
-  RecordEditor,
-} from "@features/esport";
+import { BRACKET_FORMAT_LABELS, buildBestOfOptions, buildIntegerSchema, RecordEditor } from "@features/esport";
 import { FormDateTimeField, FormSelectField, FormTextField } from "@shared/forms";
+import { buildOptions } from "@shared/options";
 
 const BEST_OF_OPTIONS = buildBestOfOptions([1, 3, 5]);
 
