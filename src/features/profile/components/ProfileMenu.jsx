@@ -1,6 +1,7 @@
 import Coins from "lucide-react-native/icons/coins";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
+import Gavel from "lucide-react-native/icons/gavel";
 import Medal from "lucide-react-native/icons/medal";
 import Share from "lucide-react-native/icons/share";
 import { useBlockAction } from "@features/friend";
@@ -36,6 +37,13 @@ export function ProfileMenu({ user }) {
       label: "Award points",
       isWrite: true,
       onPress: () => openScreen("PointGrant", userParams),
+    },
+    isModerator && !isOwnProfile && {
+      icon: Gavel,
+      label: "Ban member",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => openScreen("BanEditor", userParams),
     },
     !isOwnProfile && blockAction,
     !isOwnProfile && {

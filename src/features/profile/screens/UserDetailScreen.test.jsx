@@ -120,3 +120,24 @@ test("offers no shared history to a guest", async () => {
   await screen.findByText("Glide Pro 2");
   expect(screen.queryByText("Our history")).not.toBeOnTheScreen();
 });
+
+test("opens the ban form for a moderator", async () => {
+  await renderProfile({ user: buildCurrentUser({ role: "moderator" }) });
+
+  await pressButton("Profile actions");
+  await pressButton("Ban member");
+
+  expect(await waitForNavigation("BanEditor")).toEqual({
+    userId: PROFILE.user.id,
+    username: PROFILE.user.username,
+  });
+});
+
+test("offers no ban to a member", async () => {
+  await renderProfile();
+
+  await pressButton("Profile actions");
+  await screen.findByText("Share profile");
+
+  expect(screen.queryByText("Ban member")).not.toBeOnTheScreen();
+});
