@@ -1,16 +1,16 @@
 import { View } from "react-native";
 import { Card, StatusBadge, Typography } from "@shared/components";
-import { openScreen } from "@shared/navigation";
 import { describeCurrentMap, formatEventName, summarizeMatch } from "../services/matchText";
 import { LargeScore, Scoreboard } from "./Scoreboard";
 import { TeamGlows } from "./TeamGlows";
 
-export function LiveMatchCard({ match }) {
+export function LiveMatchCard({ match, isSelected, onOpen }) {
   const { title, roundsA, roundsB } = describeCurrentMap(match);
   return (
     <Card
+      aria-selected={isSelected}
       className="gap-3 px-3.5 pb-5 pt-3.5"
-      onPress={() => openScreen("Match", { matchId: match.id })}
+      onPress={() => onOpen({ matchId: match.id })}
     >
       <TeamGlows match={match} y="50%" radius={220} />
       <View className="flex-row flex-wrap items-center gap-2">

@@ -2,6 +2,7 @@ import Swords from "lucide-react-native/icons/swords";
 import { EmptyPlaceholder, GroupLabel, RowCard } from "@shared/components";
 import { formatDate } from "@shared/format";
 import { colors } from "@shared/theme/tokens";
+import { openMatch } from "../services/matchNavigation";
 import { MatchRow } from "./MatchRow";
 import { ShareBar } from "./ShareBar";
 import { StatisticTiles } from "./StatisticTiles";
@@ -38,7 +39,7 @@ export function MatchHistoryTab({ match, headToHead }) {
       <GroupLabel title="Earlier meetings" className="-my-2" />
       <RowCard>
         {recentMatches.map((meeting) => (
-          <MatchRow key={meeting.id} match={meeting} caption={formatDate(meeting.startsAt)} />
+          <MatchRow key={meeting.id} match={meeting} caption={formatDate(meeting.startsAt)} onOpen={openMatch} />
         ))}
       </RowCard>
     </>

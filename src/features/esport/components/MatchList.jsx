@@ -6,6 +6,7 @@ import { CardSkeleton, EmptyPlaceholder, Icon, PaginatedList, QueryBoundary, Row
 import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";
+import { openMatch } from "../services/matchNavigation";
 import { formatEventName } from "../services/matchText";
 import { LiveMatchCard } from "./LiveMatchCard";
 import { MatchRow } from "./MatchRow";
@@ -39,7 +40,7 @@ function groupMatches(matches, featuresLiveMatch) {
 }
 
 /** The matches of the API's `path`, kept live. `header` scrolls with them, and stays while they load. */
-export function MatchList({ path, header, emptyState, featuresLiveMatch = false }) {
+export function MatchList({ path, header, emptyState, featuresLiveMatch = false, selectedMatchId, onOpen = openMatch }) {
   const matchesQuery = useMatchList(path);
   const now = useNow(CLOCK_INTERVAL_MS);
   const groups = useMemo(
@@ -53,9 +54,9 @@ export function MatchList({ path, header, emptyState, featuresLiveMatch = false 
       renderItem={({ item }) => (
         <View className="px-4 pb-3">
           {item.isFeatured ? (
-            <LiveMatchCard match={item.matches[0]} />
+            <LiveMatchCard match={item.matches[0]} isSelected={item.id === selectedMatchId} onOpen={onOpen} />
           ) : (
-            <MatchGroupCard matches={item.matches} now={now} />
+            <MatchGroupCard matches={item.matches} now={now} selectedMatchId={selectedMatchId} onOpen={onOpen} />
           )}
         </View>
       )}
@@ -69,7 +70,7 @@ export function MatchList({ path, header, emptyState, featuresLiveMatch = false 
   );
 }
 
-function MatchGroupCard({ matches, now }) {
+function MatchGroupCard({ matches, now, selectedMatchId, onOpen }) {
   const [firstMatch] = matches;
   const isOver = ["finished", "cancelled"].includes(firstMatch.status);
   return (
@@ -87,8 +88,8 @@ function MatchGroupCard({ matches, now }) {
       </View>
       {matches.map((match) => (
         <View key={match.id}>
-          <MatchRow match={match} now={now} />
-          <PickRow match={match} now={now} />
+          <MatchRow match={match} now={now} isSelected={match.id === selectedMatchId} onOpen={onOpen} />
+          <PickRow match={match} now={now} onOpen={onOpen} />
         </View>
       ))}
     </RowCard>

@@ -1,18 +1,18 @@
 import { View } from "react-native";
 import { PressableArea, Typography } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
-import { openScreen } from "@shared/navigation";
 import { summarizeMatch } from "../services/matchText";
 import { TeamCrest } from "./TeamCrest";
 
 /** `caption` replaces the line under the score. `now` is needed for a scheduled match only. */
-export function MatchRow({ match, now, caption }) {
+export function MatchRow({ match, now, caption, isSelected, onOpen }) {
   const isLargeText = useIsLargeText();
   const summary = summarizeMatch(match, now);
   return (
     <PressableArea
-      className={`min-h-14 items-center gap-1 px-3 py-2 ${isLargeText ? "" : "flex-row"}`}
-      onPress={() => openScreen("Match", { matchId: match.id })}
+      aria-selected={isSelected}
+      className={`min-h-14 items-center gap-1 px-3 py-2 ${isLargeText ? "" : "flex-row"} ${isSelected ? "bg-selectedRow" : "bg-transparent"}`}
+      onPress={() => onOpen({ matchId: match.id })}
     >
       <TeamName
         team={match.teamA}

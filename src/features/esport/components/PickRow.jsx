@@ -1,11 +1,10 @@
 import { View } from "react-native";
 import { PressableArea, StatusBadge, Typography } from "@shared/components";
-import { openScreen } from "@shared/navigation";
 import { formatAward, isPickOpen } from "../services/matchText";
 import { PickForm } from "./PickForm";
 
 /** What a list shows of the user's pick, under a MatchRow. */
-export function PickRow({ match, now }) {
+export function PickRow({ match, now, onOpen }) {
   const prediction = match.ownPrediction;
   const isOpen = isPickOpen(match, now);
   if (isOpen && match.bestOf > 1) {
@@ -19,7 +18,7 @@ export function PickRow({ match, now }) {
   return (
     <Container
       className={`flex-row flex-wrap content-center items-center justify-center gap-x-2 px-3 ${isOpen ? "-mt-2 min-h-11" : "pb-2.5"}`}
-      onPress={isOpen ? () => openScreen("Match", { matchId: match.id }) : undefined}
+      onPress={isOpen ? () => onOpen({ matchId: match.id }) : undefined}
     >
       {prediction && (
         <Typography

@@ -2,13 +2,14 @@ import MapIcon from "lucide-react-native/icons/map";
 import Radio from "lucide-react-native/icons/radio";
 import Swords from "lucide-react-native/icons/swords";
 import Target from "lucide-react-native/icons/target";
-import { ActionButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { ActionButton, IconButton, ListDetailLayout, Screen, ScreenHeader, SegmentTabs, useDetailSelection } from "@shared/components";
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { PlayersTab, TeamsTab, TournamentsTab, TransfersTab } from "../components/DirectoryTabs";
 import { EditButton } from "../components/EditButton";
 import { MatchList } from "../components/MatchList";
+import { MatchView } from "../components/MatchView";
 import { RankingsTab } from "../components/RankingsTab";
 
 const TABS = [
@@ -21,13 +22,25 @@ const TABS = [
   { value: "tournaments", label: "Tournaments", Content: TournamentsTab },
 ];
 
+const NO_SELECTION_STATE = {
+  icon: Swords,
+  title: "Pick a match",
+  message: "Matches from Live and Results open here.",
+};
+
 export function EsportHubScreen() {
   const { selectedTab, tabProps } = useRouteTabs(TABS);
+  const { selectedParams, openDetail } = useDetailSelection("Match");
   return (
-    <Screen glow="violet" header={<HubHeader />}>
-      <SegmentTabs {...tabProps} />
-      <selectedTab.Content />
-    </Screen>
+    <ListDetailLayout
+      emptyState={NO_SELECTION_STATE}
+      detail={selectedParams && <MatchView key={selectedParams.matchId} {...selectedParams} />}
+    >
+      <Screen glow="violet" header={<HubHeader />}>
+        <SegmentTabs {...tabProps} />
+        <selectedTab.Content selectedMatchId={selectedParams?.matchId} onOpen={openDetail} />
+      </Screen>
+    </ListDetailLayout>
   );
 }
 
@@ -48,9 +61,10 @@ function HubHeader() {
   );
 }
 
-function LiveTab() {
+function LiveTab(selectionProps) {
   return (
     <MatchList
+      {...selectionProps}
       featuresLiveMatch
       path="/matches"
       emptyState={{
@@ -62,9 +76,10 @@ function LiveTab() {
   );
 }
 
-function ResultsTab() {
+function ResultsTab(selectionProps) {
   return (
     <MatchList
+      {...selectionProps}
       path="/match-results"
       emptyState={{
         icon: Swords,

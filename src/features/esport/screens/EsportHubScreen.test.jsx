@@ -1,6 +1,7 @@
+import { Dimensions } from "react-native";
 import { screen } from "@testing-library/react-native";
-import { buildPage, fakeServer, fakeSocket, pressButton, pressControl, renderScreen } from "@test";
-import { buildMatch, buildMatchMap, buildTeam } from "@test/builders/esport";
+import { buildPage, fakeServer, fakeSocket, pressButton, pressControl, renderScreen, waitForNavigation } from "@test";
+import { buildMatch, buildMatchDetail, buildMatchMap, buildTeam } from "@test/builders/esport";
 import { EsportHubScreen } from "./EsportHubScreen";
 
 test("updates a live match from its event", async () => {
@@ -57,4 +58,33 @@ test("shows the ranking of the selected region", async () => {
   await pressControl("radio", "North");
 
   expect(await screen.findByText("North leader")).toBeOnTheScreen();
+});
+
+async function pressLiveMatch() {
+  const match = buildMatch();
+  fakeServer.setResponse("GET /matches", buildPage([match]));
+  fakeServer.setResponse(`GET /matches/${match.id}`, buildMatchDetail(match));
+  fakeServer.setResponse(`GET /matches/${match.id}/prediction-split`, { countA: 3, countB: 1, drawCount: 0 });
+  await renderScreen(EsportHubScreen);
+  await pressButton(/Northpack/);
+  return match;
+}
+
+test("opens a match as a screen on a phone", async () => {
+  const match = await pressLiveMatch();
+
+  expect(await waitForNavigation("Match")).toEqual({ matchId: match.id });
+});
+
+describe("on a tablet", () => {
+  const phoneWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1180, height: 820 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  test("opens a match beside the list", async () => {
+    await pressLiveMatch();
+
+    expect(await screen.findByRole("tab", { name: "Lineups" })).toBeOnTheScreen();
+    expect(screen.getByRole("tab", { name: "Rankings" })).toBeOnTheScreen();
+  });
 });
