@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { HeaderAddButton, ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
+import {
+  HeaderAddButton,
+  ListDetailLayout,
+  Screen,
+  ScreenHeader,
+  useDetailSelection,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { ArticleFilterBar } from "../components/ArticleFilterBar";

@@ -1,7 +1,15 @@
 import Copy from "lucide-react-native/icons/copy";
 import Server from "lucide-react-native/icons/server";
 import { View } from "react-native";
-import { Card, Icon, PressableArea, ProgressBar, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import {
+  Card,
+  Icon,
+  PressableArea,
+  ProgressBar,
+  RemoteImage,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { copyText } from "@shared/feedback";
 import { formatDateTime, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";

@@ -1,6 +1,16 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import { View } from "react-native";
-import { ActionButton, Card, Glow, GradientFill, LogoMark, PressableArea, SectionHeader, StaffListScreen, Typography } from "@shared/components";
+import {
+  ActionButton,
+  Card,
+  Glow,
+  GradientFill,
+  LogoMark,
+  PressableArea,
+  SectionHeader,
+  StaffListScreen,
+  Typography,
+} from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useResourceList } from "@shared/query";

@@ -1,5 +1,13 @@
 import { ScrollView, View } from "react-native";
-import { ListRow, ProgressBar, QueryBoundary, RowCard, Screen, ScreenHeader, Typography } from "@shared/components";
+import {
+  ListRow,
+  ProgressBar,
+  QueryBoundary,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from "@shared/components";
 import { ResourceMenu } from "@shared/forms";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";

@@ -2,7 +2,14 @@ import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Package from "lucide-react-native/icons/package";
 import { View } from "react-native";
-import { Card, Icon, IconButton, PressableArea, StaffListScreen, Typography } from "@shared/components";
+import {
+  Card,
+  Icon,
+  IconButton,
+  PressableArea,
+  StaffListScreen,
+  Typography,
+} from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { formatByteCount } from "@shared/formatByteCount";
 import { useIsLargeText } from "@shared/hooks";

@@ -1,6 +1,14 @@
 import { View } from "react-native";
 import { Scoreboard } from "@features/esport";
-import { Card, CardSkeleton, EmptyPlaceholder, PaginatedList, QueryBoundary, StatusBadge, Typography } from "@shared/components";
+import {
+  Card,
+  CardSkeleton,
+  EmptyPlaceholder,
+  PaginatedList,
+  QueryBoundary,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { formatDay } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { formatHeadline, STATUS_BADGES } from "../services/challengeText";

@@ -4,7 +4,15 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { formatMembershipDates, PlayerRow, ROLE_LABELS } from "@features/esport";
-import { ActionButton, EmptyPlaceholder, IconButton, RefreshablePage, RowCard, SectionHeader, UserIdentity } from "@shared/components";
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  IconButton,
+  RefreshablePage,
+  RowCard,
+  SectionHeader,
+  UserIdentity,
+} from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";

@@ -1,7 +1,15 @@
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import { MapScoreCard, TeamGlows } from "@features/esport";
-import { Card, CardSkeleton, QueryBoundary, Screen, ScreenHeader, SectionHeader, Typography } from "@shared/components";
+import {
+  Card,
+  CardSkeleton,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
 import { ImageGrid } from "@shared/images";
 import { ChallengeActions } from "../components/ChallengeActions";
 import { ChallengeScoreboard } from "../components/ChallengeList";

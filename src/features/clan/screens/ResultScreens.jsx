@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { buildResultInput, buildResultValues, imageSchema, MatchResultFields, resultSchema } from "@features/esport";
+import {
+  buildResultInput,
+  buildResultValues,
+  imageSchema,
+  MatchResultFields,
+  resultSchema,
+} from "@features/esport";
 import { FormImageField, FormQueryBoundary, FormScreen, useSchemaForm } from "@shared/forms";
 import { buildOptions } from "@shared/options";
 import { useClanFormSubmit } from "../hooks/useClanMutations";

@@ -20,7 +20,15 @@ export function CommentBar({ target, onSent }) {
   return (
     <View className="gap-1 px-4 py-2">
       <FieldError message={error && formatRequestError(error)} />
-      <SendField label="Your comment" placeholder="Write a comment…" sendLabel="Send comment" value={body} isSendDisabled={isPending || body === ""} onChangeText={changeBody} onSend={sendDraft} />
+      <SendField
+        label="Your comment"
+        placeholder="Write a comment…"
+        sendLabel="Send comment"
+        value={body}
+        isSendDisabled={isPending || body === ""}
+        onChangeText={changeBody}
+        onSend={sendDraft}
+      />
     </View>
   );
 }

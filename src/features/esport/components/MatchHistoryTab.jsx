@@ -39,7 +39,12 @@ export function MatchHistoryTab({ match, headToHead }) {
       <GroupLabel title="Earlier meetings" className="-my-2" />
       <RowCard>
         {recentMatches.map((meeting) => (
-          <MatchRow key={meeting.id} match={meeting} caption={formatDate(meeting.startsAt)} onOpen={openMatch} />
+          <MatchRow
+            key={meeting.id}
+            match={meeting}
+            caption={formatDate(meeting.startsAt)}
+            onOpen={openMatch}
+          />
         ))}
       </RowCard>
     </>

@@ -2,7 +2,15 @@ import Shield from "lucide-react-native/icons/shield";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { CardSkeleton, EmptyPlaceholder, Icon, PaginatedList, QueryBoundary, RowCard, Typography } from "@shared/components";
+import {
+  CardSkeleton,
+  EmptyPlaceholder,
+  Icon,
+  PaginatedList,
+  QueryBoundary,
+  RowCard,
+  Typography,
+} from "@shared/components";
 import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";
@@ -40,7 +48,14 @@ function groupMatches(matches, featuresLiveMatch) {
 }
 
 /** The matches of the API's `path`, kept live. `header` scrolls with them, and stays while they load. */
-export function MatchList({ path, header, emptyState, featuresLiveMatch = false, selectedMatchId, onOpen = openMatch }) {
+export function MatchList({
+  path,
+  header,
+  emptyState,
+  featuresLiveMatch = false,
+  selectedMatchId,
+  onOpen = openMatch,
+}) {
   const matchesQuery = useMatchList(path);
   const now = useNow(CLOCK_INTERVAL_MS);
   const groups = useMemo(
@@ -54,9 +69,18 @@ export function MatchList({ path, header, emptyState, featuresLiveMatch = false,
       renderItem={({ item }) => (
         <View className="px-4 pb-3">
           {item.isFeatured ? (
-            <LiveMatchCard match={item.matches[0]} isSelected={item.id === selectedMatchId} onOpen={onOpen} />
+            <LiveMatchCard
+              match={item.matches[0]}
+              isSelected={item.id === selectedMatchId}
+              onOpen={onOpen}
+            />
           ) : (
-            <MatchGroupCard matches={item.matches} now={now} selectedMatchId={selectedMatchId} onOpen={onOpen} />
+            <MatchGroupCard
+              matches={item.matches}
+              now={now}
+              selectedMatchId={selectedMatchId}
+              onOpen={onOpen}
+            />
           )}
         </View>
       )}
@@ -88,7 +112,12 @@ function MatchGroupCard({ matches, now, selectedMatchId, onOpen }) {
       </View>
       {matches.map((match) => (
         <View key={match.id}>
-          <MatchRow match={match} now={now} isSelected={match.id === selectedMatchId} onOpen={onOpen} />
+          <MatchRow
+            match={match}
+            now={now}
+            isSelected={match.id === selectedMatchId}
+            onOpen={onOpen}
+          />
           <PickRow match={match} now={now} onOpen={onOpen} />
         </View>
       ))}

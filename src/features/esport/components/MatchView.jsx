@@ -5,7 +5,16 @@ import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import { ActionSheet, CardSkeleton, IconButton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import {
+  ActionSheet,
+  CardSkeleton,
+  IconButton,
+  QueryBoundary,
+  RefreshablePage,
+  Screen,
+  ScreenHeader,
+  SegmentTabs,
+} from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";

@@ -1,7 +1,15 @@
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState } from "react";
 import { View } from "react-native";
-import { ActionButton, ChipRow, EmptyPlaceholder, QueryBoundary, RefreshablePage, SelectChip, TileGrid } from "@shared/components";
+import {
+  ActionButton,
+  ChipRow,
+  EmptyPlaceholder,
+  QueryBoundary,
+  RefreshablePage,
+  SelectChip,
+  TileGrid,
+} from "@shared/components";
 import { formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";

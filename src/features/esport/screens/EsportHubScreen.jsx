@@ -2,7 +2,15 @@ import MapIcon from "lucide-react-native/icons/map";
 import Radio from "lucide-react-native/icons/radio";
 import Swords from "lucide-react-native/icons/swords";
 import Target from "lucide-react-native/icons/target";
-import { ActionButton, IconButton, ListDetailLayout, Screen, ScreenHeader, SegmentTabs, useDetailSelection } from "@shared/components";
+import {
+  ActionButton,
+  IconButton,
+  ListDetailLayout,
+  Screen,
+  ScreenHeader,
+  SegmentTabs,
+  useDetailSelection,
+} from "@shared/components";
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";

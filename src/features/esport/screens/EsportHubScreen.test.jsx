@@ -1,6 +1,14 @@
 import { Dimensions } from "react-native";
 import { screen } from "@testing-library/react-native";
-import { buildPage, fakeServer, fakeSocket, pressButton, pressControl, renderScreen, waitForNavigation } from "@test";
+import {
+  buildPage,
+  fakeServer,
+  fakeSocket,
+  pressButton,
+  pressControl,
+  renderScreen,
+  waitForNavigation,
+} from "@test";
 import { buildMatch, buildMatchDetail, buildMatchMap, buildTeam } from "@test/builders/esport";
 import { EsportHubScreen } from "./EsportHubScreen";
 
@@ -64,7 +72,11 @@ async function pressLiveMatch() {
   const match = buildMatch();
   fakeServer.setResponse("GET /matches", buildPage([match]));
   fakeServer.setResponse(`GET /matches/${match.id}`, buildMatchDetail(match));
-  fakeServer.setResponse(`GET /matches/${match.id}/prediction-split`, { countA: 3, countB: 1, drawCount: 0 });
+  fakeServer.setResponse(`GET /matches/${match.id}/prediction-split`, {
+    countA: 3,
+    countB: 1,
+    drawCount: 0,
+  });
   await renderScreen(EsportHubScreen);
   await pressButton(/Northpack/);
   return match;

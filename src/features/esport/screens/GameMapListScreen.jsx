@@ -1,6 +1,14 @@
 import MapIcon from "lucide-react-native/icons/map";
 import Plus from "lucide-react-native/icons/plus";
-import { Card, CardSkeleton, PaginatedList, QueryBoundary, Screen, ScreenHeader, Typography } from "@shared/components";
+import {
+  Card,
+  CardSkeleton,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { EditButton } from "../components/EditButton";
 import { MapArtwork } from "../components/MapArtwork";

@@ -1,5 +1,15 @@
 import { View } from "react-native";
-import { Card, CardSkeleton, QueryBoundary, RefreshablePage, RowCard, Screen, ScreenHeader, SectionHeader, Typography } from "@shared/components";
+import {
+  Card,
+  CardSkeleton,
+  QueryBoundary,
+  RefreshablePage,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { colors } from "@shared/theme/tokens";
 import { EditButton } from "../components/EditButton";

@@ -2,7 +2,20 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Radio from "lucide-react-native/icons/radio";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { View } from "react-native";
-import { ActionButton, Card, CardSkeleton, confirmAction, EmptyPlaceholder, Glow, QueryBoundary, RefreshablePage, Screen, ScreenHeader, TileGrid, Typography } from "@shared/components";
+import {
+  ActionButton,
+  Card,
+  CardSkeleton,
+  confirmAction,
+  EmptyPlaceholder,
+  Glow,
+  QueryBoundary,
+  RefreshablePage,
+  Screen,
+  ScreenHeader,
+  TileGrid,
+  Typography,
+} from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { MapScoreCard } from "../components/MapScoreCard";

@@ -1,6 +1,18 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { View } from "react-native";
-import { Card, CardSkeleton, ListRow, QueryBoundary, RefreshablePage, RowCard, Screen, ScreenHeader, SectionHeader, Typography, UserIdentity } from "@shared/components";
+import {
+  Card,
+  CardSkeleton,
+  ListRow,
+  QueryBoundary,
+  RefreshablePage,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Typography,
+  UserIdentity,
+} from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { EditButton } from "../components/EditButton";

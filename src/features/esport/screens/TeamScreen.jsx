@@ -1,7 +1,15 @@
 import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
-import { CardSkeleton, IconButton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import {
+  CardSkeleton,
+  IconButton,
+  QueryBoundary,
+  RefreshablePage,
+  Screen,
+  ScreenHeader,
+  SegmentTabs,
+} from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { FormDots } from "../components/Charts";

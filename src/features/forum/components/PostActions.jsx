@@ -26,10 +26,10 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-        title: "Delete this post?",
-        message: "Its text and images are removed for everyone.",
-        confirmLabel: "Delete",
-      });
+      title: "Delete this post?",
+      message: "Its text and images are removed for everyone.",
+      confirmLabel: "Delete",
+    });
     if (isConfirmed) deletePost(post);
   }
 

@@ -1,7 +1,14 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Lock from "lucide-react-native/icons/lock";
 import { Keyboard, View } from "react-native";
-import { ActionButton, FieldError, IconButton, ListRow, SendField, Typography } from "@shared/components";
+import {
+  ActionButton,
+  FieldError,
+  IconButton,
+  ListRow,
+  SendField,
+  Typography,
+} from "@shared/components";
 import { useDraft } from "@shared/drafts";
 import { formatCount } from "@shared/format";
 import { formatRequestError } from "@shared/http";
@@ -47,14 +54,23 @@ function ReplyField({ target }) {
           {formatCount(images.length, "image")} attached
         </Typography>
       )}
-      <SendField label="Your reply" placeholder="Write a reply…" sendLabel="Send reply" className="pl-1.5 pr-3" value={body} isSendDisabled={isPending || body === ""} onChangeText={changeBody} onSend={() => sendDraft({ body, images }, { onSuccess: () => Keyboard.dismiss() })}>
+      <SendField
+        label="Your reply"
+        placeholder="Write a reply…"
+        sendLabel="Send reply"
+        className="pl-1.5 pr-3"
+        value={body}
+        isSendDisabled={isPending || body === ""}
+        onChangeText={changeBody}
+        onSend={() => sendDraft({ body, images }, { onSuccess: () => Keyboard.dismiss() })}
+      >
         <IconButton
           icon={ImagePlus}
           label="Add images, smileys or formatting"
           tone="textSecondary"
           onPress={() => openScreen("Composer", target)}
         />
-</SendField>
+      </SendField>
     </View>
   );
 }

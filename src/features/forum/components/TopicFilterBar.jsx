@@ -19,11 +19,11 @@ export function TopicFilterBar({ sectionId, filter, onChange }) {
   async function confirmMarkAllRead() {
     const message = `Every topic in ${sectionId ? "this section" : "the forum"} will open at its last post.`;
     const isConfirmed = await confirmAction({
-        title: "Mark all read?",
-        message,
-        confirmLabel: "Mark read",
-        isDestructive: false,
-      });
+      title: "Mark all read?",
+      message,
+      confirmLabel: "Mark read",
+      isDestructive: false,
+    });
     if (isConfirmed) markAllRead();
   }
 

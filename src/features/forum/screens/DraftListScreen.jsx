@@ -42,10 +42,10 @@ export function DraftListScreen() {
 function DraftCard({ draft }) {
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-        title: "Delete this draft?",
-        message: "It can’t be brought back.",
-        confirmLabel: "Delete",
-      });
+      title: "Delete this draft?",
+      message: "It can’t be brought back.",
+      confirmLabel: "Delete",
+    });
     if (isConfirmed) deleteDraft(draft.id);
   }
 

@@ -49,10 +49,10 @@ function SectionRow({ section }) {
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-        title: `Delete ${section.title}?`,
-        message: "Only a section without topics can be deleted.",
-        confirmLabel: "Delete",
-      });
+      title: `Delete ${section.title}?`,
+      message: "Only a section without topics can be deleted.",
+      confirmLabel: "Delete",
+    });
     if (isConfirmed) deleteSection(section.id);
   }
 

@@ -111,10 +111,10 @@ function TagMenu({ tag, isOwnTag, ...sheetProps }) {
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
-        title: "Remove this tag?",
-        message: `Nobody will be able to tag ${tag.user.username} here again.`,
-        confirmLabel: "Remove",
-      });
+      title: "Remove this tag?",
+      message: `Nobody will be able to tag ${tag.user.username} here again.`,
+      confirmLabel: "Remove",
+    });
     if (isConfirmed) removeWrongTag(tag.id);
   }
 

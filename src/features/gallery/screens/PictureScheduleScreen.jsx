@@ -1,7 +1,15 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import { confirmAction, IconButton, PressableArea, RemoteImage, StaffListScreen, StatusBadge, Typography } from "@shared/components";
+import {
+  confirmAction,
+  IconButton,
+  PressableArea,
+  RemoteImage,
+  StaffListScreen,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { showToast } from "@shared/feedback";
 import { formatDate } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
@@ -49,10 +57,10 @@ function ScheduleRow({ picture: { date, photo, galleryTitle }, isCurrent }) {
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
-        title: `Clear ${formatDate(date)}?`,
-        message: "The photo stays in its album.",
-        confirmLabel: "Clear day",
-      });
+      title: `Clear ${formatDate(date)}?`,
+      message: "The photo stays in its album.",
+      confirmLabel: "Clear day",
+    });
     if (isConfirmed) unschedulePicture(date);
   }
 

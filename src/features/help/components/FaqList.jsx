@@ -63,10 +63,10 @@ function FaqActions({ faq }) {
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-        title: "Delete this question?",
-        message: faq.title,
-        confirmLabel: "Delete",
-      });
+      title: "Delete this question?",
+      message: faq.title,
+      confirmLabel: "Delete",
+    });
     if (isConfirmed) deleteFaq(faq.id);
   }
 

@@ -1,7 +1,21 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import Mail from "lucide-react-native/icons/mail";
 import { ScrollView, View } from "react-native";
-import { ActionButton, Card, Glow, HeaderAddButton, IconButton, QueryBoundary, Screen, ScreenHeader, SectionHeader, Skeleton, SkeletonBlock, Typography, useRefreshControl } from "@shared/components";
+import {
+  ActionButton,
+  Card,
+  Glow,
+  HeaderAddButton,
+  IconButton,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  Typography,
+  useRefreshControl,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { glowColors } from "@shared/theme/tokens";

@@ -1,4 +1,11 @@
-import { CardSkeleton, QueryBoundary, RefreshablePage, Screen, ScreenHeader, TileGrid } from "@shared/components";
+import {
+  CardSkeleton,
+  QueryBoundary,
+  RefreshablePage,
+  Screen,
+  ScreenHeader,
+  TileGrid,
+} from "@shared/components";
 import { useNow } from "@shared/hooks";
 import { LobbyFooter } from "../components/LobbyFooter";
 import { LobbyHero } from "../components/LobbyHero";

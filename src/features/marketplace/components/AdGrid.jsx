@@ -1,6 +1,15 @@
 import Tag from "lucide-react-native/icons/tag";
 import { View } from "react-native";
-import { Card, CoverImage, PaginatedList, QueryBoundary, Skeleton, SkeletonBlock, TileGrid, Typography } from "@shared/components";
+import {
+  Card,
+  CoverImage,
+  PaginatedList,
+  QueryBoundary,
+  Skeleton,
+  SkeletonBlock,
+  TileGrid,
+  Typography,
+} from "@shared/components";
 import { formatAge, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { useAdList } from "../hooks/useAdQueries";

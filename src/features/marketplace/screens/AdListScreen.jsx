@@ -1,6 +1,13 @@
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
-import { ChipGroup, HeaderAddButton, ListDetailLayout, Screen, ScreenHeader, useDetailSelection } from "@shared/components";
+import {
+  ChipGroup,
+  HeaderAddButton,
+  ListDetailLayout,
+  Screen,
+  ScreenHeader,
+  useDetailSelection,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { AdGrid } from "../components/AdGrid";

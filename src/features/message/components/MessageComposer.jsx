@@ -43,7 +43,16 @@ export function MessageComposer({ userId, canSend = true, onSend }) {
           <AttachmentStrip attachments={attachments} />
         </View>
       )}
-      <SendField label="Your message" placeholder="Message…" sendLabel="Send message" className="pl-1.5 pr-3" value={body} isSendDisabled={!canSend || isEmpty || attachments.hasPendingUploads} onChangeText={(newBody) => saveDraft(draftKey, { body: newBody })} onSend={sendDraft}>
+      <SendField
+        label="Your message"
+        placeholder="Message…"
+        sendLabel="Send message"
+        className="pl-1.5 pr-3"
+        value={body}
+        isSendDisabled={!canSend || isEmpty || attachments.hasPendingUploads}
+        onChangeText={(newBody) => saveDraft(draftKey, { body: newBody })}
+        onSend={sendDraft}
+      >
         <IconButton
           isWrite
           icon={ImagePlus}
@@ -52,7 +61,7 @@ export function MessageComposer({ userId, canSend = true, onSend }) {
           disabled={hasAttachment}
           onPress={attachments.pickImages}
         />
-</SendField>
+      </SendField>
     </View>
   );
 }

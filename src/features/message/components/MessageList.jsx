@@ -29,7 +29,6 @@ export function MessageList(props) {
   );
 }
 
-
 function LoadedMessageList({ listRef, conversation, targetMessage, messages, pages, onOpenMenu }) {
   const { user } = conversation;
   // The unread divider stays where it was on opening while the read position advances.

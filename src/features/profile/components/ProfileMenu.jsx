@@ -38,13 +38,14 @@ export function ProfileMenu({ user }) {
       isWrite: true,
       onPress: () => openScreen("PointGrant", userParams),
     },
-    isModerator && !isOwnProfile && {
-      icon: Gavel,
-      label: "Ban member",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("BanEditor", userParams),
-    },
+    isModerator &&
+      !isOwnProfile && {
+        icon: Gavel,
+        label: "Ban member",
+        tone: "danger",
+        isWrite: true,
+        onPress: () => openScreen("BanEditor", userParams),
+      },
     !isOwnProfile && blockAction,
     !isOwnProfile && {
       icon: Flag,

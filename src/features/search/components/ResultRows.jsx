@@ -2,7 +2,14 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Tag from "lucide-react-native/icons/tag";
 import { Text, View } from "react-native";
 import { AdPrice } from "@features/marketplace";
-import { CoverImage, PressableArea, SearchSnippet, TeamBadge, Typography, UserAvatar } from "@shared/components";
+import {
+  CoverImage,
+  PressableArea,
+  SearchSnippet,
+  TeamBadge,
+  Typography,
+  UserAvatar,
+} from "@shared/components";
 import { formatAge, formatCount, formatMonth, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 

@@ -2,7 +2,14 @@ import Network from "lucide-react-native/icons/network";
 import { useState } from "react";
 import { View } from "react-native";
 import { invalidateEsportQueries } from "@features/esport";
-import { ChipGroup, EmptyPlaceholder, QueryBoundary, RefreshablePage, SelectChip, Typography } from "@shared/components";
+import {
+  ChipGroup,
+  EmptyPlaceholder,
+  QueryBoundary,
+  RefreshablePage,
+  SelectChip,
+  Typography,
+} from "@shared/components";
 import { useBracket } from "../hooks/useTournamentQueries";
 import { buildBracketPages, findCurrentPage } from "../services/bracketPages";
 import { BracketRounds } from "./BracketRounds";

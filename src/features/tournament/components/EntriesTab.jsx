@@ -2,7 +2,14 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { invalidateEsportQueries, TeamRow } from "@features/esport";
-import { EmptyPlaceholder, IconButton, QueryBoundary, RefreshablePage, RowCard, StatusBadge } from "@shared/components";
+import {
+  EmptyPlaceholder,
+  IconButton,
+  QueryBoundary,
+  RefreshablePage,
+  RowCard,
+  StatusBadge,
+} from "@shared/components";
 import { useRequestAction } from "@shared/hooks/useRequestAction";
 import { useIsModerator } from "@shared/session";
 import { useTournamentEntries } from "../hooks/useTournamentQueries";

@@ -3,7 +3,13 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import { MatchList, RatioRow, StatisticTiles } from "@features/esport";
-import { EmptyPlaceholder, QueryBoundary, RefreshablePage, RowCard, SectionHeader } from "@shared/components";
+import {
+  EmptyPlaceholder,
+  QueryBoundary,
+  RefreshablePage,
+  RowCard,
+  SectionHeader,
+} from "@shared/components";
 import { formatCount } from "@shared/format";
 import { useTournamentStatistics } from "../hooks/useTournamentQueries";
 import { StandingsTable } from "./StandingsTable";

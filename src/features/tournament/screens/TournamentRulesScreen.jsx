@@ -1,6 +1,11 @@
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { BRACKET_FORMAT_LABELS, buildBestOfOptions, buildIntegerSchema, RecordEditor } from "@features/esport";
+import {
+  BRACKET_FORMAT_LABELS,
+  buildBestOfOptions,
+  buildIntegerSchema,
+  RecordEditor,
+} from "@features/esport";
 import { FormDateTimeField, FormSelectField, FormTextField } from "@shared/forms";
 import { buildOptions } from "@shared/options";
 

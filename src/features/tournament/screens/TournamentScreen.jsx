@@ -1,7 +1,14 @@
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { TournamentSummary } from "@features/esport";
-import { CardSkeleton, IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import {
+  CardSkeleton,
+  IconButton,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SegmentTabs,
+} from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { BracketTab } from "../components/BracketTab";
