@@ -48,7 +48,7 @@ export function GameServerScreen({ navigation, route }) {
 /** @param {{ gameServer: Api.GameServer }} props */
 function GameServerContent({ gameServer }) {
   const { title, description, address, status, mapArtworkUrl, checkedAt } = gameServer;
-  const facts = [
+  const detailRows = [
     { label: "Game", detail: gameServer.game },
     { label: "Map", detail: gameServer.mapName },
     {
@@ -56,7 +56,7 @@ function GameServerContent({ gameServer }) {
       detail: status === "online" && `${gameServer.playerCount} of ${gameServer.maxPlayerCount}`,
     },
     { label: "Checked", detail: checkedAt ? formatDateTime(checkedAt) : "Not yet" },
-  ].filter((fact) => fact.detail);
+  ].filter((row) => row.detail);
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
       {Boolean(mapArtworkUrl) && (
@@ -81,8 +81,8 @@ function GameServerContent({ gameServer }) {
           trailing={<Icon icon={Copy} size={16} tone="textAccent" />}
           onPress={() => copyText(address)}
         />
-        {facts.map((fact) => (
-          <ListRow key={fact.label} detailTone="textSecondary" {...fact} />
+        {detailRows.map((row) => (
+          <ListRow key={row.label} detailTone="textSecondary" {...row} />
         ))}
       </RowCard>
       <ActionButton

@@ -5,8 +5,8 @@ const MAX_QUERY_COUNT = 10;
 
 export function useRecentSearches() {
   const userId = useCurrentUser()?.id ?? null;
-  const stored = useRecentSearchStore();
-  const queries = stored.userId === userId ? stored.queries : [];
+  const storedSearches = useRecentSearchStore();
+  const queries = storedSearches.userId === userId ? storedSearches.queries : [];
 
   const setQueries = (newQueries) => useRecentSearchStore.setState({ userId, queries: newQueries });
   const listOthers = (query) =>
