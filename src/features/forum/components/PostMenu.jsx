@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { BlurView } from "expo-blur";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -14,7 +15,7 @@ import { ReactionMenu } from "./ReactionMenu";
 export function PostMenu({ topic, post, onQuotePart, onClose }) {
   const insets = useSafeAreaInsets();
   const toggleReaction = useSetReaction(post);
-  useAndroidBack(true, onClose);
+  useAndroidBack(useIsFocused(), onClose);
 
   function selectReaction(kind) {
     onClose();

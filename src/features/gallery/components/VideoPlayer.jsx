@@ -4,12 +4,13 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { useCallback } from "react";
 import { View } from "react-native";
 import { ActionButton, Typography } from "@shared/components";
+import { buildMediaSource } from "@shared/http";
 
 const VIDEO_STYLE = { position: "absolute", width: "100%", height: "100%" };
 
 /** Fills its parent and plays at once, with the platform's controls. It calls `onClose`, which must be stable, when its screen loses focus. */
 export function VideoPlayer({ video, onClose }) {
-  const player = useVideoPlayer(video.file.url, (newPlayer) => newPlayer.play());
+  const player = useVideoPlayer(buildMediaSource(video.file.url), (newPlayer) => newPlayer.play());
   const { status } = useEvent(player, "statusChange", { status: player.status });
   useFocusEffect(useCallback(() => () => onClose(video.id), [onClose, video.id]));
 
