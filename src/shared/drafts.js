@@ -62,6 +62,12 @@ export function deleteDraft(draftKey) {
   updateOwnDrafts(({ [draftKey]: deletedDraft, ...otherDrafts }) => otherDrafts);
 }
 
+export function deleteUserDrafts(userId) {
+  useDraftStore.setState(({ draftsByUserId: { [userId]: deletedDrafts, ...otherDrafts } }) => ({
+    draftsByUserId: otherDrafts,
+  }));
+}
+
 /** @returns {Draft | undefined} */
 export function getDraft(draftKey) {
   return useDraftStore.getState().draftsByUserId[getCurrentUser()?.id]?.[draftKey];

@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { deleteDraft, useDrafts } from "@shared/drafts";
+import { deleteRecentSearches } from "@features/search";
+import { deleteUserDrafts } from "@shared/drafts";
 import { showToast } from "@shared/feedback";
 import { queryClient } from "@shared/query";
 import { useServices } from "@shared/services";
-import { endSession } from "@shared/session";
+import { endSession, getCurrentUser } from "@shared/session";
 import { OWN_EMAIL_KEY, SESSIONS_KEY } from "../services/accountQueryKeys";
 import {
   changePassword,
@@ -56,14 +57,16 @@ export function useExportAccount() {
   });
 }
 
-/** Also removes the user's drafts from this device, which signing out would keep. */
+/** Also removes the user's drafts and searches from this device, which signing out would keep. */
 export function useDeleteAccount() {
   const { tokenStorage } = useServices();
-  const drafts = useDrafts();
   return useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => {
-      Object.keys(drafts).forEach(deleteDraft);
+    // The revoked socket can end the session before the response arrives.
+    onMutate: () => ({ userId: getCurrentUser().id }),
+    onSuccess: (response, input, { userId }) => {
+      deleteUserDrafts(userId);
+      deleteRecentSearches(userId);
       return endSession(tokenStorage);
     },
     meta: INLINE_ERROR_META,

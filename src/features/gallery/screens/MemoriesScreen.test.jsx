@@ -18,7 +18,9 @@ test("plays a video in place of its poster", async () => {
 
   await pressButton("Play The lost tape");
 
-  expect((await screen.findByLabelText("The lost tape")).props.player.source).toBe(VIDEO.file.url);
+  expect((await screen.findByLabelText("The lost tape")).props.player.source.uri).toBe(
+    VIDEO.file.url,
+  );
 });
 
 test("a second press on a column reverses the server's order", async () => {

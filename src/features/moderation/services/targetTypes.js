@@ -17,6 +17,7 @@ const TARGET_TYPES = {
   match: { noun: "match", routeName: "Match", paramName: "matchId" },
   tournament: { noun: "tournament", routeName: "Tournament", paramName: "tournamentId" },
   photo: { noun: "photo", routeName: "Photo", paramName: "photoId" },
+  demo: { noun: "demo", routeName: "Demo", paramName: "demoId" },
   gallery: { noun: "memorial", routeName: "Memorial", paramName: "galleryId" },
 };
 

@@ -10,3 +10,9 @@ export const useRecentSearchStore = create(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+export function deleteRecentSearches(userId) {
+  if (useRecentSearchStore.getState().userId === userId) {
+    useRecentSearchStore.setState({ userId: null, queries: [] });
+  }
+}
