@@ -13,13 +13,11 @@ const path = require("node:path");
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
 
 /** @type {(Scene & { featureName: string })[]} */
-const scenes = fs
-  .readdirSync(SCENE_DIRECTORY)
-  .flatMap((fileName) =>
-    require(path.join(SCENE_DIRECTORY, fileName)).map((scene) => ({
-      ...scene,
-      featureName: path.parse(fileName).name,
-    })),
-  );
+const scenes = fs.readdirSync(SCENE_DIRECTORY).flatMap((fileName) =>
+  require(path.join(SCENE_DIRECTORY, fileName)).map((scene) => ({
+    ...scene,
+    featureName: path.parse(fileName).name,
+  })),
+);
 
 module.exports = { scenes };

@@ -47,14 +47,14 @@ func createThread(t *testing.T, replies ...string) (author *testserver.Client, t
 	return author, topicID
 }
 
-// insertLegacyPosts appends postCount posts of one word, a second apart from the start of year, with IDs as an import assigns them.
-func insertLegacyPosts(t *testing.T, author *testserver.Client, topicID uuid.UUID, year, postCount int, word string) {
+// insertLegacyPosts appends postCount posts of lowercase words, a second apart from the start of year, with IDs as an import assigns them.
+func insertLegacyPosts(t *testing.T, author *testserver.Client, topicID uuid.UUID, year, postCount int, body string) {
 	t.Helper()
 	author.Server.ExecuteSQL(t, `
 		INSERT INTO posts (id, topic_id, post_number, author_id, body, search_vector, created_at)
 		SELECT (lpad(to_hex((extract(epoch FROM posted_at) * 1000)::bigint), 12, '0') || '70008000000000000000')::uuid,
-		       $1, (SELECT max(post_number) FROM posts) + number, $2, $3::text, array_to_tsvector(ARRAY[$3::text]), posted_at
+		       $1, (SELECT max(post_number) FROM posts) + number, $2, $3::text, array_to_tsvector(string_to_array($3::text, ' ')), posted_at
 		FROM generate_series(1, $4::integer) number,
 		     LATERAL (SELECT make_timestamptz($5, 1, 1, 0, 0, 0) + (number - 1) * interval '1 second' AS posted_at) post`,
-		topicID, author.UserID, word, postCount, year)
+		topicID, author.UserID, body, postCount, year)
 }
