@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 import { pressButton, typeText } from "@test";
 import { callApi, createMember, signIn } from "../realServer/client";
@@ -21,16 +22,17 @@ test("a suggested photo joins a profile once its user confirms", async () => {
 });
 
 test("a moderator uploads a demo that a guest then finds", async () => {
+  const opponentName = randomUUID().slice(0, 8);
   await launchApp(await signIn("nadequeen"), "demos");
   await pressButton("New demo");
   await pressButton("Demo file");
   await screen.findByLabelText("Remove file");
-  await typeText("Match", "Kettle vs Toaster");
+  await typeText("Match", `Kettle vs ${opponentName}`);
   await typeText("Year", "2006");
   await pressButton("Save");
-  await screen.findByLabelText("Download Kettle vs Toaster");
+  await screen.findByLabelText(`Download Kettle vs ${opponentName}`);
 
-  const { items } = await callApi(null, "GET", "/demos?q=toaster");
+  const { items } = await callApi(null, "GET", `/demos?q=${opponentName}`);
 
   expect(items).toMatchObject([{ year: 2006, file: { name: "final.dem" } }]);
 });
