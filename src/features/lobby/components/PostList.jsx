@@ -38,14 +38,14 @@ export function PostList({ filter: kind, emptyState }) {
         <PaginatedList
           query={postsQuery}
           emptyState={{ icon: Gamepad2, ...emptyState }}
-          renderItem={({ item }) => <PostCard post={item} />}
+          renderItem={({ item }) => <LobbyPostSummary post={item} />}
         />
       </QueryBoundary>
     </>
   );
 }
 
-function PostCard({ post }) {
+function LobbyPostSummary({ post }) {
   return (
     <Card
       className="mx-4 mb-2.5 gap-1.5 px-3.5 pb-2 pt-3.5"
