@@ -1,26 +1,8 @@
-import { create } from "zustand";
 import { ActionButton } from "./ActionButton";
 import { BottomSheet } from "./BottomSheet";
+import { useConfirmationStore } from "./confirmationStore";
 import { TileGrid } from "./TileGrid";
 import { Typography } from "./Typography";
-
-const useConfirmationStore = create(() => ({ isOpen: false, request: null, requestCount: 0 }));
-
-/**
- * Asks before an action that cannot be undone.
- *
- * @param {{ title: string, message: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} request
- * @returns {Promise<boolean>} Whether the user confirmed.
- */
-export function confirmAction(request) {
-  return new Promise((resolve) => {
-    useConfirmationStore.setState(({ requestCount }) => ({
-      isOpen: true,
-      request: { ...request, resolve },
-      requestCount: requestCount + 1,
-    }));
-  });
-}
 
 /** Shows the requests of confirmAction. The provider tree mounts it once. */
 export function ConfirmationSheet() {

@@ -4,3 +4,4 @@ export { useDeleteResourceRow, useResourceList, useResourceRow } from "./resourc
 export { restartQueries } from "./restartQueries";
 export { useIdempotentMutation } from "./useIdempotentMutation";
 export { useRefetchOnFocus } from "./useRefetchOnFocus";
+export { useRequestAction } from "./useRequestAction";

@@ -1,8 +1,8 @@
 import { invalidateEsportQueries } from "@features/esport";
 import { ActionButton, TileGrid } from "@shared/components";
 import { useNow } from "@shared/hooks";
-import { useRequestAction } from "@shared/hooks/useRequestAction";
 import { openScreen } from "@shared/navigation";
+import { useRequestAction } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { acceptChallenge, cancelChallenge, confirmResult } from "../services/challengeRequests";
 

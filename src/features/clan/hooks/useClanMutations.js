@@ -1,7 +1,6 @@
 import { invalidateEsportQueries } from "@features/esport";
 import { showToast } from "@shared/feedback";
-import { useRequestAction } from "@shared/hooks/useRequestAction";
-import { queryClient, useIdempotentMutation } from "@shared/query";
+import { queryClient, useIdempotentMutation, useRequestAction } from "@shared/query";
 
 /** A roster decides forum access and the label beside a nickname, so it concerns every feature's queries. */
 export function invalidateRosterQueries() {

@@ -1,5 +1,4 @@
-import { useRequestAction } from "@shared/hooks/useRequestAction";
-import { queryClient, useIdempotentMutation } from "@shared/query";
+import { queryClient, useIdempotentMutation, useRequestAction } from "@shared/query";
 import { LOBBY_ROOT_KEY } from "../services/lobbyQueryKeys";
 
 function invalidateLobbyQueries() {

@@ -10,7 +10,7 @@ import {
   RowCard,
   StatusBadge,
 } from "@shared/components";
-import { useRequestAction } from "@shared/hooks/useRequestAction";
+import { useRequestAction } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { useTournamentEntries } from "../hooks/useTournamentQueries";
 import { removeTeam } from "../services/tournamentRequests";

@@ -5,8 +5,8 @@ import { ActionButton, Card, TileGrid, Typography } from "@shared/components";
 import { showToast } from "@shared/feedback";
 import { formatCount, formatDateTime, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
-import { useRequestAction } from "@shared/hooks/useRequestAction";
 import { openScreen } from "@shared/navigation";
+import { useRequestAction } from "@shared/query";
 import { signUpTeam, withdrawTeam } from "../services/tournamentRequests";
 
 const CLOCK_INTERVAL_MS = 10_000;

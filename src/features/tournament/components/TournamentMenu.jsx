@@ -5,8 +5,8 @@ import Play from "lucide-react-native/icons/play";
 import { EditButton, invalidateEsportQueries } from "@features/esport";
 import { ActionSheet } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
-import { useRequestAction } from "@shared/hooks/useRequestAction";
 import { openScreen } from "@shared/navigation";
+import { useRequestAction } from "@shared/query";
 import { startTournament } from "../services/tournamentRequests";
 
 /** The moderators' button and its sheet. */

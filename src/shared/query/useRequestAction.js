@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { confirmAction } from "../components";
+import { confirmAction } from "../components/confirmationStore";
 import { playHaptic } from "../feedback";
 
 /**
