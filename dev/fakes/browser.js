@@ -1,4 +1,5 @@
 import { Dimensions } from "react-native";
+import { maxTextScales, textSizes } from "@shared/theme/tokens";
 
 const TOKEN_KEY = "sessionToken";
 const DEFAULT_FONT_SIZE = 16;
@@ -24,8 +25,22 @@ export function createBrowserSocketClass(token) {
   };
 }
 
-/** Reports the browser's font size as the system text size, which react-native-web fixes at 1. */
+function buildTextScaleRule([sizeName, maxScale]) {
+  const [fontSize, lineHeight] = textSizes[sizeName].map(
+    (size) => `min(${size / DEFAULT_FONT_SIZE}rem, ${size * maxScale}px)`,
+  );
+  return `body .text-${sizeName} { font-size: ${fontSize}; line-height: ${lineHeight}; }`;
+}
+
+/**
+ * Treats the browser's font size as the system text size. react-native-web fixes fontScale at 1
+ * and ignores maxFontSizeMultiplier.
+ */
 export function applyBrowserFontScale() {
   const fontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
   Dimensions.get("window").fontScale = fontSize / DEFAULT_FONT_SIZE;
+
+  const styleElement = document.createElement("style");
+  styleElement.textContent = Object.entries(maxTextScales).map(buildTextScaleRule).join("\n");
+  document.head.append(styleElement);
 }

@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import { createContext, useContext } from "react";
 import { View } from "react-native";
+import { useIsLargeText } from "../hooks";
 import { IconButton } from "./IconButton";
 import { Typography } from "./Typography";
 
@@ -29,17 +30,22 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const isDetailPane = useContext(DetailPaneContext);
   const leadingButton = isDetailPane ? undefined : LEADING_BUTTONS[leading];
+  const maxTitleLineCount = useIsLargeText() ? 3 : 2;
   return (
     <View
       className={`min-h-[52px] flex-row items-center py-1 pr-2 ${leadingButton ? "pl-1.5" : "pl-4"}`}
     >
       {leadingButton && <IconButton {...leadingButton} onPress={navigation.goBack} />}
       <View className="flex-1 pr-2">
-        <Typography role="heading" variant={isCompact ? "title" : "display"} numberOfLines={2}>
+        <Typography
+          role="heading"
+          variant={isCompact ? "headerTitle" : "display"}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="metadata" tone="textSecondary" numberOfLines={2}>
+          <Typography variant="headerSubtitle" tone="textSecondary" numberOfLines={2}>
             {subtitle}
           </Typography>
         )}

@@ -4,7 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useImperativeHandle, useRef, useState } from "react";
 import { Platform, Pressable, TextInput, View } from "react-native";
-import { colors } from "../theme/tokens";
+import { colors, DEFAULT_MAX_TEXT_SCALE } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Typography } from "./Typography";
@@ -29,7 +29,7 @@ export function PlainTextInput({
       ]}
       cursorColor={colors.textAccent}
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={DEFAULT_MAX_TEXT_SCALE}
       placeholderTextColor={colors.textMuted}
       selectionColor={Platform.select({
         android: colors.textSelection,

@@ -1,18 +1,16 @@
 import { Text } from "react-native";
-import { colors, fontFamilies } from "../theme/tokens";
+import { colors, DEFAULT_MAX_TEXT_SCALE, fontFamilies, maxTextScales } from "../theme/tokens";
 
 const VARIANTS = {
-  scoreLarge: {
-    className: "font-condensedHeavy text-scoreLarge",
-    isCondensed: true,
-    maxScale: 1.3,
-  },
-  wordmarkLarge: { className: "font-wordmark text-wordmarkLarge", maxScale: 1 },
-  wordmark: { className: "font-wordmark text-wordmark", maxScale: 1 },
-  display: { className: "font-condensedHeavy text-display", isCondensed: true, maxScale: 1.3 },
+  scoreLarge: { className: "font-condensedHeavy text-scoreLarge", isCondensed: true },
+  wordmarkLarge: { className: "font-wordmark text-wordmarkLarge" },
+  wordmark: { className: "font-wordmark text-wordmark" },
+  display: { className: "font-condensedHeavy text-display", isCondensed: true },
   headline: { className: "font-condensed text-headline", isCondensed: true },
   score: { className: "font-condensed text-score", isCondensed: true },
   title: { className: "font-strong text-title" },
+  headerTitle: { className: "font-strong text-headerTitle" },
+  headerSubtitle: { className: "font-regular text-headerSubtitle" },
   body: { className: "font-regular text-body" },
   bodyBold: { className: "font-strong text-bodyBold" },
   label: { className: "font-strong text-footnote" },
@@ -20,10 +18,9 @@ const VARIANTS = {
   metadata: { className: "font-regular text-metadata" },
   overline: { className: "font-heavy text-overline uppercase tracking-[0.7px]" },
   badge: { className: "font-strong text-overline" },
-  tabLabel: { className: "font-strong text-overline", maxScale: 1.3 },
+  tabLabel: { className: "font-strong text-tabLabel" },
 };
 
-const DEFAULT_MAX_SCALE = 2;
 const TABULAR_FIGURES = { fontVariant: ["tabular-nums"] };
 const NON_LATIN_FONT = { fontFamily: fontFamilies.strong };
 // Greek, Cyrillic and the later alphabets, which Barlow Condensed lacks.
@@ -44,11 +41,7 @@ export function Typography({
   style,
   ...textProps
 }) {
-  const {
-    className: variantClassName,
-    isCondensed,
-    maxScale = DEFAULT_MAX_SCALE,
-  } = VARIANTS[variant];
+  const { className: variantClassName, isCondensed } = VARIANTS[variant];
   return (
     <Text
       className={`${variantClassName} ${className}`}
@@ -57,7 +50,7 @@ export function Typography({
         isCondensed && selectCondensedStyle(textProps.children),
         style,
       ]}
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxTextScales[variant] ?? DEFAULT_MAX_TEXT_SCALE}
       {...textProps}
     />
   );

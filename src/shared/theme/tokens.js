@@ -80,9 +80,25 @@ export const textSizes = {
   headline: [22, 26],
   score: [20, 24],
   title: [17, 24],
+  headerTitle: [17, 24],
   body: [15, 22],
   bodyBold: [15, 20],
   footnote: [13, 18],
   metadata: [12, 16],
+  headerSubtitle: [12, 16],
   overline: [11, 14],
+  tabLabel: [11, 14],
+};
+
+export const DEFAULT_MAX_TEXT_SCALE = 2;
+
+/** The textSizes that scale less: they are large already, or are in a bar that does not scroll. */
+export const maxTextScales = {
+  scoreLarge: 1.3,
+  wordmarkLarge: 1,
+  display: 1.3,
+  wordmark: 1,
+  headerTitle: 1.3,
+  headerSubtitle: 1.3,
+  tabLabel: 1.3,
 };
