@@ -1,10 +1,9 @@
-export { EditButton } from "./components/EditButton";
 export { FormRecordField } from "./components/FormRecordField";
 export { LiveMatchTile } from "./components/LiveMatchTile";
 export { MapScoreCard } from "./components/MapScoreCard";
+export { MapNameField } from "./components/MapScoreFields";
 export { MatchList } from "./components/MatchList";
 export { MatchResultFields } from "./components/MatchResultFields";
-export { MapNameField } from "./components/MapScoreFields";
 export { RecordEditor } from "./components/RecordEditor";
 export { PlayerRow, TeamRow } from "./components/RecordRows";
 export { Scoreboard } from "./components/Scoreboard";
@@ -22,12 +21,9 @@ export { invalidateEsportQueries } from "./services/esportCache";
 export { buildEsportKey } from "./services/esportQueryKeys";
 export { sendEdit } from "./services/esportRequests";
 export {
-  buildIntegerSchema,
-  buildRecordSchema,
   buildResultInput,
   buildResultValues,
   buildTeamValues,
-  imageSchema,
   resultSchema,
   teamSchema,
 } from "./services/formValues";

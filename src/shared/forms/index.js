@@ -1,3 +1,11 @@
+export {
+  buildIdSchema,
+  buildIntegerSchema,
+  buildOptionalIntegerSchema,
+  daySchema,
+  imageIdSchema,
+  optionalIdSchema,
+} from "./fieldSchemas";
 export { FormDateTimeField } from "./FormDateTimeField";
 export { FormFileField } from "./FormFileField";
 export { buildImageFieldValue, FormImageField } from "./FormImageField";

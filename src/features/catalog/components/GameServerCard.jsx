@@ -3,10 +3,10 @@ import Server from "lucide-react-native/icons/server";
 import { View } from "react-native";
 import {
   Card,
+  CoverImage,
   Icon,
   PressableArea,
   ProgressBar,
-  RemoteImage,
   StatusBadge,
   Typography,
 } from "@shared/components";
@@ -49,12 +49,7 @@ export function GameServerCard({ gameServer }) {
         onPress={() => openScreen("GameServer", { gameServerId: id })}
       >
         {!isLargeText && (
-          <RemoteImage
-            uri={mapArtworkUrl}
-            className="size-[72px] items-center justify-center rounded-thumbnail bg-controlBackground"
-          >
-            {!mapArtworkUrl && <Icon icon={Server} size={28} tone="textMuted" />}
-          </RemoteImage>
+          <CoverImage uri={mapArtworkUrl} icon={Server} className="size-[72px] rounded-thumbnail" />
         )}
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">

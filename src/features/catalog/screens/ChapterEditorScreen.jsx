@@ -1,15 +1,16 @@
 import { z } from "zod";
-import { FormMarkupField, FormTextField, ResourceEditor } from "@shared/forms";
+import {
+  buildOptionalIntegerSchema,
+  FormMarkupField,
+  FormTextField,
+  ResourceEditor,
+} from "@shared/forms";
 import { CHAPTERS } from "../services/catalogResources";
 
 const chapterSchema = z.object({
   title: z.string().trim().min(1, "Enter a title"),
   body: z.string().trim().min(1, "Write the chapter’s text"),
-  position: z
-    .string()
-    .trim()
-    .regex(/^\d{0,6}$/, "Enter a whole number, such as 3")
-    .transform((text) => (text === "" ? undefined : Number(text))),
+  position: buildOptionalIntegerSchema("Enter a whole number, such as 3"),
   revision: z.number().optional(),
 });
 

@@ -1,19 +1,23 @@
 import { z } from "zod";
-import { FormFileField, FormMarkupField, FormTextField, ResourceEditor } from "@shared/forms";
+import {
+  FormFileField,
+  FormMarkupField,
+  FormTextField,
+  optionalIdSchema,
+  ResourceEditor,
+} from "@shared/forms";
 import { DOWNLOADS } from "../services/catalogResources";
 
-const downloadSchema = z
-  .object({
-    title: z.string().trim().min(1, "Enter a title"),
-    version: z.string(),
-    body: z.string(),
-    file: z.any(),
-    url: z.string(),
-  })
-  .transform(({ file, ...fields }) => ({ ...fields, fileId: file?.id }));
+const downloadSchema = z.object({
+  title: z.string().trim().min(1, "Enter a title"),
+  version: z.string(),
+  body: z.string(),
+  fileId: optionalIdSchema,
+  url: z.string(),
+});
 
 function buildDefaultValues({ title = "", version = "", body = "", file = null, url = "" } = {}) {
-  return { title, version, body, file, url: file ? "" : url };
+  return { title, version, body, fileId: file, url: file ? "" : url };
 }
 
 export function DownloadEditorScreen({ route }) {
@@ -28,7 +32,7 @@ export function DownloadEditorScreen({ route }) {
     >
       <FormTextField name="title" label="Title" />
       <FormTextField name="version" label="Version" autoCapitalize="none" />
-      <FormFileField name="file" label="File" />
+      <FormFileField name="fileId" label="File" />
       <FormTextField
         name="url"
         label="Link"

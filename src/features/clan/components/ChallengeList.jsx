@@ -1,31 +1,17 @@
 import { View } from "react-native";
 import { Scoreboard } from "@features/esport";
-import {
-  Card,
-  CardSkeleton,
-  EmptyPlaceholder,
-  PaginatedList,
-  QueryBoundary,
-  StatusBadge,
-  Typography,
-} from "@shared/components";
+import { Card, CardSkeleton, HeadedList, StatusBadge, Typography } from "@shared/components";
 import { formatDay } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { formatHeadline, STATUS_BADGES } from "../services/challengeText";
 
-/** `header` scrolls with the challenges, and stays while they load. */
-export function ChallengeList({ query, header, emptyState }) {
+export function ChallengeList({ header, ...listProps }) {
   return (
-    <PaginatedList
-      query={query}
-      data={query.data ?? []}
+    <HeadedList
+      header={<View className="pb-3">{header}</View>}
+      skeleton={<CardSkeleton />}
       renderItem={({ item }) => <ChallengeCard challenge={item} />}
-      ListHeaderComponent={<View className="pb-3">{header}</View>}
-      ListEmptyComponent={
-        <QueryBoundary query={query} skeleton={<CardSkeleton />}>
-          <EmptyPlaceholder {...emptyState} />
-        </QueryBoundary>
-      }
+      {...listProps}
     />
   );
 }

@@ -1,19 +1,16 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import LogOut from "lucide-react-native/icons/log-out";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import ShieldOff from "lucide-react-native/icons/shield-off";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useRosterAction } from "../hooks/useClanMutations";
 import { disbandClan, leaveClan } from "../services/clanRequests";
 
 export function ClanMenu({ clan: { id: teamId, team, ownRole } }) {
-  const menu = useDisclosure();
   const shareLink = useShareLink();
   const { runAction } = useRosterAction();
   const isCaptain = ownRole === "captain";
@@ -62,18 +59,7 @@ export function ClanMenu({ clan: { id: teamId, team, ownRole } }) {
         isWrite: true,
         onPress: confirmLeave,
       },
-    !isCaptain && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "team", targetId: teamId }),
-    },
+    !isCaptain && buildReportAction("team", teamId),
   ];
-  return (
-    <>
-      <IconButton icon={Ellipsis} label="Clan actions" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title={team.name} actions={actions} />
-    </>
-  );
+  return <ActionMenu label="Clan options" title={team.name} actions={actions} />;
 }

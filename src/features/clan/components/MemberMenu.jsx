@@ -1,10 +1,10 @@
 import Crown from "lucide-react-native/icons/crown";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
-import { ActionSheet } from "@shared/components";
+import { ActionMenu } from "@shared/components";
 import { useRosterAction } from "../hooks/useClanMutations";
 import { removeMember, transferCaptaincy } from "../services/clanRequests";
 
-export function MemberMenu({ member, ...sheetProps }) {
+export function MemberMenu({ member }) {
   const { nickname, user } = member.player;
   const { runAction } = useRosterAction();
   const confirmTransfer = () =>
@@ -29,5 +29,13 @@ export function MemberMenu({ member, ...sheetProps }) {
       onPress: confirmRemoval,
     },
   ];
-  return <ActionSheet title={nickname} actions={actions} {...sheetProps} />;
+  return (
+    <ActionMenu
+      label={`Manage ${nickname}`}
+      size={20}
+      tone="textMuted"
+      title={nickname}
+      actions={actions}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
@@ -13,7 +12,6 @@ import {
   SectionHeader,
   UserIdentity,
 } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { useRosterAction } from "../hooks/useClanMutations";
@@ -54,7 +52,7 @@ export function RosterTab({ detail: { clan, members, invitedUsers }, header, onR
 
 function MemberRow({ member, isManageable }) {
   const { player, role } = member;
-  const menu = useDisclosure();
+
   const openProfile = () =>
     player.user
       ? openScreen("UserDetail", { userId: player.user.id })
@@ -70,18 +68,7 @@ function MemberRow({ member, isManageable }) {
           onPress={openProfile}
         />
       </View>
-      {isManageable && (
-        <>
-          <IconButton
-            icon={Ellipsis}
-            size={20}
-            tone="textMuted"
-            label={`Manage ${player.nickname}`}
-            onPress={menu.onOpen}
-          />
-          <MemberMenu member={member} {...menu} />
-        </>
-      )}
+      {isManageable && <MemberMenu member={member} />}
     </View>
   );
 }

@@ -1,11 +1,8 @@
 import { z } from "zod";
+import { buildBestOfOptions, FormRecordField } from "@features/esport";
 import {
-  buildBestOfOptions,
+  buildIdSchema,
   buildIntegerSchema,
-  buildRecordSchema,
-  FormRecordField,
-} from "@features/esport";
-import {
   FormDateTimeField,
   FormQueryBoundary,
   FormScreen,
@@ -21,7 +18,7 @@ const TITLE = "New challenge";
 
 const challengeSchema = z.object({
   challengerId: z.string("Choose a clan that you captain"),
-  opponentId: buildRecordSchema("Choose an opponent"),
+  opponentId: buildIdSchema("Choose an opponent"),
   startsAt: z.date("Choose the start time"),
   bestOf: z.number(),
   roundsPerHalf: buildIntegerSchema("Enter a number of rounds"),

@@ -1,17 +1,16 @@
-import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import Shield from "lucide-react-native/icons/shield";
 import { useState } from "react";
 import { invalidateEsportQueries, useRecordSearch } from "@features/esport";
 import {
-  ActionButton,
+  HeaderAddButton,
   PaginatedList,
   QueryBoundary,
   Screen,
   ScreenHeader,
   SearchField,
 } from "@shared/components";
-import { useIsLargeText, useSearchQuery } from "@shared/hooks";
+import { useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { ClanRow } from "../components/ClanRow";
 import { OwnClans } from "../components/OwnClans";
@@ -31,19 +30,10 @@ export function ClanListScreen() {
   const [searchText, setSearchText] = useState("");
   const searchQuery = useSearchQuery(searchText);
   const clansQuery = useRecordSearch("/clans", searchQuery);
-  const isLargeText = useIsLargeText();
+
   const header = (
     <ScreenHeader title="Clans">
-      <ActionButton
-        isCompact
-        isWrite
-        variant="confirm"
-        icon={Plus}
-        aria-label="New clan"
-        label={!isLargeText && "New clan"}
-        className="mr-2"
-        onPress={() => openScreen("ClanEditor")}
-      />
+      <HeaderAddButton isWrite label="New clan" onPress={() => openScreen("ClanEditor")} />
     </ScreenHeader>
   );
   return (

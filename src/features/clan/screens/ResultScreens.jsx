@@ -2,11 +2,16 @@ import { useState } from "react";
 import {
   buildResultInput,
   buildResultValues,
-  imageSchema,
   MatchResultFields,
   resultSchema,
 } from "@features/esport";
-import { FormImageField, FormQueryBoundary, FormScreen, useSchemaForm } from "@shared/forms";
+import {
+  FormImageField,
+  FormQueryBoundary,
+  FormScreen,
+  imageIdSchema,
+  useSchemaForm,
+} from "@shared/forms";
 import { buildOptions } from "@shared/options";
 import { useClanFormSubmit } from "../hooks/useClanMutations";
 import { useChallenge } from "../hooks/useClanQueries";
@@ -15,7 +20,7 @@ import { reportResult, settleResult } from "../services/challengeRequests";
 const STATUS_OPTIONS = buildOptions({ finished: "Played or forfeited", cancelled: "Not played" });
 
 const reportSchema = resultSchema
-  .extend({ screenshotId: imageSchema })
+  .extend({ screenshotId: imageIdSchema })
   .transform((values) => ({ result: buildResultInput(values), screenshotId: values.screenshotId }));
 
 export function ResultReportScreen({ route }) {

@@ -2,15 +2,7 @@ import Shield from "lucide-react-native/icons/shield";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useMemo } from "react";
 import { View } from "react-native";
-import {
-  CardSkeleton,
-  EmptyPlaceholder,
-  Icon,
-  PaginatedList,
-  QueryBoundary,
-  RowCard,
-  Typography,
-} from "@shared/components";
+import { CardSkeleton, HeadedList, Icon, RowCard, Typography } from "@shared/components";
 import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";
@@ -63,9 +55,12 @@ export function MatchList({
     [matchesQuery.data, featuresLiveMatch],
   );
   return (
-    <PaginatedList
+    <HeadedList
       query={matchesQuery}
       data={groups}
+      header={<View className="pb-3.5">{header}</View>}
+      skeleton={<CardSkeleton />}
+      emptyState={emptyState}
       renderItem={({ item }) => (
         <View className="px-4 pb-3">
           {item.isFeatured ? (
@@ -84,12 +79,6 @@ export function MatchList({
           )}
         </View>
       )}
-      ListHeaderComponent={<View className="pb-3.5">{header}</View>}
-      ListEmptyComponent={
-        <QueryBoundary query={matchesQuery} skeleton={<CardSkeleton />}>
-          <EmptyPlaceholder {...emptyState} />
-        </QueryBoundary>
-      }
     />
   );
 }

@@ -14,13 +14,13 @@ import {
   Screen,
   ScreenHeader,
   SegmentTabs,
+  StaffButton,
 } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
 import { useMatch } from "../hooks/useMatchQueries";
-import { EditButton } from "./EditButton";
 import { MatchHero } from "./MatchHero";
 import { MatchHistoryTab } from "./MatchHistoryTab";
 import { MatchLineupsTab } from "./MatchLineupsTab";
@@ -101,7 +101,7 @@ function MatchHeader({ match }) {
       title={match.tournament?.name ?? (match.isClanMatch ? "Clan match" : "Match")}
       subtitle={joinDetails(match.stage, `Best of ${match.bestOf}`)}
     >
-      <EditButton label="Edit match" onPress={editSheet.onOpen} />
+      <StaffButton icon={Pencil} label="Edit match" onPress={editSheet.onOpen} />
       <IconButton
         icon={Share}
         label="Share match"

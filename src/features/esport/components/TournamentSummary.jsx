@@ -1,6 +1,6 @@
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
-import { Card, Icon, RemoteImage, StatusBadge, Typography } from "@shared/components";
+import { Card, CoverImage, StatusBadge, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
@@ -24,12 +24,7 @@ export function TournamentSummary({ tournament, titleVariant, className }) {
   const { name, game, status, format, location, startsAt, coverUrl, rules } = tournament;
   return (
     <View className={`gap-3 ${useIsLargeText() ? "" : "flex-row items-center"} ${className}`}>
-      <RemoteImage
-        uri={coverUrl}
-        className="h-[76px] w-28 items-center justify-center rounded-control bg-controlBackground"
-      >
-        {!coverUrl && <Icon icon={Trophy} size={28} tone="gold" />}
-      </RemoteImage>
+      <CoverImage uri={coverUrl} icon={Trophy} className="h-[76px] w-28 rounded-control" />
       <View className="shrink gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Typography variant={titleVariant} className="shrink">

@@ -1,10 +1,10 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
+import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
-import { Card, Icon, PressableArea, Typography } from "@shared/components";
+import { Card, Icon, PressableArea, StaffButton, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { ROLE_LABELS } from "../services/options";
-import { EditButton } from "./EditButton";
 import { PlayerRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
 
@@ -22,7 +22,8 @@ export function TransferCard({ transfer }) {
             )}
           />
         </View>
-        <EditButton
+        <StaffButton
+          icon={Pencil}
           label={`Edit the transfer of ${player.nickname}`}
           tone="textMuted"
           onPress={() => openScreen("TransferEditor", { transferId: id })}

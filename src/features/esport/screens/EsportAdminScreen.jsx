@@ -1,6 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
-import Lock from "lucide-react-native/icons/lock";
 import MapIcon from "lucide-react-native/icons/map";
 import Radio from "lucide-react-native/icons/radio";
 import Shield from "lucide-react-native/icons/shield";
@@ -10,16 +9,15 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { ScrollView, View } from "react-native";
 import {
   ActionButton,
-  EmptyPlaceholder,
   GroupLabel,
   ListRow,
   RowCard,
   Screen,
   ScreenHeader,
+  StaffBoundary,
 } from "@shared/components";
 import { formatDateTime } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 import { useMatchList } from "../hooks/useMatchQueries";
 
 const MAX_SCORED_MATCH_COUNT = 4;
@@ -61,7 +59,7 @@ const COLLECTIONS = [
 export function EsportAdminScreen() {
   return (
     <Screen glow="violet" header={<ScreenHeader title="Manage esport" />}>
-      {useIsModerator() ? (
+      <StaffBoundary>
         <ScrollView contentContainerClassName="px-4 pb-6">
           <LiveScoreLinks />
           <GroupLabel title="Add or edit" />
@@ -71,9 +69,7 @@ export function EsportAdminScreen() {
             ))}
           </RowCard>
         </ScrollView>
-      ) : (
-        <EmptyPlaceholder icon={Lock} title="For moderators only" />
-      )}
+      </StaffBoundary>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import MapIcon from "lucide-react-native/icons/map";
+import Pencil from "lucide-react-native/icons/pencil";
 import Radio from "lucide-react-native/icons/radio";
 import Swords from "lucide-react-native/icons/swords";
 import Target from "lucide-react-native/icons/target";
@@ -9,13 +10,13 @@ import {
   Screen,
   ScreenHeader,
   SegmentTabs,
+  StaffButton,
   useDetailSelection,
 } from "@shared/components";
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { PlayersTab, TeamsTab, TournamentsTab, TransfersTab } from "../components/DirectoryTabs";
-import { EditButton } from "../components/EditButton";
 import { MatchList } from "../components/MatchList";
 import { MatchView } from "../components/MatchView";
 import { RankingsTab } from "../components/RankingsTab";
@@ -58,7 +59,7 @@ function HubHeader() {
   const picksProps = { icon: Target, label: "My picks", onPress: () => openScreen("Predictions") };
   return (
     <ScreenHeader title="Esport">
-      <EditButton label="Manage esport" onPress={() => openScreen("EsportAdmin")} />
+      <StaffButton icon={Pencil} label="Manage esport" onPress={() => openScreen("EsportAdmin")} />
       <IconButton icon={MapIcon} size={20} label="Maps" onPress={() => openScreen("GameMapList")} />
       {isLargeText || isModerator ? (
         <IconButton size={20} {...picksProps} />

@@ -1,7 +1,6 @@
 import { z } from "zod";
-import { FormImageField, FormTextField } from "@shared/forms";
+import { buildImageFieldValue, FormImageField, FormTextField, imageIdSchema } from "@shared/forms";
 import { RecordEditor } from "../components/RecordEditor";
-import { buildImageValue, imageSchema } from "../services/formValues";
 
 const GAME_MAP_TYPE = {
   noun: "map",
@@ -9,11 +8,11 @@ const GAME_MAP_TYPE = {
   selectRecord: ({ map }) => map,
   schema: z.object({
     name: z.string().trim().min(1, "Enter the map’s name"),
-    artworkId: imageSchema,
+    artworkId: imageIdSchema,
   }),
   buildValues: ({ name = "", artworkId, artworkUrl }) => ({
     name,
-    artworkId: buildImageValue(artworkId, artworkUrl),
+    artworkId: buildImageFieldValue(artworkId, artworkUrl),
   }),
 };
 

@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import {
   Card,
@@ -8,11 +9,11 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  StaffButton,
   Typography,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { colors } from "@shared/theme/tokens";
-import { EditButton } from "../components/EditButton";
 import { MapArtwork } from "../components/MapArtwork";
 import { TeamRow } from "../components/RecordRows";
 import { ShareBar } from "../components/ShareBar";
@@ -25,7 +26,11 @@ export function GameMapScreen({ route }) {
   const mapQuery = useGameMap(mapId);
   const header = (
     <ScreenHeader isCompact title="Map">
-      <EditButton label="Edit map" onPress={() => openScreen("GameMapEditor", { mapId })} />
+      <StaffButton
+        icon={Pencil}
+        label="Edit map"
+        onPress={() => openScreen("GameMapEditor", { mapId })}
+      />
     </ScreenHeader>
   );
   return (

@@ -13,6 +13,7 @@ import {
   RefreshablePage,
   Screen,
   ScreenHeader,
+  StaffBoundary,
   TileGrid,
   Typography,
 } from "@shared/components";
@@ -33,27 +34,29 @@ export function LiveScoreScreen({ route }) {
   const subtitle = matchQuery.data && formatEventName(matchQuery.data.match);
   return (
     <Screen glow="red" header={<ScreenHeader isCompact title="Live score" subtitle={subtitle} />}>
-      <QueryBoundary query={matchQuery} skeleton={<CardSkeleton />}>
-        {({ match }) => (
-          <RefreshablePage onRefresh={matchQuery.refetch}>
-            {match.status === "live" ? (
-              <RoundControls match={match} />
-            ) : (
-              <StartPrompt match={match} />
-            )}
-            {match.maps.map((map, index) => (
-              <MapScoreCard key={index} match={match} index={index} />
-            ))}
-            <ActionButton
-              isWrite
-              variant="outline"
-              icon={ClipboardList}
-              label="Edit maps and scores"
-              onPress={() => openScreen("ResultEditor", { matchId })}
-            />
-          </RefreshablePage>
-        )}
-      </QueryBoundary>
+      <StaffBoundary>
+        <QueryBoundary query={matchQuery} skeleton={<CardSkeleton />}>
+          {({ match }) => (
+            <RefreshablePage onRefresh={matchQuery.refetch}>
+              {match.status === "live" ? (
+                <RoundControls match={match} />
+              ) : (
+                <StartPrompt match={match} />
+              )}
+              {match.maps.map((map, index) => (
+                <MapScoreCard key={index} match={match} index={index} />
+              ))}
+              <ActionButton
+                isWrite
+                variant="outline"
+                icon={ClipboardList}
+                label="Edit maps and scores"
+                onPress={() => openScreen("ResultEditor", { matchId })}
+              />
+            </RefreshablePage>
+          )}
+        </QueryBoundary>
+      </StaffBoundary>
     </Screen>
   );
 }

@@ -1,15 +1,17 @@
 import { z } from "zod";
 import { Typography } from "@shared/components";
-import { FormDateTimeField, FormSelectField, FormSwitchField, FormTextField } from "@shared/forms";
+import {
+  buildIdSchema,
+  FormDateTimeField,
+  FormSelectField,
+  FormSwitchField,
+  FormTextField,
+  optionalIdSchema,
+} from "@shared/forms";
 import { FormRecordField } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
 import { RoundFormatFields } from "../components/RoundFormatFields";
-import {
-  buildRecordSchema,
-  buildRoundFormatValues,
-  optionalRecordSchema,
-  roundFormatShape,
-} from "../services/formValues";
+import { buildRoundFormatValues, roundFormatShape } from "../services/formValues";
 import { buildBestOfOptions } from "../services/options";
 
 const BEST_OF_OPTIONS = buildBestOfOptions([1, 2, 3, 5]);
@@ -19,9 +21,9 @@ const MATCH_TYPE = {
   collectionPath: "/matches",
   selectRecord: ({ match }) => match,
   schema: z.object({
-    teamAId: buildRecordSchema("Choose a team"),
-    teamBId: buildRecordSchema("Choose a team"),
-    tournamentId: optionalRecordSchema,
+    teamAId: buildIdSchema("Choose a team"),
+    teamBId: buildIdSchema("Choose a team"),
+    tournamentId: optionalIdSchema,
     stage: z.string(),
     startsAt: z.date("Choose the start time"),
     bestOf: z.number(),

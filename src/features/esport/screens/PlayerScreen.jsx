@@ -1,4 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import {
   Card,
@@ -10,12 +11,12 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  StaffButton,
   Typography,
   UserIdentity,
 } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { EditButton } from "../components/EditButton";
 import { PlayerAvatar, TeamRow } from "../components/RecordRows";
 import { TransferCard } from "../components/TransferCard";
 import { usePlayer } from "../hooks/useEsportQueries";
@@ -27,12 +28,16 @@ export function PlayerScreen({ route }) {
   const playerQuery = usePlayer(playerId);
   const header = (
     <ScreenHeader isCompact title="Player">
-      <EditButton
+      <StaffButton
         icon={ArrowLeftRight}
         label="Transfer player"
         onPress={() => openScreen("TransferEditor", { player: playerQuery.data?.player })}
       />
-      <EditButton label="Edit player" onPress={() => openScreen("PlayerEditor", { playerId })} />
+      <StaffButton
+        icon={Pencil}
+        label="Edit player"
+        onPress={() => openScreen("PlayerEditor", { playerId })}
+      />
     </ScreenHeader>
   );
   return (

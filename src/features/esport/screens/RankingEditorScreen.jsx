@@ -14,13 +14,12 @@ import {
   RowCard,
   Typography,
 } from "@shared/components";
-import { FormDateTimeField, FormTextField } from "@shared/forms";
+import { buildIntegerSchema, FormDateTimeField, FormTextField } from "@shared/forms";
 import { useDisclosure } from "@shared/hooks";
 import { FormNumberInput } from "../components/FormNumberInput";
 import { RecordSearch } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
 import { TeamCrest } from "../components/TeamCrest";
-import { buildIntegerSchema } from "../services/formValues";
 
 const entrySchema = z
   .object({ team: z.any(), rating: buildIntegerSchema("Enter the rating as a whole number") })

@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
@@ -9,11 +10,11 @@ import {
   Screen,
   ScreenHeader,
   SegmentTabs,
+  StaffButton,
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { FormDots } from "../components/Charts";
-import { EditButton } from "../components/EditButton";
 import { MatchList } from "../components/MatchList";
 import { TeamBackdrop, TeamHeading } from "../components/TeamHeading";
 import { TeamRosterTab } from "../components/TeamRosterTab";
@@ -66,7 +67,11 @@ export function TeamScreen({ route }) {
           onPress={() => openScreen("Clan", { teamId })}
         />
       )}
-      <EditButton label="Edit team" onPress={() => openScreen("TeamEditor", { teamId })} />
+      <StaffButton
+        icon={Pencil}
+        label="Edit team"
+        onPress={() => openScreen("TeamEditor", { teamId })}
+      />
     </ScreenHeader>
   );
   return (

@@ -1,26 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useFormContext } from "react-hook-form";
 import { z } from "zod";
 import { ActionButton, confirmAction } from "@shared/components";
-import { FormDateTimeField, FormSelectField } from "@shared/forms";
+import {
+  buildIdSchema,
+  daySchema,
+  FormDateTimeField,
+  FormSelectField,
+  optionalIdSchema,
+} from "@shared/forms";
 import { buildOptions } from "@shared/options";
 import { FormRecordField } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
 import { useDeleteTransfer } from "../hooks/useEsportMutations";
-import { buildRecordSchema, optionalRecordSchema } from "../services/formValues";
 import { ROLE_LABELS } from "../services/options";
 
 const TRANSFER_TYPE = {
   noun: "transfer",
   collectionPath: "/transfers",
   schema: z.object({
-    playerId: buildRecordSchema("Choose a player"),
-    fromTeamId: optionalRecordSchema,
-    toTeamId: optionalRecordSchema,
+    playerId: buildIdSchema("Choose a player"),
+    fromTeamId: optionalIdSchema,
+    toTeamId: optionalIdSchema,
     role: z.string(),
-    date: z.date().transform((date) => formatISO(date, { representation: "date" })),
+    date: daySchema,
   }),
   buildValues: ({ player = null, fromTeam = null, toTeam = null, role = "player", date }) => ({
     playerId: player,

@@ -1,31 +1,10 @@
 import { z } from "zod";
-
-/** Returns the schema of a typed whole number. It ignores the separators of thousands, as in "1,942". */
-export function buildIntegerSchema(message) {
-  return z
-    .string()
-    .transform((text) => text.trim().replace(/[\s,.](?=\d{3}$)/, ""))
-    .pipe(
-      z
-        .string()
-        .regex(/^\d{1,6}$/, message)
-        .transform(Number),
-    );
-}
-
-/** The schema of an optional FormRecordField. Its output is the record's ID. */
-export const optionalRecordSchema = z.any().transform((record) => record?.id);
-
-export function buildRecordSchema(message) {
-  return optionalRecordSchema.pipe(z.string(message));
-}
-
-/** The schema of a FormImageField with one image. Its output is the upload's ID. */
-export const imageSchema = z.array(z.any()).transform(([image]) => image?.id);
-
-export function buildImageValue(id, thumbnailUrl) {
-  return id ? [{ id, thumbnailUrl }] : [];
-}
+import {
+  buildImageFieldValue,
+  buildIntegerSchema,
+  buildOptionalIntegerSchema,
+  imageIdSchema,
+} from "@shared/forms";
 
 export const roundFormatShape = {
   roundsPerHalf: buildIntegerSchema("Enter a number of rounds"),
@@ -40,12 +19,7 @@ export function buildRoundFormatValues({ roundsPerHalf = 12, overtimeRoundsPerHa
 }
 
 const SCORE_FIELD_NAMES = ["h1A", "h1B", "h2A", "h2B", "overtimeA", "overtimeB"];
-// An empty score is 0.
-const scoreSchema = z
-  .string()
-  .trim()
-  .regex(/^\d*$/, "Enter scores as whole numbers")
-  .transform(Number);
+const scoreSchema = buildOptionalIntegerSchema("Enter scores as whole numbers", 0);
 
 /** The schema of MapScoreFields. Its output is the API's list of MatchMap. */
 const mapScoresSchema = z.array(
@@ -89,7 +63,7 @@ export const teamSchema = z.object({
   tag: z.string().trim().min(1, "Enter a short tag"),
   game: z.string().trim().min(1, "Enter the game"),
   color: z.string(),
-  logoId: imageSchema,
+  logoId: imageIdSchema,
 });
 
 export function buildTeamValues({
@@ -100,5 +74,5 @@ export function buildTeamValues({
   logoId,
   logoUrl,
 }) {
-  return { name, tag, game, color, logoId: buildImageValue(logoId, logoUrl) };
+  return { name, tag, game, color, logoId: buildImageFieldValue(logoId, logoUrl) };
 }

@@ -1,6 +1,6 @@
 import Images from "lucide-react-native/icons/images";
 import { View } from "react-native";
-import { Card, Icon, RemoteImage, Typography } from "@shared/components";
+import { Card, CoverImage, RemoteImage, Typography } from "@shared/components";
 import { formatCount, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 /** @import * as Api from "@shared/http/schema" */
@@ -11,12 +11,7 @@ export function GalleryCard({ gallery }) {
   return (
     <Card className="mx-4 mb-3" onPress={() => openScreen("Gallery", { galleryId: gallery.id })}>
       <View className="aspect-[2.5] w-full flex-row gap-0.5">
-        <RemoteImage
-          uri={firstUrl}
-          className="flex-[2] items-center justify-center bg-controlBackground"
-        >
-          {!firstUrl && <Icon icon={Images} size={32} tone="textMuted" />}
-        </RemoteImage>
+        <CoverImage uri={firstUrl} icon={Images} className="flex-[2]" />
         {otherUrls.length > 0 && (
           <View className="flex-1 gap-0.5">
             {otherUrls.map((url, index) => (

@@ -3,7 +3,7 @@ import { useResourceList } from "@shared/query";
 import { useCurrentUser } from "@shared/session";
 import { buildMemoryCountsKey, PICTURE_OF_DAY_KEY } from "../services/galleryQueryKeys";
 import { fetchMemoryCounts, fetchPictureOfDay } from "../services/galleryRequests";
-import { DEMOS, TAG_CANDIDATES, TAG_SUGGESTIONS } from "../services/galleryResources";
+import { DEMOS, TAG_SUGGESTIONS } from "../services/galleryResources";
 
 export function usePictureOfDay() {
   return useQuery({ queryKey: PICTURE_OF_DAY_KEY, queryFn: fetchPictureOfDay });
@@ -27,12 +27,4 @@ export function useDemoList(year, order, searchQuery) {
 
 export function useTagSuggestions() {
   return useResourceList(TAG_SUGGESTIONS, {}, { enabled: useCurrentUser() !== null, staleTime: 0 });
-}
-
-export function useTagCandidates(searchQuery) {
-  return useResourceList(
-    TAG_CANDIDATES,
-    { q: searchQuery },
-    { enabled: searchQuery !== "", meta: { isPersisted: false } },
-  );
 }

@@ -4,16 +4,15 @@ import { useState } from "react";
 import {
   Card,
   ChipGroup,
-  IconButton,
   PaginatedList,
   QueryBoundary,
   Screen,
   ScreenHeader,
   SearchField,
+  StaffButton,
 } from "@shared/components";
 import { useSearchQuery } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 import { DEFAULT_DEMO_ORDER, DemoRow, DemoTableHeader } from "../components/DemoTable";
 import { useDemoList } from "../hooks/useGalleryQueries";
 import { YEAR_FILTER_OPTIONS } from "../services/years";
@@ -24,13 +23,10 @@ export function DemoListScreen({ route }) {
   const [searchText, setSearchText] = useState("");
   const searchQuery = useSearchQuery(searchText);
   const demosQuery = useDemoList(year, order, searchQuery);
-  const isModerator = useIsModerator();
 
   const header = (
     <ScreenHeader title="Demos">
-      {isModerator && (
-        <IconButton isWrite icon={Plus} label="New demo" onPress={() => openScreen("DemoEditor")} />
-      )}
+      <StaffButton icon={Plus} label="New demo" onPress={() => openScreen("DemoEditor")} />
     </ScreenHeader>
   );
   return (

@@ -4,19 +4,18 @@ import {
   FormImageField,
   FormMarkupField,
   FormTextField,
+  imageIdSchema,
   ResourceEditor,
 } from "@shared/forms";
 import { GALLERIES } from "../services/galleryResources";
 
-const gallerySchema = z
-  .object({
-    kind: z.string(),
-    title: z.string().trim().min(1, "Enter a name"),
-    subtitle: z.string(),
-    body: z.string(),
-    images: z.array(z.any()),
-  })
-  .transform(({ images, ...fields }) => ({ ...fields, coverId: images[0]?.id }));
+const gallerySchema = z.object({
+  kind: z.string(),
+  title: z.string().trim().min(1, "Enter a name"),
+  subtitle: z.string(),
+  body: z.string(),
+  coverId: imageIdSchema,
+});
 
 export function GalleryEditorScreen({ route }) {
   const { galleryId, kind = "gallery" } = route.params ?? {};
@@ -27,7 +26,7 @@ export function GalleryEditorScreen({ route }) {
     body = "",
     coverId,
     coverUrl,
-  } = {}) => ({ kind, title, subtitle, body, images: buildImageFieldValue(coverId, coverUrl) });
+  } = {}) => ({ kind, title, subtitle, body, coverId: buildImageFieldValue(coverId, coverUrl) });
   return (
     <ResourceEditor
       resource={GALLERIES}
@@ -39,7 +38,7 @@ export function GalleryEditorScreen({ route }) {
     >
       <FormTextField name="title" label="Name" />
       <FormTextField name="subtitle" label={isMemorial ? "Years" : "Place or date"} />
-      {isMemorial && <FormImageField name="images" label="Portrait" />}
+      {isMemorial && <FormImageField name="coverId" label="Portrait" />}
       <FormMarkupField name="body" label={isMemorial ? "Tribute" : "Description"} />
     </ResourceEditor>
   );

@@ -1,22 +1,20 @@
 import { z } from "zod";
-import { FormImageField, FormTextField, ResourceEditor } from "@shared/forms";
+import { FormImageField, FormTextField, optionalIdSchema, ResourceEditor } from "@shared/forms";
 import { buildGalleryPhotosResource } from "../services/galleryResources";
 import { typedYearSchema } from "../services/years";
 
 const MAX_BATCH_SIZE = 20;
 
-const batchSchema = z
-  .object({
-    images: z.array(z.any()).min(1, "Add at least one photo"),
-    year: typedYearSchema,
-    caption: z.string(),
-  })
-  .transform(({ images, ...fields }) => ({ ...fields, imageIds: images.map((image) => image.id) }));
+const batchSchema = z.object({
+  imageIds: z.array(optionalIdSchema).min(1, "Add at least one photo"),
+  year: typedYearSchema,
+  caption: z.string(),
+});
 
 export function PhotoUploadScreen({ route }) {
   const { galleryId, kind } = route.params;
   const buildDefaultValues = () => ({
-    images: [],
+    imageIds: [],
     year: kind === "gallery" ? String(new Date().getFullYear()) : "",
     caption: "",
   });
@@ -28,7 +26,7 @@ export function PhotoUploadScreen({ route }) {
       schema={batchSchema}
       buildDefaultValues={buildDefaultValues}
     >
-      <FormImageField name="images" label="Photos" maxCount={MAX_BATCH_SIZE} />
+      <FormImageField name="imageIds" label="Photos" maxCount={MAX_BATCH_SIZE} />
       <FormTextField name="year" label="Year taken" inputMode="numeric" />
       <FormTextField
         name="caption"

@@ -1,21 +1,18 @@
-import { formatISO } from "date-fns/formatISO";
 import { z } from "zod";
 import { RemoteImage } from "@shared/components";
 import { showToast } from "@shared/feedback";
-import { FormDateTimeField, FormScreen, useSchemaForm } from "@shared/forms";
+import { daySchema, FormDateTimeField, FormScreen, useSchemaForm } from "@shared/forms";
 import { useResourceRow } from "@shared/query";
 import { ArtworkCaption } from "../components/ArtworkCaption";
 import { useSchedulePicture } from "../hooks/useGalleryMutations";
 import { PHOTOS } from "../services/galleryResources";
 
-const daySchema = z.object({
-  date: z.date().transform((date) => formatISO(date, { representation: "date" })),
-});
+const scheduleSchema = z.object({ date: daySchema });
 
 export function PictureDayEditorScreen({ route }) {
   const { photoId } = route.params;
   const detail = useResourceRow(PHOTOS, photoId).data;
-  const form = useSchemaForm(daySchema, { date: new Date() });
+  const form = useSchemaForm(scheduleSchema, { date: new Date() });
   const { mutateAsync: schedulePicture } = useSchedulePicture();
 
   async function submitDay({ date }) {

@@ -1,21 +1,16 @@
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
-import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import {
   ActionButton,
   EmptyPlaceholder,
-  PaginatedList,
-  QueryBoundary,
   Screen,
   ScreenHeader,
-  SearchField,
   SignInPlaceholder,
   UserIdentity,
+  UserSearch,
 } from "@shared/components";
-import { useSearchQuery } from "@shared/hooks";
 import { useCurrentUser } from "@shared/session";
 import { useCreateTag } from "../hooks/useGalleryMutations";
-import { useTagCandidates } from "../hooks/useGalleryQueries";
 
 export function TagPickerScreen({ navigation, route }) {
   const currentUser = useCurrentUser();
@@ -39,9 +34,6 @@ export function TagPickerScreen({ navigation, route }) {
 }
 
 function CandidateSearch({ target: { targetType, targetId }, currentUser, onTagged }) {
-  const [searchText, setSearchText] = useState("");
-  const searchQuery = useSearchQuery(searchText);
-  const candidatesQuery = useTagCandidates(searchQuery);
   const { mutate: createTag, isPending } = useCreateTag();
 
   const renderCandidate = (user) => (
@@ -60,37 +52,14 @@ function CandidateSearch({ target: { targetType, targetId }, currentUser, onTagg
     </View>
   );
   return (
-    <>
-      <SearchField
-        placeholder="Search members"
-        className="mx-4"
-        value={searchText}
-        onChangeText={setSearchText}
+    <UserSearch renderUser={renderCandidate}>
+      {renderCandidate(currentUser)}
+      <EmptyPlaceholder
+        isCompact
+        icon={UserRoundSearch}
+        title="Someone else?"
+        message="Find them by nickname. Their name appears only after they confirm."
       />
-      {searchQuery ? (
-        <QueryBoundary query={candidatesQuery}>
-          <PaginatedList
-            query={candidatesQuery}
-            emptyState={{
-              isCompact: true,
-              icon: UserRoundSearch,
-              title: "Nobody by that name",
-              message: "They may have had another nickname back then.",
-            }}
-            renderItem={({ item }) => renderCandidate(item.user)}
-          />
-        </QueryBoundary>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {renderCandidate(currentUser)}
-          <EmptyPlaceholder
-            isCompact
-            icon={UserRoundSearch}
-            title="Someone else?"
-            message="Find them by nickname. Their name appears only after they confirm."
-          />
-        </ScrollView>
-      )}
-    </>
+    </UserSearch>
   );
 }

@@ -1,30 +1,26 @@
 import { z } from "zod";
 import {
+  buildIdSchema,
   buildImageFieldValue,
   FormFileField,
   FormImageField,
   FormSelectField,
   FormTextField,
+  imageIdSchema,
   ResourceEditor,
 } from "@shared/forms";
 import { VIDEOS } from "../services/galleryResources";
 import { MEMORY_YEAR_OPTIONS } from "../services/years";
 
-const videoSchema = z
-  .object({
-    title: z.string().trim().min(1, "Enter a title"),
-    year: z.number("Choose a year"),
-    file: z.object({ id: z.string() }, "Choose a video"),
-    images: z.array(z.any()),
-  })
-  .transform(({ file, images, ...fields }) => ({
-    ...fields,
-    fileId: file.id,
-    posterId: images[0]?.id,
-  }));
+const videoSchema = z.object({
+  title: z.string().trim().min(1, "Enter a title"),
+  year: z.number("Choose a year"),
+  fileId: buildIdSchema("Choose a video"),
+  posterId: imageIdSchema,
+});
 
 function buildDefaultValues({ title = "", year = null, file = null, posterId, posterUrl } = {}) {
-  return { title, year, file, images: buildImageFieldValue(posterId, posterUrl) };
+  return { title, year, fileId: file, posterId: buildImageFieldValue(posterId, posterUrl) };
 }
 
 export function VideoEditorScreen({ route }) {
@@ -37,10 +33,10 @@ export function VideoEditorScreen({ route }) {
       schema={videoSchema}
       buildDefaultValues={buildDefaultValues}
     >
-      <FormFileField name="file" label="MP4 video" kind="video" />
+      <FormFileField name="fileId" label="MP4 video" kind="video" />
       <FormTextField name="title" label="Title" />
       <FormSelectField name="year" label="Year" options={MEMORY_YEAR_OPTIONS} />
-      <FormImageField name="images" label="Poster" />
+      <FormImageField name="posterId" label="Poster" />
     </ResourceEditor>
   );
 }

@@ -10,7 +10,6 @@ export const VIDEOS = buildResource("/memory-videos");
 export const DEMOS = buildResource("/demos");
 export const USER_TAGS = buildResource("/user-tags", TAGS_KEY);
 export const TAG_SUGGESTIONS = buildResource("/tag-suggestions", TAGS_KEY);
-export const TAG_CANDIDATES = buildResource("/friend-candidates");
 
 export const buildGalleryPhotosResource = (galleryId) =>
   buildResource(`/galleries/${galleryId}/photos`);

@@ -7,8 +7,9 @@ import { ActionButton, confirmAction, EmptyPlaceholder, RowCard } from "@shared/
 import { playHaptic } from "@shared/feedback";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
+import { useDeleteResourceRow } from "@shared/query";
 import { useIsModerator } from "@shared/session";
-import { useDeleteFaq } from "../hooks/useFaqs";
+import { FAQS } from "../services/helpResources";
 import { AccordionItem } from "./AccordionItem";
 
 /** An accordion of the loaded entries of query, with one answer open at a time. */
@@ -59,7 +60,7 @@ export function FaqList({ query }) {
 }
 
 function FaqActions({ faq }) {
-  const { mutate: deleteFaq, isPending } = useDeleteFaq();
+  const { mutate: deleteFaq, isPending } = useDeleteResourceRow(FAQS);
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({

@@ -1,11 +1,11 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import Mail from "lucide-react-native/icons/mail";
+import Plus from "lucide-react-native/icons/plus";
 import { ScrollView, View } from "react-native";
 import {
   ActionButton,
   Card,
   Glow,
-  HeaderAddButton,
   IconButton,
   QueryBoundary,
   Screen,
@@ -13,17 +13,19 @@ import {
   SectionHeader,
   Skeleton,
   SkeletonBlock,
+  StaffButton,
   Typography,
   useRefreshControl,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
+import { useResourceList } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { glowColors } from "@shared/theme/tokens";
 import { FaqList } from "../components/FaqList";
-import { useFaqList } from "../hooks/useFaqs";
+import { FAQS } from "../services/helpResources";
 
 export function HelpScreen() {
-  const faqsQuery = useFaqList();
+  const faqsQuery = useResourceList(FAQS);
   const isModerator = useIsModerator();
 
   const header = (
@@ -35,7 +37,7 @@ export function HelpScreen() {
             label="Contact inbox"
             onPress={() => openScreen("ContactInbox")}
           />
-          <HeaderAddButton isWrite label="New question" onPress={() => openScreen("FaqEditor")} />
+          <StaffButton icon={Plus} label="New question" onPress={() => openScreen("FaqEditor")} />
         </>
       )}
     </ScreenHeader>

@@ -25,7 +25,7 @@ function describeProgress({ status, startsAt, score }, now) {
 export function LobbyHero({ lobby, now }) {
   const { heading, headline, isText } = describeProgress(lobby, now);
   return (
-    <ArtworkCard lobby={lobby} artworkWidth="46%">
+    <ArtworkCard lobby={lobby} artworkClassName="w-[46%]">
       <Typography variant="overline" tone="textSecondary">
         {heading}
       </Typography>

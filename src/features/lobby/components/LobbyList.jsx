@@ -28,7 +28,7 @@ function LobbyCard({ lobby }) {
     <View className="px-4 pb-2.5">
       <ArtworkCard
         lobby={lobby}
-        artworkWidth="28%"
+        artworkClassName="w-[28%]"
         onPress={() => openScreen("Lobby", { lobbyId })}
       >
         <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-2">

@@ -1,18 +1,15 @@
 import Ban from "lucide-react-native/icons/ban";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useLobbyAction } from "../hooks/useLobbyMutations";
 import { cancelLobby } from "../services/lobbyRequests";
 
 export function LobbyMenu({ lobby: { id: lobbyId, title, host, status } }) {
-  const menu = useDisclosure();
   const shareLink = useShareLink();
   const { runAction } = useLobbyAction();
   const isHost = useCurrentUser()?.id === host.id;
@@ -50,18 +47,7 @@ export function LobbyMenu({ lobby: { id: lobbyId, title, host, status } }) {
       isWrite: true,
       onPress: confirmCancellation,
     },
-    !isHost && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "lobby", targetId: lobbyId }),
-    },
+    !isHost && buildReportAction("lobby", lobbyId),
   ];
-  return (
-    <>
-      <IconButton icon={Ellipsis} label="Lobby actions" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title={title} actions={actions} />
-    </>
-  );
+  return <ActionMenu label="Lobby options" title={title} actions={actions} />;
 }

@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useLobbyAction } from "../hooks/useLobbyMutations";
 import { deletePost } from "../services/lobbyRequests";
@@ -20,7 +18,6 @@ const DELETE_CONFIRMATION = {
 
 export function PostMenu({ post: { id: postId, title, author, isExpired } }) {
   const navigation = useNavigation();
-  const menu = useDisclosure();
   const shareLink = useShareLink();
   const { runAction } = useLobbyAction();
   const isAuthor = useCurrentUser()?.id === author.id;
@@ -49,18 +46,9 @@ export function PostMenu({ post: { id: postId, title, author, isExpired } }) {
       isWrite: true,
       onPress: () => runAction(deleteAndGoBack, DELETE_CONFIRMATION),
     },
-    !isAuthor && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "lobby_post", targetId: postId }),
-    },
+    !isAuthor && buildReportAction("lobby_post", postId),
   ];
   return (
-    <>
-      <IconButton icon={Ellipsis} label="Post actions" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title="Post" subtitle={author.username} actions={actions} />
-    </>
+    <ActionMenu label="Post options" title="Post" subtitle={author.username} actions={actions} />
   );
 }

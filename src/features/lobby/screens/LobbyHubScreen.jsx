@@ -1,7 +1,6 @@
 import ClockAlert from "lucide-react-native/icons/clock-alert";
-import Plus from "lucide-react-native/icons/plus";
-import { ActionButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
-import { useIsLargeText, useRouteTabs } from "@shared/hooks";
+import { HeaderAddButton, IconButton, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { LobbyList } from "../components/LobbyList";
@@ -58,7 +57,6 @@ const TABS = [
 export function LobbyHubScreen() {
   const { selectedTab, tabProps } = useRouteTabs(TABS);
   const { value, List, createLabel, onCreate, emptyState } = selectedTab;
-  const isLargeText = useIsLargeText();
   const isModerator = useIsModerator();
   const header = (
     <ScreenHeader title="Lobby">
@@ -70,16 +68,7 @@ export function LobbyHubScreen() {
           onPress={() => openScreen("LobbyLateLeaveList")}
         />
       )}
-      <ActionButton
-        isCompact
-        isWrite
-        variant="confirm"
-        icon={Plus}
-        aria-label={createLabel}
-        label={!isLargeText && createLabel}
-        className="mr-2"
-        onPress={onCreate}
-      />
+      <HeaderAddButton isWrite label={createLabel} onPress={onCreate} />
     </ScreenHeader>
   );
   return (

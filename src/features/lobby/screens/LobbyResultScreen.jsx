@@ -1,7 +1,12 @@
 import { z } from "zod";
-import { buildIntegerSchema } from "@features/esport";
 import { Typography } from "@shared/components";
-import { FormQueryBoundary, FormScreen, FormTextField, useSchemaForm } from "@shared/forms";
+import {
+  buildIntegerSchema,
+  FormQueryBoundary,
+  FormScreen,
+  FormTextField,
+  useSchemaForm,
+} from "@shared/forms";
 import { useLobbyFormSubmit } from "../hooks/useLobbyMutations";
 import { useLobby } from "../hooks/useLobbyQueries";
 import { setLobbyResult } from "../services/lobbyRequests";

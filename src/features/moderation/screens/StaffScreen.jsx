@@ -19,23 +19,21 @@ import Radio from "lucide-react-native/icons/radio";
 import Scale from "lucide-react-native/icons/scale";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Server from "lucide-react-native/icons/server";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import Trophy from "lucide-react-native/icons/trophy";
 import { Fragment } from "react";
 import { ScrollView } from "react-native";
 import {
-  EmptyPlaceholder,
   GlowTile,
   GroupLabel,
   ListRow,
   RowCard,
   Screen,
   ScreenHeader,
+  StaffBoundary,
   TileGrid,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 
 const defineTool = (icon, label, routeName, params) => ({
   icon,
@@ -79,27 +77,18 @@ const TOOLS_BY_GROUP = {
 };
 
 export function StaffScreen() {
-  const isModerator = useIsModerator();
   return (
     <Screen glow="red" header={<ScreenHeader title="Staff" />}>
-      <ScrollView contentContainerClassName="grow px-4 pb-6 pt-2">
-        {isModerator ? (
-          <StaffTools />
-        ) : (
-          <EmptyPlaceholder
-            icon={ShieldCheck}
-            title="For moderators"
-            message="These tools need a moderator’s account."
-          />
-        )}
-      </ScrollView>
+      <StaffBoundary>
+        <StaffTools />
+      </StaffBoundary>
     </Screen>
   );
 }
 
 function StaffTools() {
   return (
-    <>
+    <ScrollView contentContainerClassName="px-4 pb-6 pt-2">
       <TileGrid columnCount={2}>
         {QUEUES.map((queue) => (
           <GlowTile key={queue.label} {...queue} />
@@ -115,6 +104,6 @@ function StaffTools() {
           </RowCard>
         </Fragment>
       ))}
-    </>
+    </ScrollView>
   );
 }

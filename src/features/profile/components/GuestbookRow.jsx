@@ -1,14 +1,12 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EyeOff from "lucide-react-native/icons/eye-off";
-import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import { ActionSheet, confirmAction, IconButton, UserIdentity } from "@shared/components";
+import { ActionMenu, confirmAction, UserIdentity } from "@shared/components";
 import { formatDateTime, joinDetails } from "@shared/format";
-import { useDisclosure } from "@shared/hooks";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useDeleteGuestbookEntry, useHideGuestbookEntry } from "../hooks/useGuestbook";
 /** @import * as Api from "@shared/http/schema" */
@@ -30,7 +28,6 @@ export function GuestbookRow({ item: entry }) {
 }
 
 function EntryMenu({ entry }) {
-  const sheet = useDisclosure();
   const viewerId = useCurrentUser()?.id;
   const isAuthor = viewerId === entry.author.id;
   const { mutate: deleteEntry } = useDeleteGuestbookEntry();
@@ -66,23 +63,13 @@ function EntryMenu({ entry }) {
         isWrite: true,
         onPress: () => hideEntry(entry.id),
       },
-    !isAuthor && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "guestbook_entry", targetId: entry.id }),
-    },
+    !isAuthor && buildReportAction("guestbook_entry", entry.id),
   ];
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={`Actions for the entry by ${entry.author.username}`}
-        tone="textMuted"
-        onPress={sheet.onOpen}
-      />
-      <ActionSheet {...sheet} actions={actions} />
-    </>
+    <ActionMenu
+      label={`Options for the entry by ${entry.author.username}`}
+      tone="textMuted"
+      actions={actions}
+    />
   );
 }

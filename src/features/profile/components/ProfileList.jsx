@@ -1,12 +1,5 @@
-import { useState } from "react";
-import {
-  EmptyPlaceholder,
-  ListSkeleton,
-  PaginatedList,
-  QueryBoundary,
-  SegmentTabs,
-  useRefreshControl,
-} from "@shared/components";
+import { HeadedList, ListSkeleton, SegmentTabs, useRefreshControl } from "@shared/components";
+import { useRouteTabs } from "@shared/hooks";
 import { useUserList } from "../hooks/useProfileQueries";
 import { refreshProfiles } from "../services/profileCache";
 import { ProfileSummary } from "./ProfileSummary";
@@ -14,38 +7,27 @@ import { PROFILE_TABS } from "./profileTabs";
 
 /** One list holds the summary and the rows of every tab, so that changing tabs keeps the scroll position. */
 export function ProfileList({ profile, onScroll }) {
-  const { user } = profile;
-  const [tabValue, setTabValue] = useState(PROFILE_TABS[0].value);
-  const {
-    Panel,
-    listName,
-    Row,
-    columnCount = 1,
-    emptyState,
-  } = PROFILE_TABS.find((tab) => tab.value === tabValue);
-  const rowsQuery = useUserList(user.id, listName);
+  const { selectedTab, tabProps } = useRouteTabs(PROFILE_TABS);
+  const { Panel, listName, Row, columnCount = 1, emptyState } = selectedTab;
+  const rowsQuery = useUserList(profile.user.id, listName);
   const refreshControl = useRefreshControl(refreshProfiles);
 
   const header = (
     <>
       <ProfileSummary profile={profile} />
-      <SegmentTabs options={PROFILE_TABS} value={tabValue} onChange={setTabValue} />
-      {Panel && <Panel user={user} />}
+      <SegmentTabs {...tabProps} />
+      {Panel && <Panel user={profile.user} />}
     </>
   );
-  const placeholder = listName && (
-    <QueryBoundary query={rowsQuery} skeleton={<ListSkeleton rowCount={4} />}>
-      <EmptyPlaceholder isCompact {...emptyState} />
-    </QueryBoundary>
-  );
   return (
-    <PaginatedList
+    <HeadedList
       query={rowsQuery}
+      header={header}
+      skeleton={<ListSkeleton rowCount={4} />}
+      emptyState={emptyState && { isCompact: true, ...emptyState }}
       refreshControl={refreshControl}
       numColumns={columnCount}
-      getItemType={() => tabValue}
-      ListHeaderComponent={header}
-      ListEmptyComponent={placeholder}
+      getItemType={() => selectedTab.value}
       renderItem={({ item }) => <Row item={item} />}
       onScroll={onScroll}
     />

@@ -1,19 +1,16 @@
 import Coins from "lucide-react-native/icons/coins";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import Gavel from "lucide-react-native/icons/gavel";
 import Medal from "lucide-react-native/icons/medal";
 import Share from "lucide-react-native/icons/share";
 import { useBlockAction } from "@features/friend";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useIsModerator } from "@shared/session";
 import { useIsOwnProfile } from "../hooks/useProfileQueries";
 
 export function ProfileMenu({ user }) {
-  const sheet = useDisclosure();
   const shareLink = useShareLink();
   const blockAction = useBlockAction(user);
   const isModerator = useIsModerator();
@@ -47,23 +44,9 @@ export function ProfileMenu({ user }) {
         onPress: () => openScreen("BanEditor", userParams),
       },
     !isOwnProfile && blockAction,
-    !isOwnProfile && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "user", targetId: user.id }),
-    },
+    !isOwnProfile && buildReportAction("user", user.id),
   ];
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label="Profile actions"
-        surface="artwork"
-        onPress={sheet.onOpen}
-      />
-      <ActionSheet {...sheet} title={user.username} actions={actions} />
-    </>
+    <ActionMenu label="Profile options" surface="artwork" title={user.username} actions={actions} />
   );
 }

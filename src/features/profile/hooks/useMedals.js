@@ -14,9 +14,9 @@ export function useMedals() {
   return useQuery({ queryKey: MEDALS_KEY, queryFn: fetchMedals, select: (list) => list.items });
 }
 
-export function useSaveMedal() {
+export function useSaveMedal(medalId) {
   return useIdempotentMutation({
-    mutationFn: saveMedal,
+    mutationFn: (input, idempotencyKey) => saveMedal(medalId, input, idempotencyKey),
     onSuccess: refreshProfiles,
     meta: { isErrorShownInline: true },
   });

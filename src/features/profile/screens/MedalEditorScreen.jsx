@@ -5,6 +5,7 @@ import {
   FormQueryBoundary,
   FormScreen,
   FormTextField,
+  imageIdSchema,
   useSchemaForm,
 } from "@shared/forms";
 import { useMedals, useSaveMedal } from "../hooks/useMedals";
@@ -12,7 +13,7 @@ import { useMedals, useSaveMedal } from "../hooks/useMedals";
 const medalSchema = z.object({
   name: z.string().trim().min(1, "Enter a name"),
   description: z.string(),
-  images: z.array(z.any()),
+  iconId: imageIdSchema,
 });
 
 export function MedalEditorScreen({ route }) {
@@ -35,21 +36,14 @@ function MedalForm({ title, medalId, medal }) {
   const form = useSchemaForm(medalSchema, {
     name: medal?.name ?? "",
     description: medal?.description ?? "",
-    images: buildImageFieldValue(medal?.iconId, medal?.iconUrl),
+    iconId: buildImageFieldValue(medal?.iconId, medal?.iconUrl),
   });
-  const { mutateAsync: submitMedal } = useSaveMedal();
+  const { mutateAsync: saveMedal } = useSaveMedal(medalId);
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      glow="gold"
-      onSubmit={({ images, ...fields }) =>
-        submitMedal({ ...fields, medalId, iconId: images[0]?.id })
-      }
-    >
+    <FormScreen form={form} title={title} glow="gold" onSubmit={saveMedal}>
       <FormTextField name="name" label="Name" />
       <FormTextField name="description" label="What it’s for" />
-      <FormImageField name="images" label="Picture" />
+      <FormImageField name="iconId" label="Picture" />
     </FormScreen>
   );
 }

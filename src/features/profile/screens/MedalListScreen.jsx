@@ -1,7 +1,6 @@
 import Medal from "lucide-react-native/icons/medal";
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
-import { IconButton, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import { IconButton, StaffListScreen } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { MedalRow } from "../components/MedalRow";
@@ -14,31 +13,18 @@ const EMPTY_STATE = {
 };
 
 export function MedalListScreen() {
-  const medalsQuery = useMedals();
-  const isModerator = useIsModerator();
-  const Row = isModerator ? EditableMedalRow : MedalRow;
-  const header = (
-    <ScreenHeader title="All medals">
-      {isModerator && (
-        <IconButton
-          isWrite
-          icon={Plus}
-          label="New medal"
-          onPress={() => openScreen("MedalEditor")}
-        />
-      )}
-    </ScreenHeader>
-  );
+  const Row = useIsModerator() ? EditableMedalRow : MedalRow;
   return (
-    <Screen glow="gold" header={header}>
-      <QueryBoundary query={medalsQuery}>
-        <PaginatedList
-          query={medalsQuery}
-          emptyState={EMPTY_STATE}
-          renderItem={({ item }) => <Row medal={item} />}
-        />
-      </QueryBoundary>
-    </Screen>
+    <StaffListScreen
+      title="All medals"
+      glow="gold"
+      query={useMedals()}
+      emptyState={EMPTY_STATE}
+      skeletonClassName="h-16"
+      addLabel="New medal"
+      renderItem={({ item }) => <Row medal={item} />}
+      onAdd={() => openScreen("MedalEditor")}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import {
   FormQueryBoundary,
   FormScreen,
   FormTextField,
+  imageIdSchema,
   useSchemaForm,
 } from "@shared/forms";
 import { useCurrentUser } from "@shared/session";
@@ -19,7 +20,7 @@ const TITLE = "Edit profile";
 const MAX_GEAR_NAME_LENGTH = 60;
 
 const profileSchema = z.object({
-  avatars: z.array(z.any()),
+  avatarId: imageIdSchema,
   bio: z.string(),
   gearNames: z.record(z.string(), z.string().trim()),
   favourites: z.array(
@@ -33,7 +34,7 @@ function buildFormValues({ user, avatarId, bio, gear, favourites }) {
     gear.find((item) => item.kind === kind)?.name ?? "",
   ]);
   return {
-    avatars: buildImageFieldValue(avatarId, user.avatarUrl),
+    avatarId: buildImageFieldValue(avatarId, user.avatarUrl),
     bio,
     gearNames: Object.fromEntries(gearEntries),
     favourites,
@@ -41,9 +42,9 @@ function buildFormValues({ user, avatarId, bio, gear, favourites }) {
 }
 
 /** @returns {Api.ProfileInput} */
-function buildInput({ avatars, bio, gearNames, favourites }) {
+function buildInput({ avatarId, bio, gearNames, favourites }) {
   return {
-    avatarId: avatars[0]?.id,
+    avatarId,
     bio,
     gear: Object.entries(gearNames)
       .map(([kind, name]) => ({ kind, name }))
@@ -79,7 +80,7 @@ function ProfileForm({ profile }) {
   const { mutateAsync: saveProfile } = useUpdateProfile();
   return (
     <FormScreen form={form} title={TITLE} onSubmit={(values) => saveProfile(buildInput(values))}>
-      <FormImageField name="avatars" label="Avatar" />
+      <FormImageField name="avatarId" label="Avatar" />
       <FormTextField name="bio" label="A line about you" />
       <SectionHeader title="Gear" className="-mb-2" />
       {GEAR_KINDS.map(({ kind, label, icon }) => (

@@ -31,7 +31,7 @@ async function openEntryMenu(options) {
   fakeServer.setResponse(`GET ${USER_PATH}/guestbook-entries`, buildPage([entry]));
   await renderProfile(options);
   await pressControl("tab", "Guestbook");
-  await pressButton("Actions for the entry by m0th");
+  await pressButton("Options for the entry by m0th");
   return entry;
 }
 
@@ -124,7 +124,7 @@ test("offers no shared history to a guest", async () => {
 test("opens the ban form for a moderator", async () => {
   await renderProfile({ user: buildCurrentUser({ role: "moderator" }) });
 
-  await pressButton("Profile actions");
+  await pressButton("Profile options");
   await pressButton("Ban member");
 
   expect(await waitForNavigation("BanEditor")).toEqual({
@@ -136,7 +136,7 @@ test("opens the ban form for a moderator", async () => {
 test("offers no ban to a member", async () => {
   await renderProfile();
 
-  await pressButton("Profile actions");
+  await pressButton("Profile options");
   await screen.findByText("Share profile");
 
   expect(screen.queryByText("Ban member")).not.toBeOnTheScreen();

@@ -1,6 +1,12 @@
 import Medal from "lucide-react-native/icons/medal";
 import Plus from "lucide-react-native/icons/plus";
-import { IconButton, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import {
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  StaffButton,
+} from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { MedalRow } from "../components/MedalRow";
@@ -29,14 +35,11 @@ export function UserMedalsScreen({ route }) {
 
   const header = (
     <ScreenHeader isCompact title="Medals" subtitle={username}>
-      {isModerator && (
-        <IconButton
-          isWrite
-          icon={Plus}
-          label="Award a medal"
-          onPress={() => openScreen("MedalAward", { userId, username })}
-        />
-      )}
+      <StaffButton
+        icon={Plus}
+        label="Award a medal"
+        onPress={() => openScreen("MedalAward", { userId, username })}
+      />
     </ScreenHeader>
   );
   return (

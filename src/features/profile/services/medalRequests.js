@@ -6,8 +6,8 @@ export function fetchMedals() {
   return fetchJson("/medals");
 }
 
-/** @param {Api.MedalInput & { medalId?: string }} medal Without medalId, a medal is created. */
-export function saveMedal({ medalId, ...input }, idempotencyKey) {
+/** @param {Api.MedalInput} input Creates a medal when medalId is undefined. */
+export function saveMedal(medalId, input, idempotencyKey) {
   return medalId
     ? sendJson("PUT", `/medals/${medalId}`, input)
     : sendJson("POST", "/medals", input, idempotencyKey);

@@ -1,10 +1,15 @@
 import { z } from "zod";
-import { FormScreen, FormSwitchField, FormTextField, useSchemaForm } from "@shared/forms";
+import {
+  buildIntegerSchema,
+  FormScreen,
+  FormSwitchField,
+  FormTextField,
+  useSchemaForm,
+} from "@shared/forms";
 import { useGrantPoints } from "../hooks/useShopMutations";
-import { pointAmountSchema } from "../services/pointAmount";
 
 const grantSchema = z.object({
-  amount: pointAmountSchema,
+  amount: buildIntegerSchema("Enter a whole number of points"),
   description: z.string().trim().min(1, "Say what the points are for"),
   isDeduction: z.boolean(),
 });

@@ -3,12 +3,14 @@ import { z } from "zod";
 import { Card, Typography, UserAvatar } from "@shared/components";
 import {
   buildImageFieldValue,
+  buildIntegerSchema,
   FormImageField,
   FormQueryBoundary,
   FormScreen,
   FormSelectField,
   FormSwitchField,
   FormTextField,
+  imageIdSchema,
   useSchemaForm,
 } from "@shared/forms";
 import { buildDefinitionOptions } from "@shared/options";
@@ -16,13 +18,12 @@ import { useCurrentUser } from "@shared/session";
 import { useSaveShopItem } from "../hooks/useShopMutations";
 import { useShopItems } from "../hooks/useShopQueries";
 import { ITEM_KINDS } from "../services/itemKinds";
-import { pointAmountSchema } from "../services/pointAmount";
 
 const itemSchema = z.object({
   kind: z.string(),
   name: z.string().trim().min(1, "Enter a name"),
-  price: pointAmountSchema,
-  images: z.array(z.any()),
+  price: buildIntegerSchema("Enter a whole number of points"),
+  imageId: imageIdSchema,
   isOnSale: z.boolean(),
 });
 
@@ -50,19 +51,14 @@ function ItemForm({ title, item }) {
     kind: item.kind,
     name: item.name,
     price: String(item.price),
-    images: buildImageFieldValue(item.imageId, item.imageUrl),
+    imageId: buildImageFieldValue(item.imageId, item.imageUrl),
     isOnSale: item.isOnSale,
   });
-  const [kind, [image]] = useWatch({ control: form.control, name: ["kind", "images"] });
+  const [kind, [image]] = useWatch({ control: form.control, name: ["kind", "imageId"] });
   const { mutateAsync: saveItem } = useSaveShopItem(item.id);
 
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      glow="gold"
-      onSubmit={({ images, ...fields }) => saveItem({ ...fields, imageId: images[0]?.id })}
-    >
+    <FormScreen form={form} title={title} glow="gold" onSubmit={saveItem}>
       {!item.id && <FormSelectField name="kind" label="Kind" options={KIND_OPTIONS} />}
       <FormTextField name="name" label="Name" />
       <FormTextField name="price" label="Price in points" inputMode="numeric" />
@@ -71,7 +67,7 @@ function ItemForm({ title, item }) {
         label="On sale"
         description="Owners keep an item that is off sale"
       />
-      {kind !== "gold_nick" && <FormImageField name="images" label="Picture" />}
+      {kind !== "gold_nick" && <FormImageField name="imageId" label="Picture" />}
       {kind === "hat" && user && (
         <Card className="items-center gap-3 p-4 pt-11">
           <UserAvatar user={{ ...user, hatUrl: image?.thumbnailUrl }} size={80} />

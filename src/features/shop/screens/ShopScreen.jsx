@@ -1,11 +1,16 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
-import { IconButton, PressableArea, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import {
+  PressableArea,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  StaffButton,
+} from "@shared/components";
 import { formatCount } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 import { ItemSheet } from "../components/ItemSheet";
 import { PointAmount } from "../components/PriceLabel";
 import { ShopCatalog, ShopSkeleton } from "../components/ShopCatalog";
@@ -14,7 +19,6 @@ import { useBalance, useShopItems } from "../hooks/useShopQueries";
 export function ShopScreen() {
   const itemsQuery = useShopItems();
   const balance = useBalance();
-  const isModerator = useIsModerator();
   const sheet = useDisclosure();
   const [selectedItemId, setSelectedItemId] = useState(null);
   const selectedItem = itemsQuery.data?.find((item) => item.id === selectedItemId);
@@ -26,14 +30,7 @@ export function ShopScreen() {
 
   const header = (
     <ScreenHeader title="Shop">
-      {isModerator && (
-        <IconButton
-          isWrite
-          icon={Plus}
-          label="New item"
-          onPress={() => openScreen("ShopItemEditor")}
-        />
-      )}
+      <StaffButton icon={Plus} label="New item" onPress={() => openScreen("ShopItemEditor")} />
       {balance !== undefined && (
         <PressableArea
           aria-label={`You have ${formatCount(balance, "point")}. Open the history`}

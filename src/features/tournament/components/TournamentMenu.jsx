@@ -2,8 +2,8 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Network from "lucide-react-native/icons/network";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
-import { EditButton, invalidateEsportQueries } from "@features/esport";
-import { ActionSheet } from "@shared/components";
+import { invalidateEsportQueries } from "@features/esport";
+import { ActionSheet, StaffButton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useRequestAction } from "@shared/query";
@@ -53,7 +53,7 @@ export function TournamentMenu({
   ];
   return (
     <>
-      <EditButton label="Manage tournament" onPress={menu.onOpen} />
+      <StaffButton icon={Pencil} label="Manage tournament" onPress={menu.onOpen} />
       <ActionSheet {...menu} title={name} actions={actions} />
     </>
   );

@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { imageSchema, RecordEditor, TOURNAMENT_STATUS_LABELS } from "@features/esport";
+import { RecordEditor, TOURNAMENT_STATUS_LABELS } from "@features/esport";
 import {
   buildImageFieldValue,
   FormDateTimeField,
   FormImageField,
   FormSelectField,
   FormTextField,
+  imageIdSchema,
 } from "@shared/forms";
 import { buildOptions } from "@shared/options";
 
@@ -19,7 +20,7 @@ const TOURNAMENT_TYPE = {
     format: z.string(),
     location: z.string(),
     startsAt: z.date("Choose the start time"),
-    coverId: imageSchema,
+    coverId: imageIdSchema,
   }),
   buildValues: ({
     name = "",

@@ -3,17 +3,16 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
 import { TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
 import {
-  IconButton,
   PaginatedList,
   QueryBoundary,
   Screen,
   ScreenHeader,
   SegmentTabs,
+  StaffButton,
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { buildOptions } from "@shared/options";
-import { useIsModerator } from "@shared/session";
 import { useTournamentList } from "../hooks/useTournamentQueries";
 
 const TABS = buildOptions(TOURNAMENT_STATUS_LABELS);
@@ -27,17 +26,13 @@ const EMPTY_MESSAGES = {
 export function TournamentListScreen() {
   const { selectedTab, tabProps } = useRouteTabs(TABS);
   const tournamentsQuery = useTournamentList(selectedTab.value);
-  const isModerator = useIsModerator();
   const header = (
     <ScreenHeader title="Tournaments">
-      {isModerator && (
-        <IconButton
-          isWrite
-          icon={Plus}
-          label="New tournament"
-          onPress={() => openScreen("TournamentEditor")}
-        />
-      )}
+      <StaffButton
+        icon={Plus}
+        label="New tournament"
+        onPress={() => openScreen("TournamentEditor")}
+      />
     </ScreenHeader>
   );
   return (

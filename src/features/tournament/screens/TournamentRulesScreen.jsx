@@ -1,12 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
+import { BRACKET_FORMAT_LABELS, buildBestOfOptions, RecordEditor } from "@features/esport";
 import {
-  BRACKET_FORMAT_LABELS,
-  buildBestOfOptions,
   buildIntegerSchema,
-  RecordEditor,
-} from "@features/esport";
-import { FormDateTimeField, FormSelectField, FormTextField } from "@shared/forms";
+  FormDateTimeField,
+  FormSelectField,
+  FormTextField,
+} from "@shared/forms";
 import { buildOptions } from "@shared/options";
 
 const BEST_OF_OPTIONS = buildBestOfOptions([1, 3, 5]);

@@ -1,0 +1,3 @@
+import { HELP_KEY } from "./helpQueryKeys";
+
+export const FAQS = { path: "/faqs", rootKey: HELP_KEY };

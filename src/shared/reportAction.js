@@ -1,0 +1,13 @@
+import Flag from "lucide-react-native/icons/flag";
+import { openScreen } from "./navigation";
+
+/** Returns the entry of an ActionSheet that opens the report sheet for a target. */
+export function buildReportAction(targetType, targetId) {
+  return {
+    icon: Flag,
+    label: "Report",
+    tone: "danger",
+    isWrite: true,
+    onPress: () => openScreen("Report", { targetType, targetId }),
+  };
+}
