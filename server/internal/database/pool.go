@@ -5,13 +5,9 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"homespawn/internal/database/databasedb"
 )
@@ -35,6 +31,8 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	// JIT compilation takes longer than any of the statements runs.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	// In kB. Every search reads the whole pending list of its index.
+	poolConfig.ConnConfig.RuntimeParams["gin_pending_list_limit"] = "64"
 	poolConfig.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	poolConfig.AfterConnect = registerTypes
 
@@ -47,16 +45,6 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
-}
-
-func registerTypes(_ context.Context, connection *pgx.Conn) error {
-	pgxuuid.Register(connection.TypeMap())
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
 
 // GenerateID returns a UUIDv7, which sorts by creation time.

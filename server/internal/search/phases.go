@@ -11,10 +11,10 @@ import (
 )
 
 // scannedRowCounts are the sizes of the first phase's scans.
-var scannedRowCounts = []int64{600, 10000}
+var scannedRowCounts = []int64{400, 2000}
 
 // minScanMatchCount is the number of matches in one scan below which the index is cheaper than the next scan.
-const minScanMatchCount = 3
+const minScanMatchCount = 6
 
 // The statements for topics take the same parameters as those for posts.
 type (
@@ -29,7 +29,7 @@ type phases struct {
 }
 
 // findIDs returns up to one ID more than a page. It scans the newest rows, where a common word fills the page
-// at once. Otherwise the matches are few, and it takes them all from the index.
+// at once. Otherwise it takes the matches from the index.
 func (p phases) findIDs(ctx context.Context, criteria criteria) ([]uuid.UUID, error) {
 	minID, beforeID, err := criteria.decodeIDRange()
 	if err != nil {

@@ -2,6 +2,8 @@
 SET client_connection_check_interval = '1s';
 SET work_mem = '64MB';
 SET temp_buffers = '128MB';
+-- A search index then merges the terms of about 20,000 posts at a time.
+SET gin_pending_list_limit = '16MB';
 
 -- A second import waits here until the first has ended.
 SELECT pg_advisory_lock(hashtext('homespawn import'));

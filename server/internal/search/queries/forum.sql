@@ -19,11 +19,8 @@ WHERE (SELECT true FROM visible_posts(@viewer_id::uuid) post WHERE post.id = can
 ORDER BY candidate.id DESC LIMIT 21;
 
 -- name: FindIndexedPostIDs :many
-SELECT candidate.id::uuid
-FROM find_post_ids(CAST(@search_query::text AS tsquery), @min_id::uuid, @before_id::uuid,
-                   sqlc.narg(author_id)::uuid, sqlc.narg(section_id)::uuid) WITH ORDINALITY candidate (id, number)
-WHERE (SELECT true FROM visible_posts(@viewer_id::uuid) post WHERE post.id = candidate.id)
-ORDER BY candidate.number LIMIT 21;
+SELECT unnest(find_post_ids(@viewer_id::uuid, CAST(@search_query::text AS tsquery), @min_id::uuid, @before_id::uuid,
+                            sqlc.narg(author_id)::uuid, sqlc.narg(section_id)::uuid))::uuid AS id;
 
 -- name: ListPostsByID :many
 SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post.created_at,
@@ -31,7 +28,7 @@ SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post
 FROM posts post
 JOIN topics topic ON topic.id = post.topic_id
 JOIN forum_sections section ON section.id = topic.section_id
-WHERE post.id = ANY (@ids::uuid[])
+WHERE post.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY post.id DESC;
 
 -- name: FindRecentTopicIDs :many
@@ -61,5 +58,5 @@ SELECT topic.id, topic.author_id, topic.title, topic.reply_count, topic.created_
                  WHERE post.topic_id = topic.id AND post.post_number = 1), '')::text AS body
 FROM topics topic
 JOIN forum_sections section ON section.id = topic.section_id
-WHERE topic.id = ANY (@ids::uuid[])
+WHERE topic.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY topic.id DESC;
