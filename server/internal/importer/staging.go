@@ -42,6 +42,25 @@ func (f *fileImport) stageRows(ctx context.Context) error {
 		return err
 	}
 	reader := newLineReader(io.TeeReader(source, f.TrackProgress(f.summary.FileName, info.Size())))
+	// PostgreSQL copies one batch while the next is converted.
+	convertedBatches := make(chan [][]any)
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		defer close(convertedBatches)
+		return f.convertLines(groupCtx, reader, convertedBatches)
+	})
+	group.Go(func() error {
+		for rowValues := range convertedBatches {
+			if _, err := f.tx.CopyFrom(ctx, pgx.Identifier{"staged"}, columnNames, pgx.CopyFromRows(rowValues)); err != nil {
+				return fmt.Errorf("copy %d rows: %w", len(rowValues), err)
+			}
+		}
+		return nil
+	})
+	return group.Wait()
+}
+
+func (f *fileImport) convertLines(ctx context.Context, reader *lineReader, convertedBatches chan<- [][]any) error {
 	for {
 		batch, err := reader.readBatch()
 		if err != nil || len(batch) == 0 {
@@ -51,8 +70,10 @@ func (f *fileImport) stageRows(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		if _, err := f.tx.CopyFrom(ctx, pgx.Identifier{"staged"}, columnNames, pgx.CopyFromRows(rowValues)); err != nil {
-			return fmt.Errorf("copy the batch from line %d: %w", batch[0].number, err)
+		select {
+		case convertedBatches <- rowValues:
+		case <-ctx.Done():
+			return ctx.Err()
 		}
 	}
 }

@@ -1,10 +1,12 @@
 -- A deleted user with an auth_id deleted the account here, which erased their conversations.
 CREATE TEMPORARY TABLE new_messages AS
-SELECT new_rows.id, legacy_id, sender.id AS sender_id, recipient.id AS recipient_id, body, created_at, search_terms,
+SELECT new_rows.id, new_rows.legacy_id, sender.id AS sender_id, recipient.id AS recipient_id, body, created_at, search_terms,
        least(sender.id, recipient.id) AS user_a, greatest(sender.id, recipient.id) AS user_b
 FROM new_rows
-JOIN users sender ON sender.id = pg_temp.get_id('users', sender_id)
-JOIN users recipient ON recipient.id = pg_temp.get_id('users', recipient_id)
+JOIN legacy_ids legacy_sender ON legacy_sender.file_name = 'users' AND legacy_sender.legacy_id = sender_id
+JOIN legacy_ids legacy_recipient ON legacy_recipient.file_name = 'users' AND legacy_recipient.legacy_id = recipient_id
+JOIN users sender ON sender.id = legacy_sender.id
+JOIN users recipient ON recipient.id = legacy_recipient.id
 WHERE (sender.deleted_at IS NULL OR sender.auth_id IS NULL) AND (recipient.deleted_at IS NULL OR recipient.auth_id IS NULL);
 
 -- The upsert reserves the message numbers, and locks the conversations that exist.
