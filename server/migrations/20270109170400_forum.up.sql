@@ -23,12 +23,34 @@ CREATE TABLE topics (
     reply_count integer NOT NULL DEFAULT 0,
     last_post_number integer NOT NULL DEFAULT 0,
     last_post_at timestamptz NOT NULL DEFAULT now(),
-    search_vector tsvector NOT NULL DEFAULT ''
+    search_vector tsvector NOT NULL DEFAULT '',
+    -- Whether the section is a team's. Triggers copy it here, so that reading a public topic reads no section.
+    is_private boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON topics (last_post_at, id);
 CREATE INDEX ON topics (section_id, last_post_at, id);
 CREATE INDEX ON topics (author_id);
 CREATE INDEX ON topics (section_id) WHERE pinned;
+
+CREATE FUNCTION set_topic_privacy() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.is_private := EXISTS (SELECT FROM forum_sections WHERE id = NEW.section_id AND kind = 'team');
+    RETURN NEW;
+END
+$$;
+CREATE TRIGGER set_topic_privacy BEFORE INSERT OR UPDATE OF section_id ON topics
+FOR EACH ROW EXECUTE FUNCTION set_topic_privacy();
+
+CREATE FUNCTION copy_section_privacy() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE topics SET is_private = (NEW.kind = 'team') WHERE section_id = NEW.id;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER copy_section_privacy AFTER UPDATE OF kind ON forum_sections
+FOR EACH ROW WHEN ((OLD.kind = 'team') <> (NEW.kind = 'team')) EXECUTE FUNCTION copy_section_privacy();
 
 CREATE TABLE posts (
     id uuid PRIMARY KEY,
@@ -90,12 +112,20 @@ LANGUAGE sql STABLE AS $$
        OR EXISTS (SELECT FROM users WHERE id = viewer_id AND role = 'moderator')
 $$;
 
+-- PL/pgSQL is not inlined, so a statement that meets no private topic does not open these tables.
+CREATE FUNCTION list_visible_section_ids(viewer_id uuid) RETURNS uuid[]
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN ARRAY(SELECT id FROM visible_sections(viewer_id));
+END
+$$;
+
 CREATE FUNCTION visible_topics(viewer_id uuid) RETURNS SETOF topics
 LANGUAGE sql STABLE AS $$
     SELECT * FROM topics
     -- A topic disappears with its last post. An imported one may never have had a post.
     WHERE NOT hidden AND (post_count > 0 OR max_post_number = 0)
-      AND section_id = ANY (ARRAY(SELECT id FROM visible_sections(viewer_id)))
+      AND (NOT is_private OR section_id = ANY ((SELECT list_visible_section_ids(viewer_id))::uuid[]))
       AND author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
 $$;
 

@@ -30,7 +30,6 @@ CREATE INDEX ON push_tokens (session_id);
 CREATE FUNCTION filter_target_viewers(viewer_ids uuid[], target_type text, target_id uuid) RETURNS uuid[]
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-    function_name text := (SELECT visibility_function FROM target_types WHERE name = target_type);
     matching_ids uuid[];
 BEGIN
     -- Every reply and message runs this. A static statement keeps its plan, which takes longer to make than to run.
@@ -42,7 +41,8 @@ BEGIN
                      WHERE EXISTS (SELECT FROM visible_users(viewer.id) target WHERE target.id = target_id));
     END IF;
     EXECUTE format('SELECT ARRAY(SELECT viewer.id FROM unnest($1) viewer (id)
-                    WHERE EXISTS (SELECT FROM %I(viewer.id) target WHERE target.id = $2))', function_name)
+                    WHERE EXISTS (SELECT FROM %I(viewer.id) target WHERE target.id = $2))',
+                   (SELECT visibility_function FROM target_types WHERE name = target_type))
     INTO matching_ids USING viewer_ids, target_id;
     RETURN matching_ids;
 END

@@ -11,10 +11,7 @@ LANGUAGE sql IMMUTABLE AS $$
     SELECT date_part('year', moment AT TIME ZONE 'UTC')::integer
 $$;
 
-CREATE VIEW public_topics AS
-SELECT topics.id FROM topics
-JOIN forum_sections section ON section.id = topics.section_id
-WHERE NOT topics.hidden AND section.kind <> 'team';
+CREATE VIEW public_topics AS SELECT id FROM topics WHERE NOT hidden AND NOT is_private;
 
 -- A connection plans each trigger statement once, for batches of any size. The topic check is therefore
 -- a scalar subquery, which is always an index lookup, and the transition tables are never joined.
@@ -22,9 +19,11 @@ CREATE FUNCTION count_inserted_or_deleted_posts() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO user_post_counts AS counts
-    SELECT author_id, get_utc_year(created_at), CASE TG_OP WHEN 'INSERT' THEN count(*) ELSE -count(*) END
-    FROM changed_posts post
-    WHERE NOT hidden AND deleted_at IS NULL AND (SELECT true FROM public_topics WHERE id = post.topic_id)
+    SELECT author_id, year, CASE TG_OP WHEN 'INSERT' THEN count(*) ELSE -count(*) END FROM (
+        SELECT unnest(array_agg(author_id)) AS author_id, get_utc_year(created_at) AS year FROM changed_posts post
+        WHERE NOT hidden AND deleted_at IS NULL
+        GROUP BY topic_id, year HAVING (SELECT true FROM public_topics WHERE id = post.topic_id)
+    ) public_post
     GROUP BY 1, 2 ORDER BY 1, 2
     ON CONFLICT (user_id, year) DO UPDATE SET post_count = counts.post_count + excluded.post_count;
     RETURN NULL;
@@ -57,39 +56,17 @@ $$;
 CREATE TRIGGER count_updated_posts AFTER UPDATE ON posts REFERENCING OLD TABLE AS old_posts NEW TABLE AS new_posts
 FOR EACH STATEMENT EXECUTE FUNCTION count_updated_posts();
 
--- Adds the posts of topics that became public, or subtracts those of topics that no longer are.
-CREATE FUNCTION count_topic_posts(topic_ids uuid[], was_public boolean, is_public boolean) RETURNS void
-LANGUAGE sql AS $$
+-- Adds the posts of a topic that became public, or subtracts those of a topic that no longer is.
+CREATE FUNCTION count_topic_posts() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
     INSERT INTO user_post_counts AS counts
-    SELECT author_id, get_utc_year(created_at), CASE WHEN is_public THEN count(*) ELSE -count(*) END
-    FROM posts
-    WHERE was_public <> is_public AND topic_id = ANY (topic_ids) AND NOT hidden AND deleted_at IS NULL
+    SELECT author_id, get_utc_year(created_at), CASE WHEN NEW.hidden OR NEW.is_private THEN -count(*) ELSE count(*) END
+    FROM posts WHERE topic_id = NEW.id AND NOT hidden AND deleted_at IS NULL
     GROUP BY 1, 2 ORDER BY 1, 2
-    ON CONFLICT (user_id, year) DO UPDATE SET post_count = counts.post_count + excluded.post_count
-$$;
-
-CREATE FUNCTION handle_topic_visibility_change() RETURNS trigger
-LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM count_topic_posts(ARRAY[NEW.id],
-        NOT OLD.hidden AND (SELECT kind <> 'team' FROM forum_sections WHERE id = OLD.section_id),
-        NOT NEW.hidden AND (SELECT kind <> 'team' FROM forum_sections WHERE id = NEW.section_id));
+    ON CONFLICT (user_id, year) DO UPDATE SET post_count = counts.post_count + excluded.post_count;
     RETURN NULL;
 END
 $$;
--- A trigger with transition tables cannot name columns, and would run for every reply.
-CREATE TRIGGER count_topic_posts AFTER UPDATE OF hidden, section_id ON topics
-FOR EACH ROW EXECUTE FUNCTION handle_topic_visibility_change();
-
-CREATE FUNCTION handle_section_kind_change() RETURNS trigger
-LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM count_topic_posts(ARRAY(SELECT id FROM topics WHERE section_id = NEW.id AND NOT hidden ORDER BY id FOR NO KEY UPDATE),
-        OLD.kind <> 'team', NEW.kind <> 'team');
-    RETURN NULL;
-END
-$$;
-CREATE TRIGGER count_section_posts AFTER UPDATE OF kind ON forum_sections
-FOR EACH ROW WHEN ((OLD.kind = 'team') <> (NEW.kind = 'team')) EXECUTE FUNCTION handle_section_kind_change();
-
-SELECT count_topic_posts(ARRAY(SELECT id FROM public_topics), false, true);
+CREATE TRIGGER count_topic_posts AFTER UPDATE OF hidden, section_id, is_private ON topics
+FOR EACH ROW WHEN ((OLD.hidden OR OLD.is_private) <> (NEW.hidden OR NEW.is_private)) EXECUTE FUNCTION count_topic_posts();

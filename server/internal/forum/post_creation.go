@@ -1,6 +1,7 @@
 package forum
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -15,6 +16,7 @@ import (
 	"homespawn/internal/markup"
 	"homespawn/internal/media"
 	"homespawn/internal/points"
+	"homespawn/internal/realtime"
 	"homespawn/internal/tokenizer"
 	"homespawn/internal/viewer"
 )
@@ -35,30 +37,22 @@ type postContent struct {
 
 type newPost struct {
 	topicID      uuid.UUID
-	postNumber   int32
 	quotedPostID *uuid.UUID
 	content      postContent
 }
 
 // CreatePost appends a reply to a topic. Only moderators may reply to a locked one.
 func (h *Handler) CreatePost(ctx context.Context, request forumapi.CreatePostRequestObject) (forumapi.CreatePostResponseObject, error) {
-	input, author := request.Body, viewer.FromContext(ctx)
+	input := request.Body
 	content, err := parsePostContent(input.Body, input.ImageIDs)
 	if err != nil {
 		return nil, err
 	}
-	row, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (postRow, error) {
+	row, err := realtime.RunPublishingTransaction(ctx, h.pool, func(ctx context.Context, tx pgx.Tx) (postRow, error) {
 		if err := requireQuotedPost(ctx, tx, input.QuotedPostID); err != nil {
 			return postRow{}, err
 		}
-		topic, err := forumdb.New(tx).ReserveReplyNumber(ctx, forumdb.ReserveReplyNumberParams{TopicID: input.TopicID, ViewerID: author.UserID})
-		if err != nil {
-			return postRow{}, database.ReplaceNoRows(err, errTopicNotFound)
-		}
-		if topic.Locked && !author.IsModerator {
-			return postRow{}, errTopicLocked
-		}
-		return insertPost(ctx, tx, newPost{topicID: input.TopicID, postNumber: topic.MaxPostNumber, quotedPostID: input.QuotedPostID, content: content})
+		return appendPost(ctx, tx, newPost{topicID: input.TopicID, quotedPostID: input.QuotedPostID, content: content})
 	})
 	if err != nil {
 		return nil, err
@@ -96,37 +90,60 @@ func requireQuotedPost(ctx context.Context, tx pgx.Tx, quotedPostID *uuid.UUID) 
 	return err
 }
 
-// insertPost requires that the topic's counters already include the post.
-func insertPost(ctx context.Context, tx pgx.Tx, post newPost) (postRow, error) {
-	params := forumdb.CreatePostParams{
+// appendPost adds the viewer's post to a topic, with its images, its point and its notifications.
+func appendPost(ctx context.Context, tx pgx.Tx, post newPost) (postRow, error) {
+	row, created, err := insertPost(ctx, tx, post)
+	if err != nil {
+		return postRow{}, err
+	}
+	if err := media.AttachUploads(ctx, tx, buildPostTarget(row.ID), post.content.imageIDs); err != nil {
+		return postRow{}, err
+	}
+	if created.IsFirstOfDay {
+		if err := points.CreditDailyPost(ctx, tx, row.AuthorID); err != nil {
+			return postRow{}, err
+		}
+	}
+	return row, notifyOrEnqueue(ctx, tx, postAudience{
+		ID:            row.ID,
+		PostNumber:    row.PostNumber,
+		AuthorID:      row.AuthorID,
+		Body:          row.Body,
+		QuotedPostID:  row.QuotedPostID,
+		TopicTitle:    created.TopicTitle,
+		TopicAuthorID: created.TopicAuthorID,
+		FollowerIds:   created.FollowerIds,
+	})
+}
+
+func insertPost(ctx context.Context, tx pgx.Tx, post newPost) (postRow, forumdb.CreatePostRow, error) {
+	author := viewer.FromContext(ctx)
+	row := postRow{
 		ID:           database.GenerateID(),
 		TopicID:      post.topicID,
-		PostNumber:   post.postNumber,
-		AuthorID:     viewer.GetUserID(ctx),
+		AuthorID:     author.UserID,
 		Body:         post.content.body,
 		QuotedPostID: post.quotedPostID,
 		HasImages:    len(post.content.imageIDs) > 0,
-		SearchTerms:  post.content.listSearchTerms(),
 	}
-	createdAt, err := forumdb.New(tx).CreatePost(ctx, params)
+	created, err := forumdb.New(tx).CreatePost(ctx, forumdb.CreatePostParams{
+		ID:               row.ID,
+		TopicID:          row.TopicID,
+		AuthorID:         row.AuthorID,
+		IsModerator:      author.IsModerator,
+		Body:             row.Body,
+		QuotedPostID:     row.QuotedPostID,
+		HasImages:        row.HasImages,
+		SearchTerms:      post.content.listSearchTerms(),
+		MaxFollowerCount: maxInlineFollowerCount + 1,
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		_, err := loadTopic(ctx, tx, post.topicID)
+		return row, created, cmp.Or(err, error(errTopicLocked))
+	}
 	if err != nil {
-		return postRow{}, fmt.Errorf("create post %d in topic %s: %w", post.postNumber, post.topicID, err)
+		return row, created, fmt.Errorf("create post in topic %s: %w", post.topicID, err)
 	}
-	row := postRow{
-		ID:           params.ID,
-		TopicID:      params.TopicID,
-		PostNumber:   params.PostNumber,
-		AuthorID:     params.AuthorID,
-		Body:         params.Body,
-		QuotedPostID: params.QuotedPostID,
-		HasImages:    params.HasImages,
-		CreatedAt:    createdAt,
-	}
-	if err := points.CreditDailyPost(ctx, tx, row.AuthorID); err != nil {
-		return postRow{}, err
-	}
-	if err := enqueuePostNotifications(ctx, tx, row.ID); err != nil {
-		return postRow{}, err
-	}
-	return row, media.AttachUploads(ctx, tx, buildPostTarget(row.ID), post.content.imageIDs)
+	row.PostNumber, row.CreatedAt = created.PostNumber, created.CreatedAt
+	return row, created, nil
 }

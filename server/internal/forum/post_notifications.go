@@ -16,6 +16,12 @@ import (
 	"homespawn/internal/user"
 )
 
+// maxInlineFollowerCount is the number of followers above which a job notifies them, so that the reply does not wait.
+const maxInlineFollowerCount = 50
+
+// postAudience is a post and the users who follow its topic.
+type postAudience = forumdb.GetPostAudienceRow
+
 type notifyPostAudienceArgs struct {
 	PostID uuid.UUID `json:"postId"`
 }
@@ -30,43 +36,51 @@ type recipientGroup struct {
 
 // RegisterJobs adds the notification of a post's audience to registry.
 func (h *Handler) RegisterJobs(registry *jobs.Registry) {
-	jobs.AddWorker(registry, h.notifyPostAudience)
+	jobs.AddWorker(registry, h.runNotificationJob)
 }
 
-func enqueuePostNotifications(ctx context.Context, tx pgx.Tx, postID uuid.UUID) error {
-	return jobs.EnqueueJob(ctx, tx, notifyPostAudienceArgs{PostID: postID})
+// notifyOrEnqueue accepts a post whose FollowerIds are truncated after maxInlineFollowerCount + 1.
+func notifyOrEnqueue(ctx context.Context, tx pgx.Tx, post postAudience) error {
+	if len(post.FollowerIds) > maxInlineFollowerCount {
+		return jobs.EnqueueJob(ctx, tx, notifyPostAudienceArgs{PostID: post.ID})
+	}
+	return notifyPostAudience(ctx, tx, post)
 }
 
-// notifyPostAudience gives every notification the post's ID, so a user in several groups gets only the first.
-func (h *Handler) notifyPostAudience(ctx context.Context, args notifyPostAudienceArgs) error {
+func (h *Handler) runNotificationJob(ctx context.Context, args notifyPostAudienceArgs) error {
 	return pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error {
 		post, err := forumdb.New(tx).GetPostAudience(ctx, args.PostID)
 		if err != nil {
 			return database.ReplaceNoRows(err, nil)
 		}
-		groups, err := listRecipientGroups(ctx, tx, post)
-		if err != nil {
-			return fmt.Errorf("list recipients of post %s: %w", args.PostID, err)
-		}
-		for _, group := range groups {
-			err := notification.CreateNotification(ctx, tx, notification.NewNotification{
-				ID:           args.PostID,
-				Type:         group.notificationType,
-				RecipientIDs: group.userIDs,
-				ActorID:      &post.AuthorID,
-				Target:       buildPostTarget(args.PostID),
-				Subject:      post.Title,
-			})
-			if err != nil {
-				return err
-			}
-		}
-		return nil
+		return notifyPostAudience(ctx, tx, post)
 	})
 }
 
+// notifyPostAudience gives every notification the post's ID, so a user in several groups gets only the first.
+func notifyPostAudience(ctx context.Context, tx pgx.Tx, post postAudience) error {
+	groups, err := listRecipientGroups(ctx, tx, post)
+	if err != nil {
+		return fmt.Errorf("list recipients of post %s: %w", post.ID, err)
+	}
+	for _, group := range groups {
+		err := notification.CreateNotification(ctx, tx, notification.NewNotification{
+			ID:           post.ID,
+			Type:         group.notificationType,
+			RecipientIDs: group.userIDs,
+			ActorID:      &post.AuthorID,
+			Target:       buildPostTarget(post.ID),
+			Subject:      post.TopicTitle,
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // listRecipientGroups returns the most specific group first.
-func listRecipientGroups(ctx context.Context, tx pgx.Tx, post forumdb.GetPostAudienceRow) ([]recipientGroup, error) {
+func listRecipientGroups(ctx context.Context, tx pgx.Tx, post postAudience) ([]recipientGroup, error) {
 	document := markup.Parse(post.Body)
 	quotes := document.FindNodes(markup.NodeQuote)
 	if post.QuotedPostID != nil {
@@ -84,8 +98,8 @@ func listRecipientGroups(ctx context.Context, tx pgx.Tx, post forumdb.GetPostAud
 		{notificationapi.NotificationTypeQuote, quotedUserIDs},
 		{notificationapi.NotificationTypeMention, mentionedUserIDs},
 	}
-	if post.IsReply {
-		groups = append(groups, recipientGroup{notificationapi.NotificationTypeReply, post.SubscriberIds})
+	if post.PostNumber > 1 {
+		groups = append(groups, recipientGroup{notificationapi.NotificationTypeReply, append(post.FollowerIds, post.TopicAuthorID)})
 	}
 	return groups, nil
 }

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/notification/notificationapi"
@@ -15,6 +16,13 @@ import (
 func fetchNotificationTypes(t *testing.T, client *testserver.Client) []string {
 	t.Helper()
 	return slice.Map(client.FetchNotifications(t), func(item notificationapi.Notification) string { return string(item.Type) })
+}
+
+func insertFollowers(t *testing.T, server *testserver.Server, topicID uuid.UUID, followerCount int) {
+	t.Helper()
+	server.ExecuteSQL(t, `WITH follower AS (
+		INSERT INTO users (id, username, username_key) SELECT gen_random_uuid(), 'fan' || n, 'fan' || n FROM generate_series(1, $2::integer) n RETURNING id
+	) INSERT INTO topic_follows SELECT id, $1 FROM follower`, topicID, followerCount)
 }
 
 func TestReplyNotifiesAuthorAndFollowersButNotPoster(t *testing.T) {
@@ -76,9 +84,7 @@ func TestFanOutToManyFollowersRunsAfterTheReply(t *testing.T) {
 	server := testserver.New(t)
 	author := server.CreateMember(t)
 	topicID := author.CreateThread(t, 1)
-	server.ExecuteSQL(t, `WITH follower AS (
-		INSERT INTO users (id, username, username_key) SELECT gen_random_uuid(), 'fan' || n, 'fan' || n FROM generate_series(1, 5000) n RETURNING id
-	) INSERT INTO topic_follows SELECT id, $1 FROM follower`, topicID)
+	insertFollowers(t, server, topicID, 5000)
 
 	author.CreatePost(t, topicID, "Doors open at six")
 
@@ -91,7 +97,9 @@ func TestRepeatedNotificationJobSendsNoSecondEvent(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	author := server.CreateMember(t)
-	server.CreateMember(t).CreatePost(t, author.CreateThread(t, 1), "gg")
+	topicID := author.CreateThread(t, 1)
+	insertFollowers(t, server, topicID, 50)
+	server.CreateMember(t).CreatePost(t, topicID, "gg")
 	socket := author.OpenSocket(t)
 	server.RunJobs(t)
 

@@ -60,7 +60,7 @@ func insertTopic(ctx context.Context, tx pgx.Tx, topicID uuid.UUID, input foruma
 	if err != nil {
 		return fmt.Errorf("create topic in section %s: %w", input.SectionID, err)
 	}
-	if _, err := insertPost(ctx, tx, newPost{topicID: topicID, postNumber: 1, content: content}); err != nil {
+	if _, err := appendPost(ctx, tx, newPost{topicID: topicID, content: content}); err != nil {
 		return err
 	}
 	if err := advanceReadPosition(ctx, tx, topicID, 1); err != nil {

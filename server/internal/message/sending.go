@@ -33,22 +33,17 @@ func (h *Handler) SendMessage(ctx context.Context, request messageapi.SendMessag
 	if err != nil {
 		return nil, err
 	}
-	var notificationEvent realtime.Event
-	row, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (messageRow, error) {
+	row, err := realtime.RunPublishingTransaction(ctx, h.pool, func(ctx context.Context, tx pgx.Tx) (messageRow, error) {
 		row, err := insertMessage(ctx, tx, request, document)
 		if err != nil {
 			return row, err
 		}
-		notificationEvent, err = storeNotification(ctx, tx, row.SenderID, request.Body.RecipientID)
-		return row, err
+		if err := realtime.PublishEvent(ctx, tx, buildMessageEvent(row, request.Body.RecipientID)); err != nil {
+			return row, err
+		}
+		return row, notifyRecipient(ctx, tx, row.SenderID, request.Body.RecipientID)
 	})
 	if err != nil {
-		return nil, err
-	}
-	// A NOTIFY inside the transaction would hold PostgreSQL's global notification lock
-	// during the WAL flush, so that only one message could commit at a time.
-	events := []realtime.Event{buildMessageEvent(row, request.Body.RecipientID), notificationEvent}
-	if err := realtime.PublishEvents(context.WithoutCancel(ctx), h.pool, events); err != nil {
 		return nil, err
 	}
 	message, err := buildMessage(ctx, h.pool, row)
@@ -109,9 +104,9 @@ func requireAd(ctx context.Context, tx pgx.Tx, adID *uuid.UUID) error {
 	return err
 }
 
-// storeNotification targets the sender, so each message replaces the conversation's earlier notification.
-func storeNotification(ctx context.Context, tx pgx.Tx, senderID, recipientID uuid.UUID) (realtime.Event, error) {
-	return notification.StoreNotification(ctx, tx, notification.NewNotification{
+// notifyRecipient targets the sender, so each message replaces the conversation's earlier notification.
+func notifyRecipient(ctx context.Context, tx pgx.Tx, senderID, recipientID uuid.UUID) error {
+	return notification.CreateNotification(ctx, tx, notification.NewNotification{
 		Type:         notificationapi.NotificationTypeMessage,
 		RecipientIDs: []uuid.UUID{recipientID},
 		ActorID:      &senderID,

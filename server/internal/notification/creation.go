@@ -34,17 +34,8 @@ type NewNotification struct {
 // may not read the target, have turned the type off, or have a block with the actor in either direction.
 // It replaces a recipient's earlier notification with the same type, actor and target.
 func CreateNotification(ctx context.Context, tx pgx.Tx, notification NewNotification) error {
-	event, err := StoreNotification(ctx, tx, notification)
-	if err != nil {
-		return err
-	}
-	return realtime.PublishEvent(ctx, tx, event)
-}
-
-// StoreNotification is CreateNotification for a caller that publishes the returned event itself.
-func StoreNotification(ctx context.Context, tx pgx.Tx, notification NewNotification) (realtime.Event, error) {
 	if len(notification.RecipientIDs) == 0 {
-		return realtime.Event{}, nil
+		return nil
 	}
 	id, target := cmp.Or(notification.ID, database.GenerateID()), notification.Target
 	recipients, err := notificationdb.New(tx).UpsertNotifications(ctx, notificationdb.UpsertNotificationsParams{
@@ -57,7 +48,7 @@ func StoreNotification(ctx context.Context, tx pgx.Tx, notification NewNotificat
 		Subject:      notification.Subject,
 	})
 	if err != nil {
-		return realtime.Event{}, fmt.Errorf("create %s notifications for %s %s: %w", notification.Type, target.Type, target.ID, err)
+		return fmt.Errorf("create %s notifications for %s %s: %w", notification.Type, target.Type, target.ID, err)
 	}
 	event := realtime.Event{
 		Type: realtime.EventNotificationNew,
@@ -70,7 +61,10 @@ func StoreNotification(ctx context.Context, tx pgx.Tx, notification NewNotificat
 			pushJobs = append(pushJobs, sendPushArgs{SessionID: sessionID, NotificationID: id})
 		}
 	}
-	return event, jobs.EnqueueJobBatch(ctx, tx, pushJobs)
+	if err := jobs.EnqueueJobBatch(ctx, tx, pushJobs); err != nil {
+		return err
+	}
+	return realtime.PublishEvent(ctx, tx, event)
 }
 
 // MarkTargetRead marks userID's notifications of notificationType about targetID as read.

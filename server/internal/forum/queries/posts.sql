@@ -31,15 +31,29 @@ CROSS JOIN LATERAL (
 WHERE post.id = @post_id::uuid;
 
 -- name: CreatePost :one
--- The author's read position moves past the new post only when no unread post precedes it.
-WITH advanced_read AS (
-    UPDATE topic_reads SET last_read_post_number = @post_number
-    WHERE user_id = @author_id AND topic_reads.topic_id = @topic_id AND last_read_post_number + 1 = @post_number
+-- Returns no row when the topic is invisible or locked for the author.
+-- The update locks the topic row, so that concurrent replies get distinct post_number values.
+WITH topic AS (
+    UPDATE topics
+    SET max_post_number = max_post_number + 1, last_post_number = max_post_number + 1, last_post_at = clock_timestamp(),
+        post_count = post_count + 1, reply_count = reply_count + (max_post_number > 0)::integer
+    WHERE topics.id = @topic_id::uuid AND (NOT locked OR @is_moderator::boolean)
+      AND EXISTS (SELECT FROM visible_topics(@author_id::uuid) visible WHERE visible.id = @topic_id::uuid)
+    RETURNING max_post_number AS post_number, last_post_at AS created_at, title, topics.author_id
+), post AS (
+    INSERT INTO posts (id, topic_id, post_number, author_id, body, quoted_post_id, has_images, search_vector, created_at)
+    SELECT @id::uuid, @topic_id::uuid, topic.post_number, @author_id::uuid, @body::text, sqlc.narg(quoted_post_id)::uuid,
+           @has_images::boolean, array_to_tsvector(@search_terms::text[]), topic.created_at
+    FROM topic
+), advanced_read AS (
+    -- The author's read position moves past the new post only when no unread post precedes it.
+    UPDATE topic_reads SET last_read_post_number = topic.post_number FROM topic
+    WHERE user_id = @author_id::uuid AND topic_id = @topic_id::uuid AND last_read_post_number + 1 = topic.post_number
 )
-INSERT INTO posts (id, topic_id, post_number, author_id, body, quoted_post_id, has_images, search_vector, created_at)
-VALUES (@id, @topic_id, @post_number, @author_id, @body, @quoted_post_id, @has_images,
-        array_to_tsvector(@search_terms::text[]), (SELECT last_post_at FROM topics WHERE topics.id = @topic_id))
-RETURNING created_at;
+SELECT topic.post_number, topic.created_at, topic.title AS topic_title, topic.author_id AS topic_author_id,
+       ARRAY(SELECT user_id FROM topic_follows WHERE topic_id = @topic_id::uuid LIMIT (SELECT @max_follower_count::bigint))::uuid[] AS follower_ids,
+       NOT EXISTS (SELECT FROM posts WHERE posts.author_id = @author_id::uuid AND posts.created_at >= date_trunc('day', now())) AS is_first_of_day
+FROM topic;
 
 -- name: UpdatePost :exec
 UPDATE posts

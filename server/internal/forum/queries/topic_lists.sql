@@ -29,7 +29,7 @@ ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
 WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(section_id)::uuid)
   AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
-  AND topic.id = ANY (ARRAY(SELECT topic_id FROM topic_follows WHERE topic_follows.user_id = @viewer_id::uuid))
+  AND topic.id IN (SELECT topic_id FROM topic_follows WHERE topic_follows.user_id = @viewer_id::uuid)
 ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 
 -- name: ListUnreadTopics :many
@@ -48,5 +48,5 @@ ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 4;
 
 -- name: ListTopicsByID :many
 SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
-WHERE topic.id = ANY (@topic_ids::uuid[])
+WHERE topic.id = ANY ((SELECT @topic_ids::uuid[])::uuid[])
 ORDER BY topic.last_post_at DESC, topic.id DESC;
