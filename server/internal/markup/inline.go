@@ -10,6 +10,9 @@ import (
 
 const (
 	maxSmileyLength     = len(":twisted:")
+	smileyInitials      = ":;8"
+	mentionInitial      = "@"
+	addressInitials     = "hHwW"
 	trailingPunctuation = `.,;:!?'"”`
 )
 
@@ -36,6 +39,11 @@ func appendInlineNodes(nodes []Node, textNode Node) []Node {
 	}
 	plainStartIndex := 0
 	for index := 0; index < len(text); index++ {
+		skippedByteCount := strings.IndexAny(text[index:], smileyInitials+mentionInitial+addressInitials)
+		if skippedByteCount < 0 {
+			break
+		}
+		index += skippedByteCount
 		if index > plainStartIndex && !isWordSeparator(text[index-1]) {
 			continue
 		}
@@ -61,15 +69,13 @@ func isWordSeparator(character byte) bool {
 
 // matchInlineNode returns the node at the start of text and its length in bytes, which is 0 without a match.
 func matchInlineNode(text string) (Node, int) {
-	switch text[0] {
-	case ':', ';', '8':
+	switch initial := text[:1]; {
+	case strings.Contains(smileyInitials, initial):
 		return matchSmiley(text)
-	case '@':
+	case initial == mentionInitial:
 		return matchMention(text)
-	case 'h', 'H', 'w', 'W':
-		return matchBareURL(text)
 	default:
-		return Node{}, 0
+		return matchBareURL(text)
 	}
 }
 
