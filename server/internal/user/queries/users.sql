@@ -11,7 +11,7 @@ SELECT users.id, users.username, users.avatar_id, users.gold_nick, (users.delete
 FROM users
 LEFT JOIN shop_items hat ON hat.id = users.active_hat_id
 LEFT JOIN teams team ON team.id = users.label_team_id
-WHERE users.id = ANY (@ids::uuid[]);
+WHERE users.id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: FindUserID :one
 SELECT id FROM users WHERE username_key = @username_key AND deleted_at IS NULL;
