@@ -12,6 +12,7 @@ import (
 
 	"homespawn/internal/auth"
 	"homespawn/internal/config"
+	"homespawn/internal/database"
 	"homespawn/internal/filestore"
 	"homespawn/internal/httpapi"
 	"homespawn/internal/jobs"
@@ -41,7 +42,6 @@ type Server struct {
 
 	dependencies    Dependencies
 	metrics         *metrics.Metrics
-	guardedRouter   chi.Router
 	backgroundTasks []func(ctx context.Context) error
 }
 
@@ -70,21 +70,17 @@ func New(dependencies Dependencies) (*Server, error) {
 	router := newRouter(dependencies, serverMetrics)
 	moderationHandler := moderation.New(dependencies.Pool)
 	s := &Server{
-		Handler:       router,
-		Jobs:          jobs.NewRegistry(),
-		Sessions:      sessions,
-		metrics:       serverMetrics,
-		dependencies:  dependencies,
-		guardedRouter: router.With(guard.AuthorizeRequest, moderationHandler.InspectWrites),
+		Handler:      router,
+		Jobs:         jobs.NewRegistry(),
+		Sessions:     sessions,
+		metrics:      serverMetrics,
+		dependencies: dependencies,
 	}
-	s.registerCoreFeatures()
-	s.registerSocialFeatures()
-	s.registerAccountFeatures()
-	s.registerEsportFeatures()
-	s.registerCompetitionFeatures()
-	s.registerLibraryFeatures()
-	s.registerContentFeatures()
-	s.registerFeatures(moderationHandler)
+	database.RegisterJobs(s.Jobs, dependencies.Pool)
+	guardedRouter := router.With(guard.AuthorizeRequest, moderationHandler.InspectWrites)
+	for _, f := range append(buildFeatures(dependencies, sessions), moderationHandler) {
+		s.registerFeature(guardedRouter, f)
+	}
 	return s, nil
 }
 
@@ -104,14 +100,12 @@ func newRouter(dependencies Dependencies, serverMetrics *metrics.Metrics) chi.Ro
 	return router
 }
 
-func (s *Server) registerFeatures(features ...feature) {
-	for _, f := range features {
-		f.RegisterRoutes(s.guardedRouter)
-		if provider, ok := f.(jobProvider); ok {
-			provider.RegisterJobs(s.Jobs)
-		}
-		if provider, ok := f.(backgroundTaskProvider); ok {
-			s.backgroundTasks = append(s.backgroundTasks, provider.RunBackgroundTask)
-		}
+func (s *Server) registerFeature(router chi.Router, f feature) {
+	f.RegisterRoutes(router)
+	if provider, ok := f.(jobProvider); ok {
+		provider.RegisterJobs(s.Jobs)
+	}
+	if provider, ok := f.(backgroundTaskProvider); ok {
+		s.backgroundTasks = append(s.backgroundTasks, provider.RunBackgroundTask)
 	}
 }
