@@ -22,24 +22,8 @@ func runCommand(t *testing.T, server *testserver.Server, arguments ...string) {
 	require.NoError(t, err, "output: %s", output)
 }
 
-// lockPosts blocks other sessions' writes to posts until the returned function is called.
-func lockPosts(t *testing.T, server *testserver.Server) (unlockPosts func()) {
-	t.Helper()
-	tx, err := server.Pool.Begin(t.Context())
-	require.NoError(t, err)
-	unlockPosts = func() { _ = tx.Rollback(t.Context()) }
-	t.Cleanup(unlockPosts)
-	_, err = tx.Exec(t.Context(), "LOCK posts IN SHARE MODE")
-	require.NoError(t, err)
-	return unlockPosts
-}
-
-func waitUntilProcessIsBlocked(t *testing.T, server *testserver.Server) {
-	t.Helper()
-	testserver.WaitUntil(t, func() bool {
-		return testserver.QueryValue[bool](t, server, "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')")
-	})
-}
+// lockPostsStatement blocks other sessions' writes to posts.
+const lockPostsStatement = "LOCK posts IN SHARE MODE"
 
 func TestServeRefusesShortSecret(t *testing.T) {
 	t.Parallel()
@@ -85,10 +69,10 @@ func TestKilledImportAndRerunGiveSameRowsAsOneRun(t *testing.T) {
 		UNION ALL SELECT concat(id, target_id) FROM uploads ORDER BY 1)`
 	uninterrupted, interrupted := testserver.New(t), testserver.New(t)
 	runCommand(t, uninterrupted, importExampleArguments...)
-	unlockPosts := lockPosts(t, interrupted)
+	unlockPosts := interrupted.HoldLock(t, lockPostsStatement)
 	command := buildCommand(t, interrupted, importExampleArguments...)
 	require.NoError(t, command.Start())
-	waitUntilProcessIsBlocked(t, interrupted)
+	interrupted.WaitUntilBlocked(t, 1)
 	require.NoError(t, command.Process.Kill())
 	require.Error(t, command.Wait())
 	unlockPosts()
@@ -105,10 +89,10 @@ func TestShutdownCompletesRequestInProgress(t *testing.T) {
 	input := forumapi.PostInput{TopicID: author.CreateThread(t, 1), Body: "gg"}
 	command := buildCommand(t, server, "serve")
 	author = author.WithServer(&testserver.Server{URL: startProcess(t, command)})
-	unlockPosts := lockPosts(t, server)
+	unlockPosts := server.HoldLock(t, lockPostsStatement)
 	statuses := make(chan int, 1)
 	go func() { statuses <- sendReply(t, author, input) }()
-	waitUntilProcessIsBlocked(t, server)
+	server.WaitUntilBlocked(t, 1)
 
 	require.NoError(t, command.Process.Signal(syscall.SIGTERM))
 	unlockPosts()

@@ -72,8 +72,14 @@ func (c *Client) SendJSON(t testing.TB, method, path string, body any) *Response
 	return c.SendRequest(t, method, path, "application/json", bytes.NewReader(encoded))
 }
 
-// SendRequest sends any request, and fails the test when the response contradicts the OpenAPI document.
+// SendRequest sends a request with any body.
 func (c *Client) SendRequest(t testing.TB, method, path, contentType string, body io.Reader) *Response {
+	t.Helper()
+	return ExecuteRequest(t, c.BuildRequest(t, method, path, contentType, body))
+}
+
+// BuildRequest returns a request with the token and headers of c.
+func (c *Client) BuildRequest(t testing.TB, method, path, contentType string, body io.Reader) *http.Request {
 	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), method, c.Server.URL+strings.TrimPrefix(path, c.Server.URL), body)
 	require.NoError(t, err)
@@ -86,6 +92,12 @@ func (c *Client) SendRequest(t testing.TB, method, path, contentType string, bod
 	for name, value := range c.headers {
 		request.Header.Set(name, value)
 	}
+	return request
+}
+
+// ExecuteRequest sends request, and fails the test when the response contradicts the OpenAPI document.
+func ExecuteRequest(t testing.TB, request *http.Request) *Response {
+	t.Helper()
 	httpResponse, err := http.DefaultClient.Do(request)
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
