@@ -39,8 +39,16 @@ CREATE TABLE uploads (
     target_id uuid,
     position integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL DEFAULT now(),
+    detached_at timestamptz,
     CHECK ((target_type IS NULL) = (target_id IS NULL))
 );
 CREATE INDEX ON uploads (target_id, position);
 
+-- Makes upload_ids unreadable. The cleanup job deletes their rows and files a day later.
+CREATE FUNCTION detach_uploads(upload_ids uuid[]) RETURNS void
+LANGUAGE sql AS $$
+    UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL, detached_at = now() WHERE id = ANY (upload_ids)
+$$;
+
 ALTER TABLE users ADD COLUMN avatar_id uuid REFERENCES uploads ON DELETE SET NULL;
+CREATE INDEX ON users (avatar_id) WHERE avatar_id IS NOT NULL;

@@ -11,6 +11,8 @@ import (
 	"homespawn/internal/account/accountdb"
 	"homespawn/internal/auth"
 	"homespawn/internal/jobs"
+	"homespawn/internal/media"
+	"homespawn/internal/prediction"
 	"homespawn/internal/viewer"
 )
 
@@ -27,6 +29,9 @@ func (h *Handler) DeleteAccount(ctx context.Context, request accountapi.DeleteAc
 		return nil, err
 	}
 	return accountapi.DeleteAccount204Response{}, pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error {
+		if err := prediction.LockScoring(ctx, tx); err != nil {
+			return err
+		}
 		if request.Body.ContentPolicy == accountapi.DeletedContentPolicyErase {
 			if err := jobs.EnqueueJob(ctx, tx, eraseContentArgs{UserID: userID}); err != nil {
 				return err
@@ -47,8 +52,12 @@ func (h *Handler) eraseContent(ctx context.Context, args eraseContentArgs) error
 		if len(topicIDs) == 0 {
 			return executeStatements(ctx, tx, contentStatements, args.UserID)
 		}
-		if err := queries.ErasePosts(ctx, accountdb.ErasePostsParams{UserID: args.UserID, TopicIds: topicIDs}); err != nil {
+		postIDs, err := queries.ErasePosts(ctx, accountdb.ErasePostsParams{UserID: args.UserID, TopicIds: topicIDs})
+		if err != nil {
 			return fmt.Errorf("erase posts of user %s: %w", args.UserID, err)
+		}
+		if err := media.DetachUploads(ctx, tx, postIDs...); err != nil {
+			return err
 		}
 		if err := queries.UpdateTopicCounters(ctx, topicIDs); err != nil {
 			return fmt.Errorf("update counters of %d topics: %w", len(topicIDs), err)

@@ -1,8 +1,5 @@
 package account
 
-// detachUploads starts a statement that makes uploads unreadable. The media cleanup job then deletes their files.
-const detachUploads = `UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL WHERE `
-
 // sentMessages selects the user's messages through the index on conversation_id.
 const sentMessages = `messages WHERE sender_id = $1 AND conversation_id IN (SELECT conversation_id FROM conversation_members WHERE user_id = $1)`
 
@@ -18,7 +15,7 @@ var personalDataStatements = []string{
 		avatar_id = NULL, active_hat_id = NULL, active_cover_id = NULL WHERE id = $1`,
 	`DELETE FROM verification_codes WHERE subject_id = $1`,
 	`DELETE FROM idempotency_keys WHERE user_id = $1`,
-	detachUploads + `(target_type = 'user' AND target_id = $1) OR (target_id IS NULL AND owner_id = $1)`,
+	`SELECT detach_uploads(ARRAY(SELECT id FROM uploads WHERE target_id = $1 OR (target_id IS NULL AND owner_id = $1)))`,
 	`DELETE FROM profiles WHERE user_id = $1`,
 	`DELETE FROM gear WHERE user_id = $1`,
 	`DELETE FROM favourites WHERE user_id = $1`,
@@ -31,7 +28,7 @@ var personalDataStatements = []string{
 	`DELETE FROM topic_follows WHERE user_id = $1`,
 	`DELETE FROM friendships WHERE $1 IN (user_a, user_b)`,
 	`DELETE FROM user_blocks WHERE $1 IN (user_id, blocked_user_id)`,
-	detachUploads + `target_type = 'message' AND target_id IN (SELECT id FROM ` + sentMessages + `)`,
+	`SELECT detach_uploads(ARRAY(SELECT id FROM uploads WHERE target_id IN (SELECT id FROM ` + sentMessages + `)))`,
 	`DELETE FROM ` + sentMessages,
 	`SELECT update_conversation_counters(other_user_id, user_id) FROM conversation_members WHERE user_id = $1`,
 	`DELETE FROM conversation_members WHERE user_id = $1`,
@@ -42,7 +39,7 @@ var personalDataStatements = []string{
 	`DELETE FROM user_tags WHERE user_id = $1 OR (suggester_id = $1 AND status = 'suggested')`,
 	`DELETE FROM contact_messages WHERE sender_id = $1`,
 	`DELETE FROM bans WHERE user_id = $1`,
-	detachUploads + `target_type = 'ad' AND target_id IN (SELECT id FROM ads WHERE seller_id = $1)`,
+	`SELECT detach_uploads(ARRAY(SELECT id FROM uploads WHERE target_id IN (SELECT id FROM ads WHERE seller_id = $1)))`,
 	`DELETE FROM ads WHERE seller_id = $1`,
 	`SELECT remove_user_from_competitions($1)`,
 	`UPDATE players SET user_id = NULL, nickname = 'Former member', country = '' WHERE user_id = $1`,

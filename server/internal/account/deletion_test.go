@@ -5,10 +5,13 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/account/accountapi"
 	"homespawn/internal/guestbook/guestbookapi"
+	"homespawn/internal/prediction"
+	"homespawn/internal/prediction/predictionapi"
 	"homespawn/internal/profile/profileapi"
 	"homespawn/internal/testserver"
 )
@@ -109,4 +112,25 @@ func TestErasureRemovesOwnContentAndKeepsReplies(t *testing.T) {
 	require.Empty(t, listTablesContaining(t, server, "Regretted"))
 	require.Zero(t, testserver.QueryValue[int](t, server.Server, "SELECT count(target_id) FROM uploads"))
 	require.EqualValues(t, 1, other.FetchTopic(t, topicID).PostCount)
+}
+
+func TestDeletionDuringScoringLeavesNoLeaderboardEntry(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	member, moderator := server.createAccount(t), server.CreateModerator(t)
+	match := moderator.CreateMatch(t, server.BuildMatchInput(t, 3))
+	member.PostJSON(t, "/predictions", predictionapi.PredictionInput{MatchID: match.ID, PickA: 2}).RequireStatus(t, http.StatusCreated)
+	moderator.SetMatchResult(t, match, testserver.BuildFinishedResult("aa"))
+	var deletion *testserver.Response
+	var scoringError error
+
+	server.InterleaveWrites(t, "SELECT FROM users FOR NO KEY UPDATE", func() {
+		deletion = member.PostJSON(t, "/me/deletion", accountapi.AccountDeletionInput{Password: oldPassword, ContentPolicy: "anonymize"})
+	}, func() {
+		scoringError = pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error { return prediction.ScorePredictions(t.Context(), tx, match.ID) })
+	})
+
+	deletion.RequireStatus(t, http.StatusNoContent)
+	require.NoError(t, scoringError)
+	require.Zero(t, testserver.QueryValue[int](t, server.Server, "SELECT count(*) FROM prediction_scores"))
 }

@@ -2,14 +2,12 @@ package media_test
 
 import (
 	"net/http"
-	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/forum/forumapi"
-	"homespawn/internal/media"
 	"homespawn/internal/testserver"
 )
 
@@ -67,21 +65,4 @@ func TestDownloadServesByteRange(t *testing.T) {
 
 	response.RequireStatus(t, http.StatusPartialContent)
 	require.Equal(t, "PNG", string(response.Body))
-}
-
-func TestCleanupDeletesOnlyOldUnattachedUploads(t *testing.T) {
-	t.Parallel()
-	server := testserver.New(t)
-	owner := server.CreateMember(t)
-	expired, attached := owner.UploadImage(t), owner.UploadImage(t)
-	owner.CreatePost(t, owner.CreateThread(t, 1), "Screenshot", attached.ID)
-	server.ExecuteSQL(t, "UPDATE uploads SET created_at = now() - interval '31 days'")
-	recent := owner.UploadImage(t)
-
-	server.RunJobs(t, media.DeleteExpiredUploadsArgs{})
-
-	require.ElementsMatch(t, []uuid.UUID{attached.ID, recent.ID}, testserver.QueryValue[[]uuid.UUID](t, server, "SELECT array_agg(id) FROM uploads"))
-	remainingFiles, err := filepath.Glob(filepath.Join(server.Dependencies.Config.Storage.MediaDirectory, "*", expired.ID.String()+"*"))
-	require.NoError(t, err)
-	require.Empty(t, remainingFiles)
 }

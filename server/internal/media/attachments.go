@@ -48,7 +48,10 @@ func ReplaceUploads(ctx context.Context, tx pgx.Tx, target visibility.Target, up
 
 // DetachUploads makes all uploads of the deleted rows targetIDs unreadable, so that they expire.
 func DetachUploads(ctx context.Context, tx pgx.Tx, targetIDs ...uuid.UUID) error {
-	return mediadb.New(tx).DetachTargetUploads(ctx, targetIDs)
+	if err := mediadb.New(tx).DetachTargetUploads(ctx, targetIDs); err != nil {
+		return fmt.Errorf("detach uploads from %d targets: %w", len(targetIDs), err)
+	}
+	return nil
 }
 
 // CollectIDs returns the non-nil optionalIDs, for a row whose uploads are nullable columns.

@@ -26,7 +26,6 @@ import (
 )
 
 const (
-	maxFileBytes = 2 << 30 // The operations' x-max-body-bytes.
 	// An MP4 file starts with a box: 4 bytes of length, "ftyp" and a major brand of 4 bytes.
 	mp4BoxTypeIndex = 4
 	mp4HeaderLength = 12
@@ -59,8 +58,10 @@ func (h *Handler) UploadFile(ctx context.Context, request mediaapi.UploadFileReq
 
 // receiveFile buffers content in a temporary file, because a Store reads from a seekable source.
 func (h *Handler) receiveFile(ctx context.Context, kind Kind, fileName string, content io.Reader) (mediaapi.StoredFile, error) {
-	if httpapi.GetRequest(ctx).ContentLength > maxFileBytes {
-		return mediaapi.StoredFile{}, &http.MaxBytesError{Limit: maxFileBytes}
+	// httpapi.Guard enforces the same limit, but only after that many bytes have arrived.
+	request := httpapi.GetRequest(ctx)
+	if maxByteCount := httpapi.GetPolicy(request).MaxBodyBytes; request.ContentLength > maxByteCount {
+		return mediaapi.StoredFile{}, &http.MaxBytesError{Limit: maxByteCount}
 	}
 	buffer, err := os.CreateTemp("", "homespawn-upload-")
 	if err != nil {

@@ -6,6 +6,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"homespawn/internal/httpapi"
+	"homespawn/internal/jobs"
 	"homespawn/internal/prediction/predictionapi"
 )
 
@@ -27,4 +28,9 @@ func (h *Handler) RegisterRoutes(router chi.Router) {
 		RequestErrorHandlerFunc: httpapi.WriteDecodingError, ResponseErrorHandlerFunc: httpapi.WriteError,
 	})
 	predictionapi.HandlerWithOptions(operations, predictionapi.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: httpapi.WriteDecodingError})
+}
+
+// RegisterJobs adds the feature's background jobs to registry.
+func (h *Handler) RegisterJobs(registry *jobs.Registry) {
+	jobs.AddWorker(registry, h.scoreMatch)
 }

@@ -10,7 +10,6 @@ import (
 
 	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
-	"homespawn/internal/jobs"
 	"homespawn/internal/points"
 	"homespawn/internal/prediction/predictiondb"
 	"homespawn/internal/slice"
@@ -33,20 +32,25 @@ type (
 	distinctPick = predictiondb.ListDistinctPicksRow
 )
 
-// RegisterJobs adds the worker that scores a match's picks.
-func (h *Handler) RegisterJobs(registry *jobs.Registry) {
-	jobs.AddWorker(registry, func(ctx context.Context, args esport.ScorePredictionsArgs) error {
-		return pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error { return ScorePredictions(ctx, tx, args.MatchID) })
-	})
+// LockScoring excludes other writers of prediction points until tx ends. They would lock the same users' rows in another order.
+func LockScoring(ctx context.Context, tx pgx.Tx) error {
+	if err := predictiondb.New(tx).LockScoring(ctx); err != nil {
+		return fmt.Errorf("lock scoring: %w", err)
+	}
+	return nil
+}
+
+func (h *Handler) scoreMatch(ctx context.Context, args esport.ScorePredictionsArgs) error {
+	return pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error { return ScorePredictions(ctx, tx, args.MatchID) })
 }
 
 // ScorePredictions posts the difference between what each pick on matchID is worth now and what it has been awarded.
 // It may therefore run any number of times, and in any order with changes of the result.
 func ScorePredictions(ctx context.Context, tx pgx.Tx, matchID uuid.UUID) error {
-	queries := predictiondb.New(tx)
-	if err := queries.LockScoring(ctx); err != nil {
-		return fmt.Errorf("lock scoring: %w", err)
+	if err := LockScoring(ctx, tx); err != nil {
+		return err
 	}
+	queries := predictiondb.New(tx)
 	result, err := queries.GetMatchResult(ctx, matchID)
 	if err != nil {
 		return fmt.Errorf("get result of match %s: %w", matchID, err)

@@ -4,7 +4,7 @@ SELECT id FROM topics
 WHERE id = ANY (ARRAY(SELECT topic_id FROM posts WHERE posts.author_id = @user_id AND deleted_at IS NULL LIMIT 200))
 ORDER BY id FOR NO KEY UPDATE;
 
--- name: ErasePosts :exec
+-- name: ErasePosts :many
 WITH erased AS (
     UPDATE posts
     SET body = '', search_vector = '', has_images = false, quoted_post_id = NULL,
@@ -14,8 +14,7 @@ WITH erased AS (
 ), deleted_reactions AS (
     DELETE FROM reactions WHERE post_id IN (SELECT id FROM erased)
 )
-UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL
-WHERE target_type = 'post' AND target_id IN (SELECT id FROM erased);
+SELECT id FROM erased;
 
 -- name: UpdateTopicCounters :exec
 SELECT update_topic_counters(@topic_ids::uuid[]);

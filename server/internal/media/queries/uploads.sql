@@ -15,9 +15,17 @@ WHERE uploads.id = @id AND CASE
         AND EXISTS (SELECT FROM moderation_cases WHERE moderation_cases.target_id = uploads.target_id)
 END;
 
+-- name: CountUploadsOfType :one
+SELECT count(*) FROM uploads WHERE id = ANY (@upload_ids::uuid[]) AND starts_with(content_type, @content_type_prefix::text);
+
+-- name: DetachTargetUploads :exec
+SELECT detach_uploads(ARRAY(SELECT id FROM uploads WHERE target_id = ANY (@target_ids::uuid[])));
+
 -- name: DetachOtherUploads :exec
-UPDATE uploads SET target_type = NULL, target_id = NULL, owner_id = NULL
-WHERE target_type = @target_type::text AND target_id = @target_id::uuid AND id <> ALL (coalesce(@upload_ids::uuid[], '{}'));
+SELECT detach_uploads(ARRAY(
+    SELECT id FROM uploads
+    WHERE target_type = @target_type::text AND target_id = @target_id::uuid AND id <> ALL (coalesce(@upload_ids::uuid[], '{}'))
+));
 
 -- name: AttachUploads :execrows
 UPDATE uploads
@@ -31,10 +39,10 @@ WHERE target_id = ANY (@target_ids::uuid[]) AND thumbnail_content_type IS NOT NU
 ORDER BY position;
 
 -- name: LockExpiredUploads :many
--- An upload with an owner may belong to a draft. One without was removed from its target.
+-- An upload with an owner may belong to a draft. One without was detached, and a backup in progress may refer to it.
 SELECT id FROM uploads
 WHERE target_id IS NULL
-  AND created_at < now() - CASE WHEN owner_id IS NULL THEN interval '1 day' ELSE interval '30 days' END
+  AND greatest(created_at, detached_at) < now() - CASE WHEN owner_id IS NULL THEN interval '1 day' ELSE interval '30 days' END
 LIMIT 100 FOR UPDATE SKIP LOCKED;
 
 -- name: DeleteUploads :exec

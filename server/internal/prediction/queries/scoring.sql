@@ -1,5 +1,4 @@
 -- name: LockScoring :exec
--- Scoring jobs run one at a time, since those of different matches update the same users' rows.
 SELECT pg_advisory_xact_lock(hashtext('score_predictions'));
 
 -- name: GetMatchResult :one
