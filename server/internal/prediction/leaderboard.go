@@ -23,7 +23,7 @@ import (
 
 const allTimePeriod = "all"
 
-type leaderRow = predictiondb.ListLeadersRow
+type leaderRow = predictiondb.PredictionLeader
 
 type leaderCursor struct {
 	Points int32     `json:"points"`
@@ -80,7 +80,7 @@ func (h *Handler) listPeriodLeaders(ctx context.Context, period string, cursor l
 	if errors.Is(err, pgx.ErrNoRows) {
 		return leaderRows{rows: rows}, nil
 	}
-	return leaderRows{rows: rows, ownRow: new(leaderRow(ownRow))}, err
+	return leaderRows{rows: rows, ownRow: &ownRow}, err
 }
 
 // listFriendLeaders applies cursor in memory, since ranking reads the row of every friend anyway.

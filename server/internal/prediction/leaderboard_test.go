@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/prediction/predictionapi"
+	"homespawn/internal/slice"
 	"homespawn/internal/testserver"
 )
 
@@ -61,11 +62,30 @@ func TestMatchMovedToEarlierMonthLeavesMonthlyLeaderboard(t *testing.T) {
 func TestFriendsLeaderboardRanksViewerAmongFriends(t *testing.T) {
 	t.Parallel()
 	f, leaders := createScoredFixture(t, 2)
-	f.server.ExecuteSQL(t, `INSERT INTO friendships (user_a, user_b, requester_id, status)
-		VALUES (least($1::uuid, $2::uuid), greatest($1::uuid, $2::uuid), $1, 'accepted')`, f.member.UserID, leaders[0].UserID)
+	f.server.InsertFriendship(t, f.member, leaders[0])
 
 	page := fetchLeaderboard(t, f.member, "friends")
 
 	require.Len(t, page.Items, 2)
 	require.EqualValues(t, 2, page.OwnEntry.Rank)
+}
+
+func TestRanksFollowCorrectedResult(t *testing.T) {
+	t.Parallel()
+	f, _ := createScoredFixture(t, 2)
+
+	f.moderator.SetMatchResult(t, f.match, testserver.BuildFinishedResult("aa"))
+	f.server.RunJobs(t)
+
+	entries := fetchLeaderboard(t, f.member, "all").Items
+	require.Equal(t, []int32{1, 2, 2}, slice.Map(entries, func(entry predictionapi.LeaderboardEntry) int32 { return entry.Rank }))
+}
+
+func TestRankImprovesWhenLeaderIsDeleted(t *testing.T) {
+	t.Parallel()
+	f, leaders := createScoredFixture(t, 2)
+
+	f.server.ExecuteSQL(t, "DELETE FROM prediction_scores WHERE user_id = $1", leaders[0].UserID)
+
+	require.EqualValues(t, 2, fetchLeaderboard(t, f.member, "all").OwnEntry.Rank)
 }
