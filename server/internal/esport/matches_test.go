@@ -169,6 +169,27 @@ func TestCurrentMatchesArePagedLiveFirst(t *testing.T) {
 	require.Equal(t, append([]uuid.UUID{liveMatch.ID}, scheduledIDs...), append(listMatchIDs(firstPage), listMatchIDs(secondPage)...))
 }
 
+func TestOverdueClanMatchLeavesCurrentMatches(t *testing.T) {
+	t.Parallel()
+	moderator := createModerator(t)
+	input := moderator.Server.BuildMatchInput(t, 1)
+	input.IsClanMatch, input.StartsAt = true, time.Now().Add(-4*time.Hour)
+	moderator.CreateMatch(t, input)
+	input.StartsAt = time.Now().Add(-2 * time.Hour)
+	matchInPlay := moderator.CreateMatch(t, input)
+
+	require.Equal(t, []uuid.UUID{matchInPlay.ID}, listMatchIDs(fetchAsGuest[esportapi.MatchPage](t, moderator, "/matches")))
+}
+
+func TestOverdueMatchThatModeratorsStartStaysInCurrentMatches(t *testing.T) {
+	t.Parallel()
+	moderator, match := createModeratorAndMatch(t, 1)
+
+	moderator.Server.ExecuteSQL(t, "UPDATE matches SET starts_at = now() - interval '1 day'")
+
+	require.Equal(t, []uuid.UUID{match.ID}, listMatchIDs(fetchAsGuest[esportapi.MatchPage](t, moderator, "/matches")))
+}
+
 func TestFinishedMatchMovesToResults(t *testing.T) {
 	t.Parallel()
 	moderator, match := createModeratorAndMatch(t, 1)

@@ -1,8 +1,10 @@
 -- These statements return sort keys; ListMatchesByID loads the rows of the page.
 
 -- name: ListCurrentMatchKeys :many
+-- Nobody starts a clan match, so it stays scheduled until its result is confirmed. It is listed only while it may be in play.
 SELECT id, starts_at, status_order FROM matches
 WHERE (status_order, starts_at, id) > (@after_status_order::integer, @after_time::timestamptz, @after_id::uuid)
+  AND NOT (is_clan_match AND status = 'scheduled' AND starts_at < now() - interval '3 hours')
 ORDER BY status_order, starts_at, id LIMIT 21;
 
 -- name: ListLiveMatchIDs :many
