@@ -72,11 +72,14 @@ CREATE TABLE guestbook_entries (
 CREATE INDEX ON guestbook_entries (profile_id, created_at, id);
 CREATE INDEX ON guestbook_entries (author_id);
 
+-- A block by the profile's owner hides an entry from visitors too, since the owner can no longer see it to hide it.
+-- Its author still sees it, and can delete it.
 CREATE FUNCTION visible_guestbook_entries(viewer_id uuid) RETURNS SETOF guestbook_entries
 LANGUAGE sql STABLE AS $$
     SELECT * FROM guestbook_entries
     WHERE NOT hidden AND NOT hidden_by_owner
       AND author_id <> ALL (ARRAY(SELECT blocked_user_id FROM user_blocks WHERE user_id = viewer_id))
+      AND (author_id = viewer_id OR NOT EXISTS (SELECT FROM user_blocks WHERE user_id = profile_id AND blocked_user_id = author_id))
 $$;
 
 INSERT INTO target_types VALUES ('medal', 'visible_medals'), ('guestbook_entry', 'visible_guestbook_entries');

@@ -102,3 +102,21 @@ func TestBlockedUserCannotWrite(t *testing.T) {
 	signGuestbook(t, author, owner, "hi").RequireError(t, http.StatusForbidden, "guestbook_unavailable")
 	author.PutJSON(t, entryPath, guestbookapi.GuestbookEntryInput{Body: "hi"}).RequireError(t, http.StatusForbidden, "guestbook_unavailable")
 }
+
+func TestOwnersBlockHidesEntryFromVisitors(t *testing.T) {
+	t.Parallel()
+	author, owner, entryPath := createEntry(t)
+
+	owner.Server.InsertBlock(t, owner, author)
+
+	owner.Server.Guest.Get(t, entryPath).RequireStatus(t, http.StatusNotFound)
+}
+
+func TestBlockedAuthorDeletesEntry(t *testing.T) {
+	t.Parallel()
+	author, owner, entryPath := createEntry(t)
+
+	owner.Server.InsertBlock(t, owner, author)
+
+	author.Delete(t, entryPath).RequireStatus(t, http.StatusNoContent)
+}
