@@ -199,3 +199,15 @@ func TestChallengeAndScreenshotArePrivateToRosters(t *testing.T) {
 	f.opponent.captain.Get(t, f.challenge.Report.Screenshot.URL).RequireStatus(t, http.StatusOK)
 	outsider.Get(t, f.challenge.Report.Screenshot.URL).RequireStatus(t, http.StatusNotFound)
 }
+
+func TestDisbandingDuringAcceptanceIsRefused(t *testing.T) {
+	t.Parallel()
+	f := createChallenge(t)
+	var disbanding *testserver.Response
+
+	f.InterleaveWrites(t, "SELECT FROM clan_challenges FOR UPDATE",
+		func() { f.sendStep(t, f.opponent.captain, "acceptance", nil) },
+		func() { disbanding = f.challenger.captain.Delete(t, f.challenger.path) })
+
+	disbanding.RequireError(t, http.StatusUnprocessableEntity, "clan_has_open_matches")
+}

@@ -68,6 +68,10 @@ func (h *Handler) UpdateClan(ctx context.Context, request clanapi.UpdateClanRequ
 func (h *Handler) DisbandClan(ctx context.Context, request clanapi.DisbandClanRequestObject) (clanapi.DisbandClanResponseObject, error) {
 	return clanapi.DisbandClan204Response{}, h.changeClanAsCaptain(ctx, request.ID, func(tx pgx.Tx, clan clanapi.Clan) error {
 		queries := clandb.New(tx)
+		if err := queries.DisbandClan(ctx, clan.ID); err != nil {
+			return fmt.Errorf("disband team %s: %w", clan.ID, err)
+		}
+		// The check comes second, because DisbandClan waits for a concurrent acceptance of a challenge or start of a tournament.
 		hasOpenCompetition, err := queries.HasOpenCompetition(ctx, clan.ID)
 		if err != nil {
 			return fmt.Errorf("check open matches of team %s: %w", clan.ID, err)
@@ -75,7 +79,7 @@ func (h *Handler) DisbandClan(ctx context.Context, request clanapi.DisbandClanRe
 		if hasOpenCompetition {
 			return errOpenCompetition
 		}
-		return queries.DisbandClan(ctx, clan.ID)
+		return nil
 	})
 }
 
