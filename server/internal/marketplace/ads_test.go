@@ -124,6 +124,17 @@ func TestDeletionMakesAdAndPhotosUnreadable(t *testing.T) {
 	seller.Get(t, ad.Photos[0].URL).RequireStatus(t, http.StatusNotFound)
 }
 
+func TestEditDuringDeletionAttachesNoPhoto(t *testing.T) {
+	t.Parallel()
+	seller, _, adPath := createAdWithPhoto(t)
+	input := testserver.BuildAdInput("Monitor")
+	input.PhotoIDs = []uuid.UUID{seller.UploadImage(t).ID}
+
+	seller.Server.InterleaveWrites(t, "SELECT FROM ads FOR UPDATE", func() { seller.Delete(t, adPath) }, func() { seller.PutJSON(t, adPath, input) })
+
+	require.Zero(t, testserver.QueryValue[int](t, seller.Server, "SELECT count(target_id) FROM uploads"))
+}
+
 func TestHiddenAdIsUnreadable(t *testing.T) {
 	t.Parallel()
 	seller, ad, adPath := createAdWithPhoto(t)

@@ -5,13 +5,9 @@ import (
 	"fmt"
 	"regexp"
 
-	"github.com/google/uuid"
-
 	"homespawn/internal/apierror"
 	"homespawn/internal/marketplace/marketplaceapi"
-	"homespawn/internal/marketplace/marketplacedb"
 	"homespawn/internal/markup"
-	"homespawn/internal/tokenizer"
 )
 
 const maxPhotoCount = 5
@@ -25,25 +21,19 @@ var (
 	errTooManyPhotos    = apierror.NewInvalidField("photoIds", "too_many_images", fmt.Sprintf("An ad can have up to %d photos", maxPhotoCount))
 )
 
-// parseAdContent validates input and returns the column values of adID.
-func parseAdContent(adID uuid.UUID, input marketplaceapi.AdInput) (content marketplacedb.UpdateAdParams, err error) {
+// validateAd returns the plain text of a valid ad's body.
+func validateAd(input marketplaceapi.AdInput) (plainText string, err error) {
 	document, err := markup.ParseBody(input.Body)
 	switch {
 	case errors.Is(err, markup.ErrEmptyBody):
-		return content, errEmptyDescription
+		return "", errEmptyDescription
 	case err != nil:
-		return content, err
+		return "", err
 	case !pricePattern.MatchString(input.Price):
-		return content, errInvalidPrice
+		return "", errInvalidPrice
 	case len(input.PhotoIDs) > maxPhotoCount:
-		return content, errTooManyPhotos
+		return "", errTooManyPhotos
+	default:
+		return document.PlainText(), nil
 	}
-	return marketplacedb.UpdateAdParams{
-		ID:          adID,
-		Title:       markup.CollapseWhitespace(input.Title),
-		Body:        input.Body,
-		Price:       input.Price,
-		Currency:    input.Currency,
-		SearchTerms: tokenizer.ListIndexTerms(input.Title + " " + document.PlainText()),
-	}, nil
 }

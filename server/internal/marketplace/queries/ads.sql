@@ -14,15 +14,14 @@ ORDER BY ad.created_at DESC, ad.id DESC LIMIT 21;
 SELECT ad.id, ad.seller_id, ad.title, ad.body, ad.price::text AS price, ad.currency, ad.status, ad.created_at
 FROM visible_ads(@viewer_id::uuid) ad WHERE ad.id = @id::uuid;
 
--- name: CreateAd :exec
-INSERT INTO ads (id, seller_id, title, body, price, currency, search_vector)
-VALUES (@id, @seller_id, @title, @body, CAST(@price::text AS numeric), @currency, array_to_tsvector(@search_terms::text[]));
+-- name: LockAd :exec
+SELECT FROM ads WHERE id = @id FOR NO KEY UPDATE;
 
--- name: UpdateAd :exec
-UPDATE ads
-SET title = @title, body = @body, price = CAST(@price::text AS numeric), currency = @currency,
-    search_vector = array_to_tsvector(@search_terms::text[])
-WHERE id = @id;
+-- name: SaveAd :exec
+INSERT INTO ads (id, seller_id, title, body, price, currency, search_vector)
+VALUES (@id, @seller_id, @title, @body, CAST(@price::text AS numeric), @currency, array_to_tsvector(@search_terms::text[]))
+ON CONFLICT (id) DO UPDATE
+SET title = excluded.title, body = excluded.body, price = excluded.price, currency = excluded.currency, search_vector = excluded.search_vector;
 
 -- name: SetAdStatus :exec
 UPDATE ads SET status = @status WHERE id = @id;
