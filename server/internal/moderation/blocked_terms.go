@@ -21,7 +21,7 @@ import (
 const maxTermLength = 100
 
 // checkedFieldNames are the request fields whose text other members read.
-var checkedFieldNames = []string{"title", "body", "name", "tag", "description", "bio", "game", "note"}
+var checkedFieldNames = []string{"title", "body", "name", "tag", "description", "bio", "game", "mapName", "note"}
 
 // GetBlockedTerms returns all blocked terms.
 func (h *Handler) GetBlockedTerms(ctx context.Context, _ moderationapi.GetBlockedTermsRequestObject) (moderationapi.GetBlockedTermsResponseObject, error) {
@@ -48,15 +48,7 @@ func (h *Handler) UpdateBlockedTerms(ctx context.Context, request moderationapi.
 
 // checkBlockedTerms returns a 422 when a checked field has a blocked term as whole words.
 func (h *Handler) checkBlockedTerms(ctx context.Context, fields map[string]any) error {
-	var texts []string
-	for fieldName, value := range fields {
-		// encoding/json also ignores the case of field names.
-		isChecked := slices.ContainsFunc(checkedFieldNames, func(name string) bool { return strings.EqualFold(name, fieldName) })
-		if text, isText := value.(string); isText && isChecked {
-			// The source has link addresses and quotes; the plain text joins a word that tags split.
-			texts = append(texts, text, markup.Parse(text).PlainText())
-		}
-	}
+	texts := collectCheckedTexts("", fields)
 	if len(texts) == 0 {
 		return nil
 	}
@@ -66,4 +58,25 @@ func (h *Handler) checkBlockedTerms(ctx context.Context, fields map[string]any) 
 		return database.ReplaceNoRows(err, nil)
 	}
 	return apierror.NewRuleViolation("blocked_term", fmt.Sprintf("“%s” isn’t allowed here. Remove it and try again", term))
+}
+
+// collectCheckedTexts returns the text of each checked field in the decoded JSON value of fieldName, at any depth.
+func collectCheckedTexts(fieldName string, value any) (texts []string) {
+	switch value := value.(type) {
+	case map[string]any:
+		for name, fieldValue := range value {
+			texts = append(texts, collectCheckedTexts(name, fieldValue)...)
+		}
+	case []any:
+		for _, item := range value {
+			texts = append(texts, collectCheckedTexts(fieldName, item)...)
+		}
+	case string:
+		// encoding/json also ignores the case of field names.
+		if slices.ContainsFunc(checkedFieldNames, func(name string) bool { return strings.EqualFold(name, fieldName) }) {
+			// The source has link addresses and quotes; the plain text joins a word that tags split.
+			texts = []string{value, markup.Parse(value).PlainText()}
+		}
+	}
+	return texts
 }

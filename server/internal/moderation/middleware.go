@@ -46,6 +46,8 @@ func peekFields(r *http.Request, policy httpapi.OperationPolicy) (map[string]any
 		return nil, httpapi.ConvertDecodingError(err)
 	}
 	r.Body = io.NopCloser(bytes.NewReader(content))
-	_ = json.NewDecoder(bytes.NewReader(content)).Decode(&fields) // The operation reports a malformed body.
+	decoder := json.NewDecoder(bytes.NewReader(content))
+	decoder.UseNumber()         // An audit entry would show a large float64 with an exponent.
+	_ = decoder.Decode(&fields) // The operation reports a malformed body.
 	return fields, nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"homespawn/internal/forum/forumapi"
 	"homespawn/internal/moderation/moderationapi"
+	"homespawn/internal/profile/profileapi"
 	"homespawn/internal/testserver"
 )
 
@@ -33,6 +34,16 @@ func TestBlockedTermMatchesWholeWordsInAnySpelling(t *testing.T) {
 			member.PostJSON(t, "/posts", forumapi.PostInput{TopicID: post.TopicID, Body: body}).RequireStatus(t, expectedStatus)
 		})
 	}
+}
+
+func TestBlockedTermInNestedFieldIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.CreateModerator(t).PutJSON(t, "/blocked-terms", moderationapi.BlockedTermChanges{AddedTerms: []string{"hack"}})
+
+	response := server.CreateMember(t).PutJSON(t, "/me/profile", profileapi.ProfileInput{Gear: []profileapi.GearItem{{Kind: "mouse", Name: "Try my hack"}}})
+
+	response.RequireError(t, http.StatusUnprocessableEntity, "blocked_term")
 }
 
 func TestBlockedTermChangesKeepOtherTerms(t *testing.T) {
