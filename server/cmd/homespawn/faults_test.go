@@ -25,9 +25,7 @@ func sendReply(t *testing.T, author *testserver.Client, input forumapi.PostInput
 	t.Helper()
 	body, err := json.Marshal(input)
 	require.NoError(t, err)
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, author.Server.URL+"/posts", bytes.NewReader(body))
-	require.NoError(t, err)
-	request.Header = http.Header{"Authorization": {"Bearer " + author.Token}, "Content-Type": {"application/json"}, "Idempotency-Key": {input.Body}}
+	request := author.WithHeader("Idempotency-Key", input.Body).BuildRequest(t, http.MethodPost, "/posts", "application/json", bytes.NewReader(body))
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
 		return 0

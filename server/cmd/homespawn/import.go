@@ -24,7 +24,7 @@ type importFlags struct {
 	isDryRun     bool
 }
 
-func init() {
+func newImportCommand() *cobra.Command {
 	var flags importFlags
 	command := &cobra.Command{
 		Use:   "import <directory>",
@@ -38,7 +38,7 @@ func init() {
 	}
 	command.Flags().StringVar(&flags.timeZoneName, "time-zone", "", "IANA zone of the times without an offset, such as Europe/Prague")
 	command.Flags().BoolVar(&flags.isDryRun, "dry-run", false, "report what would be imported, and store nothing")
-	rootCommand.AddCommand(command)
+	return command
 }
 
 func importDirectory(ctx context.Context, pool *pgxpool.Pool, directory string, flags importFlags) error {

@@ -11,17 +11,21 @@ import (
 	"github.com/spf13/cobra"
 )
 
-var rootCommand = &cobra.Command{
-	Use:               "homespawn",
-	Short:             "The Homespawn community server",
-	SilenceUsage:      true,
-	SilenceErrors:     true,
-	CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+func newRootCommand() *cobra.Command {
+	command := &cobra.Command{
+		Use:               "homespawn",
+		Short:             "The Homespawn community server",
+		SilenceUsage:      true,
+		SilenceErrors:     true,
+		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+	}
+	command.AddCommand(newImportCommand(), newMigrateCommand(), newServeCommand(), newUserCommand())
+	return command
 }
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := rootCommand.ExecuteContext(ctx)
+	err := newRootCommand().ExecuteContext(ctx)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "homespawn:", err)

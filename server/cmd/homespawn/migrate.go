@@ -11,15 +11,15 @@ import (
 	"homespawn/internal/database"
 )
 
-func init() {
-	rootCommand.AddCommand(&cobra.Command{
+func newMigrateCommand() *cobra.Command {
+	return &cobra.Command{
 		Use:   "migrate",
 		Short: "Apply the migrations to the database at DATABASE_URL",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			return runWithPool(command.Context(), database.ApplyMigrations)
 		},
-	})
+	}
 }
 
 // runWithPool calls run with a connection pool for DATABASE_URL.

@@ -60,3 +60,11 @@ func startProcess(t *testing.T, command *exec.Cmd) string {
 	go func() { _, _ = io.Copy(io.Discard, logOutput) }()
 	return "http://" + entry.Address
 }
+
+// runCommand fails the test unless the command succeeds, and returns its output.
+func runCommand(t *testing.T, server *testserver.Server, arguments ...string) string {
+	t.Helper()
+	output, err := buildCommand(t, server, arguments...).CombinedOutput()
+	require.NoError(t, err, "output: %s", output)
+	return string(output)
+}

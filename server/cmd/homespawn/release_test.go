@@ -16,12 +16,6 @@ import (
 
 var importExampleArguments = []string{"import", "../../../docs/example-archive", "--time-zone", "Europe/Prague"}
 
-func runCommand(t *testing.T, server *testserver.Server, arguments ...string) {
-	t.Helper()
-	output, err := buildCommand(t, server, arguments...).CombinedOutput()
-	require.NoError(t, err, "output: %s", output)
-}
-
 // lockPostsStatement blocks other sessions' writes to posts.
 const lockPostsStatement = "LOCK posts IN SHARE MODE"
 

@@ -23,13 +23,13 @@ import (
 // physical memory. A higher GOGC would do the same, but would also multiply the memory of images and sockets.
 const heapBallastBytes = 32 << 20
 
-func init() {
-	rootCommand.AddCommand(&cobra.Command{
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
 		Use:   "serve",
 		Short: "Serve the API and run background jobs",
 		Args:  cobra.NoArgs,
 		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
-	})
+	}
 }
 
 func runServer(ctx context.Context) error {

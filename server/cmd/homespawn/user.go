@@ -16,7 +16,7 @@ import (
 	"homespawn/internal/user"
 )
 
-func init() {
+func newUserCommand() *cobra.Command {
 	createCommand := &cobra.Command{
 		Use:   "create USERNAME",
 		Short: "Create a user and print a generated password",
@@ -37,7 +37,7 @@ func init() {
 		Args:  cobra.ExactArgs(1),
 		RunE:  runUserCommand(createResetCode),
 	})
-	rootCommand.AddCommand(userCommand)
+	return userCommand
 }
 
 // userCommandFunc returns the text to print once tx has committed.

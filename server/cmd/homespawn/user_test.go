@@ -1,7 +1,6 @@
-package main
+package main_test
 
 import (
-	"context"
 	"net/http"
 	"strings"
 	"testing"
@@ -13,51 +12,48 @@ import (
 	"homespawn/internal/testserver"
 )
 
-// executeUserCommand runs `homespawn user` on the database of server, and returns the last word of its output.
-func executeUserCommand(t *testing.T, server *testserver.Server, arguments ...string) (string, error) {
+// runUserCommand runs `homespawn user` on the database of server, and returns the last word of its output.
+func runUserCommand(t *testing.T, server *testserver.Server, arguments ...string) string {
 	t.Helper()
-	t.Setenv("DATABASE_URL", server.Dependencies.Config.Database.URL)
-	var output strings.Builder
-	rootCommand.SetOut(&output)
-	rootCommand.SetArgs(append([]string{"user"}, arguments...))
-	// Cobra keeps a subcommand's first context, which must therefore outlive the test.
-	err := rootCommand.ExecuteContext(context.Background())
-	return strings.TrimSpace(output.String()[strings.LastIndex(output.String(), " ")+1:]), err
+	words := strings.Fields(runCommand(t, server, append([]string{"user"}, arguments...)...))
+	return words[len(words)-1]
 }
 
 func TestCreatedUserSignsInWithPrintedPassword(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 
-	printedPassword, err := executeUserCommand(t, server, "create", "admin", "--role", "moderator")
+	printedPassword := runUserCommand(t, server, "create", "admin", "--role", "moderator")
 
-	require.NoError(t, err)
 	response := server.Guest.PostJSON(t, "/auth/login", authapi.SignInInput{Username: "admin", Password: printedPassword})
 	require.Equal(t, authapi.UserRoleModerator, testserver.DecodeJSON[authapi.SignInResult](t, response).User.Role)
 }
 
 func TestSetRoleAppliesToOpenSession(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	moderator := server.CreateModerator(t)
 
-	_, err := executeUserCommand(t, server, "set-role", moderator.Username, "member")
+	runUserCommand(t, server, "set-role", moderator.Username, "member")
 
-	require.NoError(t, err)
 	require.Equal(t, authapi.UserRoleMember, testserver.DecodeJSON[authapi.CurrentUser](t, moderator.Get(t, "/me")).Role)
 }
 
 func TestSetRoleRefusesUnknownRole(t *testing.T) {
-	_, err := executeUserCommand(t, testserver.New(t), "set-role", "admin", "captain")
+	t.Parallel()
+	output, err := buildCommand(t, testserver.New(t), "user", "set-role", "admin", "captain").CombinedOutput()
 
-	require.ErrorContains(t, err, `role is "captain"`)
+	require.Error(t, err)
+	require.Contains(t, string(output), `role is "captain"`)
 }
 
 func TestPrintedResetCodeWorksWithoutMail(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	username := server.CreateMember(t).Username
 
-	code, err := executeUserCommand(t, server, "create-reset-code", username)
+	code := runUserCommand(t, server, "create-reset-code", username)
 
-	require.NoError(t, err)
 	input := accountapi.PasswordResetConfirmationInput{Username: username, Code: code, NewPassword: "wallbang2027"}
 	server.Guest.PostJSON(t, "/password-resets/confirmation", input).RequireStatus(t, http.StatusOK)
 }
