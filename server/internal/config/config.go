@@ -78,14 +78,11 @@ func (c Config) validate() error {
 	if len(c.JWTSecret) < minSecretLength {
 		errs = append(errs, fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d", len(c.JWTSecret), minSecretLength))
 	}
-	if c.WriteRateLimit < 1 {
-		errs = append(errs, fmt.Errorf("WRITE_RATE_LIMIT is %d; the minimum is 1", c.WriteRateLimit))
-	}
-	if c.LoginRateLimit < 1 {
-		errs = append(errs, fmt.Errorf("LOGIN_RATE_LIMIT is %d; the minimum is 1", c.LoginRateLimit))
-	}
 	if _, err := mail.ParseAddress(c.SMTP.From); err != nil && c.SMTP.Host != "" {
 		errs = append(errs, fmt.Errorf("SMTP_FROM is %q; SMTP_HOST requires an email address there", c.SMTP.From))
+	}
+	if _, err := mail.ParseAddress(c.ContactEmail); err != nil && c.ContactEmail != "" {
+		errs = append(errs, fmt.Errorf("CONTACT_EMAIL is %q; expected an email address", c.ContactEmail))
 	}
 	if !slices.Contains([]string{"starttls", "tls", "none"}, c.SMTP.Security) {
 		errs = append(errs, fmt.Errorf("SMTP_SECURITY is %q; expected starttls, tls or none", c.SMTP.Security))
@@ -93,8 +90,22 @@ func (c Config) validate() error {
 	if (c.PushRelay.URL == "") != (c.PushRelay.Token == "") {
 		errs = append(errs, errors.New("PUSH_RELAY_URL and PUSH_RELAY_TOKEN must be set together"))
 	}
-	errs = append(errs, validateOptionalURL("PUBLIC_URL", c.PublicURL), validateOptionalURL("PUSH_RELAY_URL", c.PushRelay.URL))
+	errs = append(errs,
+		validateLimit("WRITE_RATE_LIMIT", c.WriteRateLimit),
+		validateLimit("LOGIN_RATE_LIMIT", c.LoginRateLimit),
+		validateLimit("MAX_SOCKETS_PER_ADDRESS", c.MaxSocketsPerAddress),
+		validateOptionalURL("PUBLIC_URL", c.PublicURL),
+		validateOptionalURL("PUSH_RELAY_URL", c.PushRelay.URL),
+		validateOptionalURL("S3_ENDPOINT", c.Storage.S3Endpoint),
+	)
 	return errors.Join(errs...)
+}
+
+func validateLimit(variableName string, value int) error {
+	if value < 1 {
+		return fmt.Errorf("%s is %d; the minimum is 1", variableName, value)
+	}
+	return nil
 }
 
 func validateOptionalURL(variableName, value string) error {

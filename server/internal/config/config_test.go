@@ -22,6 +22,9 @@ func TestParseNamesTheInvalidVariable(t *testing.T) {
 		{"PUBLIC_URL", "example.org"},
 		{"WRITE_RATE_LIMIT", "0"},
 		{"LOGIN_RATE_LIMIT", "-1"},
+		{"MAX_SOCKETS_PER_ADDRESS", "0"},
+		{"CONTACT_EMAIL", "staff"},
+		{"S3_ENDPOINT", "s3.example.org"},
 	} {
 		t.Run(testCase.variableName+"="+testCase.value, func(t *testing.T) {
 			_, err := config.Parse(buildEnvironment(testCase.variableName, testCase.value))
