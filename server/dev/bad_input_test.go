@@ -25,7 +25,7 @@ var (
 	malformedBodies = []string{"", "{", "null", "[]", "{}", strings.Repeat("[", 100_000), `{"body":"` + strings.Repeat("x", 300_000) + `"}`}
 	badQueryValues  = []string{
 		"\x00", "a\x00b", "\xff\xfe", "-1", "0", "2147483647", "99999999999999999999", "%_\\'", uuid.NewString(),
-		base64.RawURLEncoding.EncodeToString([]byte(`{"time":"0001-01-01T00:00:00Z","key":"\u0000"}`)),
+		base64.RawURLEncoding.EncodeToString([]byte(`{"time":"0001-01-01T00:00:00Z","text":"\u0000"}`)),
 	}
 	badValuesByType = map[string][]any{
 		"string":    {"", "a\x00b", strings.Repeat("ž", 20_001)},

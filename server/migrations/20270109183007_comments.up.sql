@@ -8,7 +8,7 @@ CREATE TABLE comments (
     created_at timestamptz NOT NULL DEFAULT now(),
     edited_at timestamptz
 );
-CREATE INDEX ON comments (target_id, created_at, id) INCLUDE (target_type, author_id) WHERE NOT hidden;
+CREATE INDEX ON comments (target_id, created_at, id) INCLUDE (target_type, author_id, hidden);
 CREATE INDEX ON comments (author_id);
 
 -- For a statement whose caller has checked that the viewer may read the comments' targets.

@@ -27,7 +27,7 @@ SELECT 'team'::text AS kind, id, name, name_key, logo_id AS image_id FROM teams 
 UNION ALL
 SELECT 'player'::text, id, nickname, name_key, NULL::uuid FROM players
 UNION ALL
-SELECT 'map'::text, id, name, lower(name), artwork_id FROM game_maps;
+SELECT 'map'::text, id, name, fold_name(name), artwork_id FROM game_maps;
 
 CREATE TABLE medals (
     id uuid PRIMARY KEY,

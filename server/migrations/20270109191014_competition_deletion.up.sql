@@ -28,7 +28,7 @@ BEGIN
     DELETE FROM lobby_late_leaves WHERE user_id = deleted_user_id;
     UPDATE lobbies SET title = 'Lobby', server_address = '', server_password = '', status = CASE status WHEN 'open' THEN 'cancelled' ELSE status END
     WHERE host_id = deleted_user_id;
-    DELETE FROM comments WHERE NOT hidden AND target_id IN (SELECT id FROM lobby_posts WHERE author_id = deleted_user_id);
+    DELETE FROM comments WHERE target_id IN (SELECT id FROM lobby_posts WHERE author_id = deleted_user_id);
     DELETE FROM lobby_posts WHERE author_id = deleted_user_id;
 END
 $$;

@@ -3,14 +3,13 @@ package account
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 
 	"homespawn/internal/account/accountapi"
 	"homespawn/internal/account/accountdb"
 	"homespawn/internal/auth"
-	"homespawn/internal/httpapi"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
 
@@ -25,7 +24,7 @@ func (h *Handler) RequestEmailChange(ctx context.Context, request accountapi.Req
 	if h.mailSender == nil {
 		return nil, errMailUnavailable
 	}
-	email, err := parseEmail(request.Body.Email)
+	email, err := validation.ParseEmail(request.Body.Email)
 	if err != nil {
 		return nil, err
 	}
@@ -48,12 +47,4 @@ func (h *Handler) ConfirmEmailChange(ctx context.Context, request accountapi.Con
 		}
 		return accountdb.New(tx).RevokeCodesOfSubject(ctx, userID)
 	})
-}
-
-// parseEmail returns typedEmail without surrounding whitespace, or a 422.
-func parseEmail(typedEmail string) (string, error) {
-	input := struct {
-		Email string `json:"email" validate:"email"`
-	}{Email: strings.TrimSpace(typedEmail)}
-	return input.Email, httpapi.ValidateStruct(input)
 }

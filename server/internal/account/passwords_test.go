@@ -83,7 +83,7 @@ func TestResetIsNotMailedToUnverifiedAddress(t *testing.T) {
 	server.requestReset(t, "oldfox").RequireStatus(t, http.StatusNoContent)
 	server.RunJobs(t)
 
-	require.Empty(t, server.messages)
+	require.Empty(t, server.DrainMessages())
 }
 
 func TestChangePasswordRevokesOnlyOtherSessions(t *testing.T) {

@@ -16,6 +16,7 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/password"
 	"homespawn/internal/user"
+	"homespawn/internal/validation"
 )
 
 var errTermsNotAccepted = apierror.NewInvalidField("acceptsTerms", "terms_not_accepted", "Accept the terms to create an account")
@@ -32,7 +33,7 @@ func (h *Handler) CreateRegistration(ctx context.Context, request accountapi.Cre
 	if err != nil {
 		return nil, err
 	}
-	email, err := parseEmail(request.Body.Email)
+	email, err := validation.ParseEmail(request.Body.Email)
 	if err != nil {
 		return nil, err
 	}

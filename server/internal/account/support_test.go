@@ -1,17 +1,14 @@
 package account_test
 
 import (
-	"context"
 	"net/http"
 	"regexp"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/account/accountapi"
 	"homespawn/internal/auth/authapi"
-	"homespawn/internal/mail"
 	"homespawn/internal/server"
 	"homespawn/internal/testserver"
 )
@@ -26,32 +23,24 @@ var codePattern = regexp.MustCompile(`\d{8}`)
 // mailServer is a test server that records the mail which it sends.
 type mailServer struct {
 	*testserver.Server
-	mutex    sync.Mutex
-	messages []mail.Message
+	testserver.MailRecorder
 }
 
 func newMailServer(t *testing.T) *mailServer {
 	t.Helper()
 	s := &mailServer{}
-	s.Server = testserver.New(t, func(dependencies *server.Dependencies) { dependencies.MailSender = s })
+	s.Server = testserver.New(t, func(dependencies *server.Dependencies) { dependencies.MailSender = &s.MailRecorder })
 	return s
-}
-
-func (s *mailServer) SendMail(_ context.Context, sent mail.Message) error {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	s.messages = append(s.messages, sent)
-	return nil
 }
 
 // receiveCode runs the jobs, and returns the code in the one mail that they send to expectedRecipient.
 func (s *mailServer) receiveCode(t *testing.T, expectedRecipient string) string {
 	t.Helper()
-	s.messages = nil
 	s.RunJobs(t)
-	require.Len(t, s.messages, 1)
-	require.Equal(t, expectedRecipient, s.messages[0].To)
-	return codePattern.FindString(s.messages[0].Body)
+	messages := s.DrainMessages()
+	require.Len(t, messages, 1)
+	require.Equal(t, expectedRecipient, messages[0].To)
+	return codePattern.FindString(messages[0].Body)
 }
 
 // createAccount creates the member "oldfox", with oldPassword and the verified address fox@example.org.

@@ -169,6 +169,17 @@ func TestDeletionMakesCoverAndCommentsUnreadable(t *testing.T) {
 	guest.Get(t, "/comments/"+comment.ID.String()).RequireStatus(t, http.StatusNotFound)
 }
 
+func TestDeletionErasesHiddenComments(t *testing.T) {
+	t.Parallel()
+	editor, _ := createEditor(t)
+	news := editor.CreateArticle(t, testserver.BuildNewsInput("Cup final"))
+	editor.Server.HideContent(t, "comment", createComment(t, editor, news.ID).ID)
+
+	editor.Delete(t, "/articles/"+news.ID.String()).RequireStatus(t, http.StatusNoContent)
+
+	require.Zero(t, testserver.QueryValue[int](t, editor.Server, "SELECT count(*) FROM comments"))
+}
+
 func TestTopNewsAreTheNewestWithTheirCommentCounts(t *testing.T) {
 	t.Parallel()
 	editor, _ := createEditor(t)

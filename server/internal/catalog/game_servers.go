@@ -5,13 +5,11 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"homespawn/internal/apierror"
 	"homespawn/internal/catalog/catalogapi"
 	"homespawn/internal/catalog/catalogdb"
 	"homespawn/internal/database"
-	"homespawn/internal/markup"
 	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
@@ -26,66 +24,20 @@ func (h *Handler) ListGameServers(ctx context.Context, request catalogapi.ListGa
 		return nil, err
 	}
 	rows, err := catalogdb.New(h.pool).ListGameServers(ctx, catalogdb.ListGameServersParams{AfterTime: cursor.Time, AfterID: cursor.ID})
+	if err != nil {
+		return nil, fmt.Errorf("list game servers: %w", err)
+	}
 	rows, nextCursor := pagination.TrimPage(rows, func(row catalogdb.ListGameServersRow) pagination.TimeCursor {
 		return pagination.TimeCursor{Time: row.GameServer.CreatedAt, ID: row.GameServer.ID}
 	})
 	gameServers := slice.Map(rows, func(row catalogdb.ListGameServersRow) catalogapi.GameServer { return buildGameServer(ctx, row) })
-	return catalogapi.ListGameServers200JSONResponse{Items: gameServers, NextCursor: nextCursor}, err
+	return catalogapi.ListGameServers200JSONResponse{Items: gameServers, NextCursor: nextCursor}, nil
 }
 
 // GetGameServer returns one game server.
 func (h *Handler) GetGameServer(ctx context.Context, request catalogapi.GetGameServerRequestObject) (catalogapi.GetGameServerResponseObject, error) {
 	gameServer, err := loadGameServer(ctx, h.pool, request.ID)
 	return catalogapi.GetGameServer200JSONResponse(gameServer), err
-}
-
-// CreateGameServer adds a game server. Its status is unknown until the next check.
-func (h *Handler) CreateGameServer(ctx context.Context, request catalogapi.CreateGameServerRequestObject) (catalogapi.CreateGameServerResponseObject, error) {
-	address, err := parseAddress(request.Body.Address)
-	if err != nil {
-		return nil, err
-	}
-	gameServer, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (catalogapi.GameServer, error) {
-		params := catalogdb.CreateGameServerParams{
-			ID:          database.GenerateID(),
-			Title:       markup.CollapseWhitespace(request.Body.Title),
-			Description: markup.CollapseWhitespace(request.Body.Description),
-			Address:     address,
-		}
-		if err := catalogdb.New(tx).CreateGameServer(ctx, params); err != nil {
-			return catalogapi.GameServer{}, fmt.Errorf("create game server %s: %w", address, err)
-		}
-		return loadGameServer(ctx, tx, params.ID)
-	})
-	return catalogapi.CreateGameServer201JSONResponse(gameServer), err
-}
-
-// UpdateGameServer replaces the fields of a game server. A new address resets its status.
-func (h *Handler) UpdateGameServer(ctx context.Context, request catalogapi.UpdateGameServerRequestObject) (catalogapi.UpdateGameServerResponseObject, error) {
-	address, err := parseAddress(request.Body.Address)
-	if err != nil {
-		return nil, err
-	}
-	gameServer, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (catalogapi.GameServer, error) {
-		queries := catalogdb.New(tx)
-		err := queries.UpdateGameServer(ctx, catalogdb.UpdateGameServerParams{
-			ID: request.ID, Title: markup.CollapseWhitespace(request.Body.Title), Description: markup.CollapseWhitespace(request.Body.Description),
-		})
-		if err != nil {
-			return catalogapi.GameServer{}, fmt.Errorf("update game server %s: %w", request.ID, err)
-		}
-		if err := queries.ChangeGameServerAddress(ctx, catalogdb.ChangeGameServerAddressParams{ID: request.ID, Address: address}); err != nil {
-			return catalogapi.GameServer{}, fmt.Errorf("change address of game server %s: %w", request.ID, err)
-		}
-		return loadGameServer(ctx, tx, request.ID)
-	})
-	return catalogapi.UpdateGameServer200JSONResponse(gameServer), err
-}
-
-// DeleteGameServer removes a game server from the list.
-func (h *Handler) DeleteGameServer(ctx context.Context, request catalogapi.DeleteGameServerRequestObject) (catalogapi.DeleteGameServerResponseObject, error) {
-	_, err := catalogdb.New(h.pool).DeleteGameServer(ctx, request.ID)
-	return catalogapi.DeleteGameServer204Response{}, database.ReplaceNoRows(err, errGameServerNotFound)
 }
 
 func loadGameServer(ctx context.Context, db database.Executor, gameServerID uuid.UUID) (catalogapi.GameServer, error) {

@@ -16,6 +16,7 @@ import (
 	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
 	"homespawn/internal/viewer"
 )
 
@@ -49,9 +50,7 @@ func loadChallengeRelations(ctx context.Context, db database.Executor, rows []cl
 	var challengeIDs, teamIDs, matchIDs []uuid.UUID
 	for _, row := range rows {
 		challengeIDs, teamIDs = append(challengeIDs, row.ID), append(teamIDs, row.TeamAID, row.TeamBID)
-		if row.MatchID != nil {
-			matchIDs = append(matchIDs, *row.MatchID)
-		}
+		matchIDs = append(matchIDs, slice.CollectNonNil(row.MatchID)...)
 	}
 	if relations.teams, err = esport.LoadTeams(ctx, db, teamIDs); err != nil {
 		return relations, err

@@ -15,6 +15,7 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
 
@@ -112,6 +113,6 @@ func validateChallenge(ctx context.Context, tx pgx.Tx, input clanapi.ClanChallen
 	case hasPendingChallenge:
 		return errChallengePending
 	default:
-		return esport.RequireNearFuture("startsAt", input.StartsAt)
+		return validation.RequireNearFuture("startsAt", input.StartsAt)
 	}
 }

@@ -15,6 +15,7 @@ import (
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
 
@@ -22,18 +23,20 @@ var errClanNotFound = apierror.NewNotFound("clan_not_found", "This clan is no lo
 
 // ListClans returns one page of active clans by name.
 func (h *Handler) ListClans(ctx context.Context, request clanapi.ListClansRequestObject) (clanapi.ListClansResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, esport.NameCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.TextCursor{})
 	if err != nil {
 		return nil, err
 	}
 	keys, err := clandb.New(h.pool).ListClanKeys(ctx, clandb.ListClanKeysParams{
-		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: esport.NormalizeSearchText(request.Params.Q),
+		AfterName: cursor.Text, AfterID: cursor.ID, SearchText: validation.NormalizeSearchText(request.Params.Q),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list clans: %w", err)
 	}
-	keys, nextCursor := pagination.TrimPage(keys, func(key clandb.ListClanKeysRow) esport.NameCursor { return esport.NameCursor(key) })
-	clans, err := loadClans(ctx, h.pool, slice.Map(keys, func(key clandb.ListClanKeysRow) uuid.UUID { return key.ID }))
+	keys, nextCursor := pagination.TrimPage(keys, func(key clandb.ActiveClan) pagination.TextCursor {
+		return pagination.TextCursor{Text: key.NameKey, ID: key.ID}
+	})
+	clans, err := loadClans(ctx, h.pool, slice.Map(keys, func(key clandb.ActiveClan) uuid.UUID { return key.ID }))
 	return clanapi.ListClans200JSONResponse{Items: clans, NextCursor: nextCursor}, err
 }
 

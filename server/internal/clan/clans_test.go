@@ -6,10 +6,8 @@ import (
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"homespawn/internal/clan"
 	"homespawn/internal/clan/clanapi"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/testserver"
@@ -57,9 +55,16 @@ func TestCaptainCanChangeNothingOfAnotherTeam(t *testing.T) {
 			response.RequireError(t, http.StatusForbidden, "not_captain")
 		}
 	}
-	other.captain.Delete(t, other.buildMemberPath(t, member)).RequireError(t, http.StatusUnprocessableEntity, "not_on_roster")
 
 	require.Equal(t, expected, target.fetchDetail(t, target.captain))
+}
+
+func TestCaptainCannotRemovePlayerOfAnotherTeamThroughOwnClan(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	own, other := createClan(t, server, "Old Guard"), createClan(t, server, "Tidewall")
+
+	own.captain.Delete(t, own.buildMemberPath(t, other.captain)).RequireError(t, http.StatusUnprocessableEntity, "not_on_roster")
 }
 
 func TestJoiningNeedsOpenInvitation(t *testing.T) {
@@ -157,7 +162,7 @@ func TestHiddenClanNameIsShownNowhere(t *testing.T) {
 	t.Parallel()
 	f := acceptChallenge(t)
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), f.Pool, func(tx pgx.Tx) error { return clan.SetClanHidden(t.Context(), tx, f.challenger.id, true) }))
+	f.HideContent(t, "team", f.challenger.id)
 
 	for _, path := range []string{"/clans", "/teams", "/players", "/matches", f.challenger.path, "/teams/" + f.challenger.id.String()} {
 		require.NotContains(t, string(f.Guest.Get(t, path).Body), "Old Guard", path)

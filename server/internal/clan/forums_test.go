@@ -59,5 +59,12 @@ func TestImportedTeamGetsOneForum(t *testing.T) {
 	forum := testserver.DecodeJSON[clanapi.ClanForum](t, captain.PutJSON(t, path, nil))
 
 	require.Equal(t, forum, testserver.DecodeJSON[clanapi.ClanForum](t, captain.PutJSON(t, path, nil)))
+}
+
+func TestOutsiderCannotCreateTeamForum(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	path := fmt.Sprintf("/clans/%s/forum", server.InsertTeam(t))
+
 	server.CreateMember(t).PutJSON(t, path, nil).RequireError(t, http.StatusForbidden, "not_clan_member")
 }

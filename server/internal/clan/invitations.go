@@ -2,7 +2,6 @@ package clan
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -14,6 +13,7 @@ import (
 	"homespawn/internal/commonapi"
 	"homespawn/internal/database"
 	"homespawn/internal/esport"
+	"homespawn/internal/friend"
 	"homespawn/internal/notification"
 	"homespawn/internal/notification/notificationapi"
 	"homespawn/internal/slice"
@@ -59,23 +59,19 @@ func (h *Handler) DeleteClanInvitation(ctx context.Context, request clanapi.Dele
 }
 
 func findInvitableUser(ctx context.Context, tx pgx.Tx, clan clanapi.Clan, username string) (uuid.UUID, error) {
-	userID, err := user.FindUserID(ctx, tx, username)
-	if errors.Is(err, user.ErrNotFound) {
-		return uuid.Nil, esport.ErrUnknownUsername
-	}
+	userID, err := esport.ResolveUsername(ctx, tx, username)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	conditions, err := clandb.New(tx).GetInvitationConditions(ctx, clandb.GetInvitationConditionsParams{
-		TeamID: clan.ID, CaptainID: viewer.GetUserID(ctx), UserID: userID,
-	})
+	if err := friend.RequireNoBlock(ctx, tx, userID, errInvitationRefused); err != nil {
+		return uuid.Nil, err
+	}
+	conditions, err := clandb.New(tx).GetInvitationConditions(ctx, clandb.GetInvitationConditionsParams{TeamID: clan.ID, UserID: userID})
 	switch {
 	case err != nil:
 		return uuid.Nil, fmt.Errorf("check invitation of user %s: %w", userID, err)
 	case conditions.IsMember:
 		return uuid.Nil, errAlreadyMember
-	case conditions.IsBlocked:
-		return uuid.Nil, errInvitationRefused
 	case clan.MemberCount+conditions.OtherInvitationCount >= maxRosterSize:
 		return uuid.Nil, errRosterFull
 	default:

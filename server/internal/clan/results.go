@@ -15,6 +15,7 @@ import (
 	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
 )
 
 // answerTimeout is the time after which an unanswered report goes to the moderators.
@@ -87,7 +88,7 @@ func storeReport(ctx context.Context, tx pgx.Tx, challenge clanapi.ClanChallenge
 	if input.ScreenshotID == nil && input.Result.Status == esportapi.MatchStatusFinished && input.Result.ForfeitedBy == nil {
 		return errScreenshotRequired
 	}
-	if err := media.ReplaceUploads(ctx, tx, buildChallengeTarget(challenge.ID), media.CollectIDs(input.ScreenshotID)); err != nil {
+	if err := media.ReplaceUploads(ctx, tx, buildChallengeTarget(challenge.ID), slice.CollectNonNil(input.ScreenshotID)); err != nil {
 		return err
 	}
 	// An omitted list would be stored, and later returned, as null.

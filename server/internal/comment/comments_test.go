@@ -6,7 +6,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/comment"
@@ -132,9 +131,7 @@ func TestHiddenCommentIsNeitherListedNorCounted(t *testing.T) {
 	createComment(t, author, teamID, "gg")
 	hidden := createComment(t, author, teamID, "Spam")
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), author.Server.Pool, func(tx pgx.Tx) error {
-		return comment.SetCommentHidden(t.Context(), tx, hidden.ID, true)
-	}))
+	author.Server.HideContent(t, "comment", hidden.ID)
 
 	counts, err := comment.CountComments(t.Context(), author.Server.Pool, "team", []uuid.UUID{teamID})
 	require.NoError(t, err)

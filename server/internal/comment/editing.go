@@ -2,6 +2,7 @@ package comment
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -69,6 +70,14 @@ func (h *Handler) DeleteComment(ctx context.Context, request commentapi.DeleteCo
 		return nil, err
 	}
 	return commentapi.DeleteComment204Response{}, commentdb.New(h.pool).DeleteComment(ctx, request.ID)
+}
+
+// DeleteComments deletes the comments on the deleted rows targetIDs.
+func DeleteComments(ctx context.Context, tx pgx.Tx, targetIDs ...uuid.UUID) error {
+	if err := commentdb.New(tx).DeleteTargetComments(ctx, targetIDs); err != nil {
+		return fmt.Errorf("delete comments of %d targets: %w", len(targetIDs), err)
+	}
+	return nil
 }
 
 // SetCommentHidden hides or restores a comment.

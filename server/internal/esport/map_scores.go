@@ -16,17 +16,17 @@ func EvaluateMapScore(mapLabel string, score esportapi.MatchMap, allowsAllRounds
 		return "", newMapScoreError(mapLabel, violation)
 	}
 	roundsA, roundsB := countRegulationRounds(score)
-	levelScore, winningScore := score.RoundsPerHalf, score.RoundsPerHalf+1
+	tiedScore, winningScore := score.RoundsPerHalf, score.RoundsPerHalf+1
 	if score.OvertimeA+score.OvertimeB > 0 {
 		roundsA, roundsB = countLastOvertimeRounds(score)
-		levelScore, winningScore = 0, score.OvertimeRoundsPerHalf+1
+		tiedScore, winningScore = 0, score.OvertimeRoundsPerHalf+1
 	}
 	switch {
 	case roundsA >= winningScore:
 		return esportapi.MapOutcomeA, nil
 	case roundsB >= winningScore:
 		return esportapi.MapOutcomeB, nil
-	case roundsA == levelScore && roundsB == levelScore:
+	case roundsA == tiedScore && roundsB == tiedScore:
 		return esportapi.MapOutcomeTied, nil
 	default:
 		return esportapi.MapOutcomeInProgress, nil
@@ -72,11 +72,11 @@ func countRounds(score esportapi.MatchMap) (roundsA, roundsB int32) {
 	return roundsA + score.OvertimeA, roundsB + score.OvertimeB
 }
 
-// countLastOvertimeRounds returns the overtime score without the periods that ended level.
+// countLastOvertimeRounds returns the overtime score without the periods that ended in a tie.
 func countLastOvertimeRounds(score esportapi.MatchMap) (roundsA, roundsB int32) {
-	levelPeriodCount := min(score.OvertimeA, score.OvertimeB) / score.OvertimeRoundsPerHalf
-	levelScore := levelPeriodCount * score.OvertimeRoundsPerHalf
-	return score.OvertimeA - levelScore, score.OvertimeB - levelScore
+	tiedPeriodCount := min(score.OvertimeA, score.OvertimeB) / score.OvertimeRoundsPerHalf
+	tiedScore := tiedPeriodCount * score.OvertimeRoundsPerHalf
+	return score.OvertimeA - tiedScore, score.OvertimeB - tiedScore
 }
 
 func countPlayedRounds(score esportapi.MatchMap) int32 {

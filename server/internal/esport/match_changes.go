@@ -14,6 +14,7 @@ import (
 	"homespawn/internal/jobs"
 	"homespawn/internal/markup"
 	"homespawn/internal/realtime"
+	"homespawn/internal/validation"
 )
 
 // ScorePredictionsArgs is the job that brings the points of a match's picks in line with its result.
@@ -44,7 +45,7 @@ func (h *Handler) editMatch(ctx context.Context, matchID uuid.UUID, baseRevision
 	return database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (esportapi.Match, error) {
 		return h.interceptMatchEdit(ctx, tx, matchID, func() (esportapi.Match, error) {
 			return changeMatch(ctx, tx, matchID, func(state *matchState) error {
-				if err := RequireRevision(state.Revision, baseRevision); err != nil {
+				if err := validation.RequireRevision(state.Revision, baseRevision); err != nil {
 					return err
 				}
 				return change(state)

@@ -53,6 +53,9 @@ func LoadMatch(ctx context.Context, db database.Executor, matchID uuid.UUID) (es
 
 // LoadMatches returns the matches of matchIDs in that order, each with the viewer's prediction.
 func LoadMatches(ctx context.Context, db database.Executor, matchIDs []uuid.UUID) ([]esportapi.Match, error) {
+	if len(matchIDs) == 0 {
+		return []esportapi.Match{}, nil
+	}
 	rows, err := esportdb.New(db).ListMatchesByID(ctx, esportdb.ListMatchesByIDParams{ViewerID: viewer.GetUserID(ctx), Ids: matchIDs})
 	if err != nil {
 		return nil, fmt.Errorf("list %d matches: %w", len(matchIDs), err)

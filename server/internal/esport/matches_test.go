@@ -92,7 +92,7 @@ func TestForfeitGivesTheWinToTheOtherTeam(t *testing.T) {
 	require.Equal(t, esportapi.MatchSideB, *match.Winner)
 }
 
-func TestLevelMapIsDrawWhenAllowed(t *testing.T) {
+func TestTiedMapIsDrawWhenAllowed(t *testing.T) {
 	t.Parallel()
 	moderator := createModerator(t)
 	input := moderator.Server.BuildMatchInput(t, 1)
@@ -228,14 +228,15 @@ func TestListLiveMatchesLeavesOutScheduledOnes(t *testing.T) {
 	require.Equal(t, []uuid.UUID{match.ID}, listMatchIDs(esportapi.MatchPage{Items: matches}))
 }
 
-func TestEvaluateResultNeedsNoDatabase(t *testing.T) {
-	t.Parallel()
-	match := esportapi.Match{BestOf: 3}
+func TestEvaluateResultReturnsMapsWon(t *testing.T) {
+	scoreA, scoreB, err := esport.EvaluateResult(esportapi.Match{BestOf: 3}, testserver.BuildFinishedResult("aba"))
 
-	scoreA, scoreB, err := esport.EvaluateResult(match, testserver.BuildFinishedResult("aba"))
 	require.NoError(t, err)
 	require.Equal(t, []int32{2, 1}, []int32{scoreA, scoreB})
+}
 
-	_, _, err = esport.EvaluateResult(match, testserver.BuildFinishedResult("ab"))
+func TestEvaluateResultRefusesUndecidedSeries(t *testing.T) {
+	_, _, err := esport.EvaluateResult(esportapi.Match{BestOf: 3}, testserver.BuildFinishedResult("ab"))
+
 	require.ErrorContains(t, err, "series_undecided")
 }

@@ -10,10 +10,10 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/esport/esportdb"
-	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
 	"homespawn/internal/user"
+	"homespawn/internal/validation"
 )
 
 var errPlayerNotFound = apierror.NewNotFound("player_not_found", "This player is no longer available")
@@ -22,17 +22,19 @@ type playerKey = esportdb.ListPlayerKeysRow
 
 // ListPlayers returns one page of players by nickname.
 func (h *Handler) ListPlayers(ctx context.Context, request esportapi.ListPlayersRequestObject) (esportapi.ListPlayersResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, NameCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.TextCursor{})
 	if err != nil {
 		return nil, err
 	}
 	keys, err := esportdb.New(h.pool).ListPlayerKeys(ctx, esportdb.ListPlayerKeysParams{
-		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: NormalizeSearchText(request.Params.Q),
+		AfterName: cursor.Text, AfterID: cursor.ID, SearchText: validation.NormalizeSearchText(request.Params.Q),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list player keys: %w", err)
 	}
-	keys, nextCursor := pagination.TrimPage(keys, func(key playerKey) NameCursor { return NameCursor{Name: key.NameKey, ID: key.ID} })
+	keys, nextCursor := pagination.TrimPage(keys, func(key playerKey) pagination.TextCursor {
+		return pagination.TextCursor{Text: key.NameKey, ID: key.ID}
+	})
 	playersByID, err := LoadPlayers(ctx, h.pool, slice.Map(keys, func(key playerKey) uuid.UUID { return key.ID }))
 	players := slice.Map(keys, func(key playerKey) esportapi.Player { return playersByID[key.ID] })
 	return esportapi.ListPlayers200JSONResponse{Items: players, NextCursor: nextCursor}, err
@@ -77,8 +79,8 @@ func LoadPlayers(ctx context.Context, db database.Executor, playerIDs []uuid.UUI
 	}
 	var userIDs, teamIDs []uuid.UUID
 	for _, row := range rows {
-		userIDs = append(userIDs, media.CollectIDs(row.UserID)...)
-		teamIDs = append(teamIDs, media.CollectIDs(row.TeamID)...)
+		userIDs = append(userIDs, slice.CollectNonNil(row.UserID)...)
+		teamIDs = append(teamIDs, slice.CollectNonNil(row.TeamID)...)
 	}
 	users, err := user.LoadSummaries(ctx, db, userIDs)
 	if err != nil {

@@ -12,6 +12,8 @@ import (
 	"homespawn/internal/esport/esportdb"
 	"homespawn/internal/markup"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 	"homespawn/internal/visibility"
 )
 
@@ -33,34 +35,37 @@ func (h *Handler) UpdateTeam(ctx context.Context, request esportapi.UpdateTeamRe
 
 // CreateTeam inserts a team. input has passed its validate tags.
 func CreateTeam(ctx context.Context, tx pgx.Tx, input esportapi.TeamInput) (esportapi.Team, error) {
-	row, err := esportdb.New(tx).CreateTeam(ctx, buildTeamParams(database.GenerateID(), input))
-	if err != nil {
-		return esportapi.Team{}, replaceConstraintError(fmt.Errorf("create team %q: %w", input.Name, err))
-	}
-	return buildTeam(ctx, row), media.AttachUploads(ctx, tx, buildTeamTarget(row.ID), media.CollectIDs(input.LogoID))
+	return saveTeam(ctx, tx, database.GenerateID(), input)
 }
 
 // UpdateTeam replaces the fields of a team, unless it has changed since baseRevision.
 func UpdateTeam(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, baseRevision int32, input esportapi.TeamInput) (esportapi.Team, error) {
-	row, err := esportdb.New(tx).UpdateTeam(ctx, esportdb.UpdateTeamParams(buildTeamParams(teamID, input)))
+	revision, err := esportdb.New(tx).LockTeam(ctx, teamID)
 	if err != nil {
-		return esportapi.Team{}, replaceConstraintError(database.ReplaceNoRows(err, errTeamNotFound))
+		return esportapi.Team{}, database.ReplaceNoRows(err, errTeamNotFound)
 	}
-	if err := RequireRevision(row.Revision-1, baseRevision); err != nil {
+	if err := validation.RequireRevision(revision, baseRevision); err != nil {
 		return esportapi.Team{}, err
 	}
-	return buildTeam(ctx, row), media.ReplaceUploads(ctx, tx, buildTeamTarget(teamID), media.CollectIDs(input.LogoID))
+	return saveTeam(ctx, tx, teamID, input)
 }
 
-func buildTeamParams(teamID uuid.UUID, input esportapi.TeamInput) esportdb.CreateTeamParams {
-	return esportdb.CreateTeamParams{
+func saveTeam(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, input esportapi.TeamInput) (esportapi.Team, error) {
+	if err := media.ReplaceUploads(ctx, tx, buildTeamTarget(teamID), slice.CollectNonNil(input.LogoID)); err != nil {
+		return esportapi.Team{}, err
+	}
+	row, err := esportdb.New(tx).SaveTeam(ctx, esportdb.SaveTeamParams{
 		ID:     teamID,
 		Name:   markup.CollapseWhitespace(input.Name),
 		Tag:    markup.CollapseWhitespace(input.Tag),
 		Game:   markup.CollapseWhitespace(input.Game),
 		Color:  string(input.Color),
 		LogoID: input.LogoID,
+	})
+	if err != nil {
+		return esportapi.Team{}, fmt.Errorf("save team %s: %w", teamID, err)
 	}
+	return buildTeam(ctx, row), nil
 }
 
 func buildTeamTarget(teamID uuid.UUID) visibility.Target {

@@ -12,10 +12,10 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/esport/esportdb"
-	"homespawn/internal/markup"
 	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 )
 
 var errTeamNotFound = apierror.NewNotFound("team_not_found", "This team is no longer available")
@@ -23,25 +23,21 @@ var errTeamNotFound = apierror.NewNotFound("team_not_found", "This team is no lo
 // Teams holds teams by ID.
 type Teams map[uuid.UUID]esportapi.Team
 
-// NameCursor is the sort key of a list that is ordered by name_key and then by ID.
-type NameCursor struct {
-	Name string    `json:"name"`
-	ID   uuid.UUID `json:"id"`
-}
-
 // ListTeams returns one page of teams by name.
 func (h *Handler) ListTeams(ctx context.Context, request esportapi.ListTeamsRequestObject) (esportapi.ListTeamsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, NameCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.TextCursor{})
 	if err != nil {
 		return nil, err
 	}
 	rows, err := esportdb.New(h.pool).ListTeams(ctx, esportdb.ListTeamsParams{
-		AfterName: cursor.Name, AfterID: cursor.ID, SearchText: NormalizeSearchText(request.Params.Q),
+		AfterName: cursor.Text, AfterID: cursor.ID, SearchText: validation.NormalizeSearchText(request.Params.Q),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list teams: %w", err)
 	}
-	rows, nextCursor := pagination.TrimPage(rows, func(row esportdb.Team) NameCursor { return NameCursor{Name: row.NameKey, ID: row.ID} })
+	rows, nextCursor := pagination.TrimPage(rows, func(row esportdb.Team) pagination.TextCursor {
+		return pagination.TextCursor{Text: row.NameKey, ID: row.ID}
+	})
 	teams := slice.Map(rows, func(row esportdb.Team) esportapi.Team { return buildTeam(ctx, row) })
 	return esportapi.ListTeams200JSONResponse{Items: teams, NextCursor: nextCursor}, nil
 }
@@ -121,12 +117,4 @@ func buildTeam(ctx context.Context, row esportdb.Team) esportapi.Team {
 		ID: row.ID, Name: row.Name, Tag: row.Tag, Game: row.Game, Color: commonapi.TeamColor(row.Color),
 		LogoID: row.LogoID, LogoURL: media.BuildThumbnailURL(ctx, row.LogoID), Revision: row.Revision,
 	}
-}
-
-// NormalizeSearchText returns the optional q parameter of a list in the form in which names are stored.
-func NormalizeSearchText(searchText *string) string {
-	if searchText == nil {
-		return ""
-	}
-	return markup.CollapseWhitespace(*searchText)
 }

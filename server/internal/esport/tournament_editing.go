@@ -12,46 +12,42 @@ import (
 	"homespawn/internal/esport/esportdb"
 	"homespawn/internal/markup"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 	"homespawn/internal/visibility"
 )
 
 // CreateTournament adds a tournament.
 func (h *Handler) CreateTournament(ctx context.Context, request esportapi.CreateTournamentRequestObject) (esportapi.CreateTournamentResponseObject, error) {
-	params, err := buildTournamentParams(database.GenerateID(), *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	row, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (esportdb.Tournament, error) {
-		row, err := esportdb.New(tx).CreateTournament(ctx, params)
-		if err != nil {
-			return row, fmt.Errorf("create tournament %q: %w", params.Name, err)
-		}
-		return row, attachCover(ctx, tx, row)
+	tournament, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (esportapi.Tournament, error) {
+		return saveTournament(ctx, tx, database.GenerateID(), *request.Body)
 	})
-	return esportapi.CreateTournament201JSONResponse(buildTournament(ctx, row)), replaceConstraintError(err)
+	return esportapi.CreateTournament201JSONResponse(tournament), err
 }
 
 // UpdateTournament replaces the fields of a tournament.
 func (h *Handler) UpdateTournament(ctx context.Context, request esportapi.UpdateTournamentRequestObject) (esportapi.UpdateTournamentResponseObject, error) {
-	params, err := buildTournamentParams(request.ID, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	row, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (esportdb.Tournament, error) {
-		row, err := esportdb.New(tx).UpdateTournament(ctx, esportdb.UpdateTournamentParams(params))
+	tournament, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (esportapi.Tournament, error) {
+		revision, err := esportdb.New(tx).LockTournament(ctx, request.ID)
 		if err != nil {
-			return row, database.ReplaceNoRows(err, ErrTournamentNotFound)
+			return esportapi.Tournament{}, database.ReplaceNoRows(err, ErrTournamentNotFound)
 		}
-		if err := RequireRevision(row.Revision-1, request.Params.Revision); err != nil {
-			return row, err
+		if err := validation.RequireRevision(revision, request.Params.Revision); err != nil {
+			return esportapi.Tournament{}, err
 		}
-		return row, attachCover(ctx, tx, row)
+		return saveTournament(ctx, tx, request.ID, *request.Body)
 	})
-	return esportapi.UpdateTournament200JSONResponse(buildTournament(ctx, row)), replaceConstraintError(err)
+	return esportapi.UpdateTournament200JSONResponse(tournament), err
 }
 
-func buildTournamentParams(tournamentID uuid.UUID, input esportapi.TournamentInput) (esportdb.CreateTournamentParams, error) {
-	return esportdb.CreateTournamentParams{
+func saveTournament(ctx context.Context, tx pgx.Tx, tournamentID uuid.UUID, input esportapi.TournamentInput) (esportapi.Tournament, error) {
+	if err := requireSupportedYear("startsAt", input.StartsAt); err != nil {
+		return esportapi.Tournament{}, err
+	}
+	if err := media.ReplaceUploads(ctx, tx, buildTournamentTarget(tournamentID), slice.CollectNonNil(input.CoverID)); err != nil {
+		return esportapi.Tournament{}, err
+	}
+	row, err := esportdb.New(tx).SaveTournament(ctx, esportdb.SaveTournamentParams{
 		ID:       tournamentID,
 		Name:     markup.CollapseWhitespace(input.Name),
 		Game:     markup.CollapseWhitespace(input.Game),
@@ -60,11 +56,11 @@ func buildTournamentParams(tournamentID uuid.UUID, input esportapi.TournamentInp
 		Location: markup.CollapseWhitespace(input.Location),
 		StartsAt: input.StartsAt,
 		CoverID:  input.CoverID,
-	}, requireSupportedYear("startsAt", input.StartsAt)
-}
-
-func attachCover(ctx context.Context, tx pgx.Tx, row esportdb.Tournament) error {
-	return media.ReplaceUploads(ctx, tx, buildTournamentTarget(row.ID), media.CollectIDs(row.CoverID))
+	})
+	if err != nil {
+		return esportapi.Tournament{}, fmt.Errorf("save tournament %s: %w", tournamentID, err)
+	}
+	return buildTournament(ctx, row), nil
 }
 
 func buildTournamentTarget(tournamentID uuid.UUID) visibility.Target {

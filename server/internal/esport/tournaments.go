@@ -13,6 +13,7 @@ import (
 	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 )
 
 // ErrTournamentNotFound is the answer for an unknown tournament ID.
@@ -37,7 +38,7 @@ func listTournamentRows(ctx context.Context, db database.Executor, params esport
 			return nil, err
 		}
 		return esportdb.New(db).ListUpcomingTournaments(ctx, esportdb.ListUpcomingTournamentsParams{
-			AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: NormalizeSearchText(params.Q), MaxCount: pagination.PageSize + 1,
+			AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: validation.NormalizeSearchText(params.Q), MaxCount: pagination.PageSize + 1,
 		})
 	}
 	cursor, err := pagination.DecodeCursor(params.After, pagination.NewestFirst)
@@ -45,7 +46,7 @@ func listTournamentRows(ctx context.Context, db database.Executor, params esport
 		return nil, err
 	}
 	return esportdb.New(db).ListTournaments(ctx, esportdb.ListTournamentsParams{
-		AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: NormalizeSearchText(params.Q), Status: (*string)(params.Status),
+		AfterTime: cursor.Time, AfterID: cursor.ID, SearchText: validation.NormalizeSearchText(params.Q), Status: (*string)(params.Status),
 	})
 }
 

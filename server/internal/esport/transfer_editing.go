@@ -12,6 +12,7 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/esport/esportdb"
+	"homespawn/internal/validation"
 )
 
 // maxUTCOffset is how far a moderator's local date can be ahead of UTC.
@@ -99,7 +100,7 @@ func revertTransfer(ctx context.Context, tx pgx.Tx, transferID uuid.UUID, baseRe
 	if err != nil {
 		return database.ReplaceNoRows(err, errTransferNotFound)
 	}
-	if err := RequireRevision(row.Revision, baseRevision); err != nil {
+	if err := validation.RequireRevision(row.Revision, baseRevision); err != nil {
 		return err
 	}
 	if row.StartedMemberID != nil {

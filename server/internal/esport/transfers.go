@@ -11,7 +11,6 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/esport/esportdb"
-	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
 )
@@ -57,7 +56,7 @@ func buildTransfers(ctx context.Context, db database.Executor, rows []esportdb.T
 	var playerIDs, teamIDs []uuid.UUID
 	for _, row := range rows {
 		playerIDs = append(playerIDs, row.PlayerID)
-		teamIDs = append(teamIDs, media.CollectIDs(row.FromTeamID, row.ToTeamID)...)
+		teamIDs = append(teamIDs, slice.CollectNonNil(row.FromTeamID, row.ToTeamID)...)
 	}
 	players, err := LoadPlayers(ctx, db, playerIDs)
 	if err != nil {

@@ -78,6 +78,12 @@ func TestPlayerSearchIgnoresCase(t *testing.T) {
 	f := createTransferFixture(t)
 
 	require.Len(t, fetchAsGuest[esportapi.PlayerPage](t, f.moderator, "/players?q=%C5%A1%C3%8DP").Items, 1)
+}
+
+func TestPlayerSearchHasNoWildcard(t *testing.T) {
+	t.Parallel()
+	f := createTransferFixture(t)
+
 	require.Empty(t, fetchAsGuest[esportapi.PlayerPage](t, f.moderator, "/players?q=%25").Items)
 }
 

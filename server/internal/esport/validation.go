@@ -11,19 +11,12 @@ import (
 )
 
 const (
-	minYear     = 1990
-	maxYear     = 2100
-	maxLeadDays = 90
-)
-
-var (
-	errEditConflict     = apierror.NewRuleViolation("edit_conflict", "Someone else has changed this in the meantime")
-	errImageUnavailable = apierror.NewRuleViolation("upload_unavailable", "The image is no longer available. Remove it and add it again")
+	minYear = 1990
+	maxYear = 2100
 )
 
 // errorsByConstraint holds the answers for the constraints that a request's values can violate.
 var errorsByConstraint = map[string]error{
-	"game_maps_artwork_id_fkey":  errImageUnavailable,
 	"game_maps_name_key":         apierror.NewInvalidField("name", "map_name_taken", "A map with this name already exists"),
 	"matches_distinct_teams":     apierror.NewInvalidField("teamBId", "same_team", "Choose two different teams"),
 	"matches_team_a_id_fkey":     errTeamNotFound,
@@ -35,8 +28,6 @@ var errorsByConstraint = map[string]error{
 	"rankings_team_id_fkey":      errTeamNotFound,
 	"team_members_check":         apierror.NewInvalidField("date", "left_before_joining", "The player joined that team after this date"),
 	"team_members_team_id_fkey":  errTeamNotFound,
-	"teams_logo_id_fkey":         errImageUnavailable,
-	"tournaments_cover_id_fkey":  errImageUnavailable,
 }
 
 // replaceConstraintError returns the answer for the constraint that err violates, and err when there is none.
@@ -45,22 +36,6 @@ func replaceConstraintError(err error) error {
 		return errorsByConstraint[postgresError.ConstraintName]
 	}
 	return err
-}
-
-// RequireRevision refuses an edit whose baseRevision is not the storedRevision that it replaces.
-func RequireRevision(storedRevision, baseRevision int32) error {
-	if storedRevision != baseRevision {
-		return errEditConflict
-	}
-	return nil
-}
-
-// RequireNearFuture refuses a value of the request field fieldName that is not within the next maxLeadDays.
-func RequireNearFuture(fieldName string, value time.Time) error {
-	if now := time.Now(); value.Before(now) || value.After(now.AddDate(0, 0, maxLeadDays)) {
-		return apierror.NewInvalidField(fieldName, "invalid_date", fmt.Sprintf("Choose a time within the next %d days", maxLeadDays))
-	}
-	return nil
 }
 
 func requireSupportedYear(fieldName string, value time.Time) error {

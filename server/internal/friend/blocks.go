@@ -4,10 +4,13 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"homespawn/internal/database"
 	"homespawn/internal/friend/friendapi"
 	"homespawn/internal/friend/frienddb"
+	"homespawn/internal/viewer"
 )
 
 // BlockUser blocks a user, and ends the friendship or request between that user and the viewer.
@@ -20,6 +23,15 @@ func (h *Handler) BlockUser(ctx context.Context, request friendapi.BlockUserRequ
 func (h *Handler) UnblockUser(ctx context.Context, request friendapi.UnblockUserRequestObject) (friendapi.UnblockUserResponseObject, error) {
 	status, err := h.updateRelationship(ctx, request.ID, deleteBlock)
 	return friendapi.UnblockUser200JSONResponse{Status: status}, err
+}
+
+// RequireNoBlock returns refusal when the viewer or userID has blocked the other, and user.ErrNotFound for an unknown userID.
+func RequireNoBlock(ctx context.Context, db database.Executor, userID uuid.UUID, refusal error) error {
+	current, err := loadRelationship(ctx, db, userPair{ViewerID: viewer.GetUserID(ctx), UserID: userID})
+	if current.hasBlock {
+		return refusal
+	}
+	return err
 }
 
 func createBlock(ctx context.Context, tx pgx.Tx, current relationship) error {

@@ -12,7 +12,7 @@ import (
 	"homespawn/internal/friend/frienddb"
 	"homespawn/internal/notification"
 	"homespawn/internal/notification/notificationapi"
-	"homespawn/internal/visibility"
+	"homespawn/internal/user"
 )
 
 var (
@@ -100,7 +100,7 @@ func notifyOtherUser(ctx context.Context, tx pgx.Tx, pair userPair, notification
 		Type:         notificationType,
 		RecipientIDs: []uuid.UUID{pair.UserID},
 		ActorID:      &pair.ViewerID,
-		Target:       visibility.Target{Type: "user", ID: pair.ViewerID},
+		Target:       user.BuildTarget(pair.ViewerID),
 	})
 }
 

@@ -58,13 +58,21 @@ func TestRepeatedRequestNotifiesOnce(t *testing.T) {
 	require.Empty(t, socket.DrainEvents(t))
 }
 
-func TestAcceptingMakesFriendsAndNotifiesRequester(t *testing.T) {
+func TestAcceptingMakesFriends(t *testing.T) {
 	t.Parallel()
 	requester, recipient := createPendingRequest(t)
 
 	putRelationship(t, recipient, requester, "friendship")
 
 	require.Equal(t, friendapi.RelationshipStatusFriends, fetchStatus(t, requester, recipient))
+}
+
+func TestAcceptingNotifiesRequester(t *testing.T) {
+	t.Parallel()
+	requester, recipient := createPendingRequest(t)
+
+	putRelationship(t, recipient, requester, "friendship")
+
 	require.Equal(t, notificationapi.NotificationTypeFriendAccepted, requester.FetchNotifications(t)[0].Type)
 }
 

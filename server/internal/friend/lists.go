@@ -29,7 +29,7 @@ func (h *Handler) ListFriends(ctx context.Context, request friendapi.ListFriends
 	if err != nil {
 		return nil, err
 	}
-	if err := visibility.RequireTarget(ctx, h.pool, visibility.Target{Type: "user", ID: request.ID}); err != nil {
+	if err := visibility.RequireTarget(ctx, h.pool, user.BuildTarget(request.ID)); err != nil {
 		return nil, err
 	}
 	rows, err := frienddb.New(h.pool).ListFriends(ctx, frienddb.ListFriendsParams{

@@ -11,13 +11,11 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/friend/friendapi"
 	"homespawn/internal/friend/frienddb"
+	"homespawn/internal/user"
 	"homespawn/internal/viewer"
 )
 
-var (
-	errUserNotFound = apierror.NewNotFound("user_not_found", "This member is no longer here")
-	errOwnAccount   = apierror.NewRuleViolation("own_account", "You can’t do this to your own account")
-)
+var errOwnAccount = apierror.NewRuleViolation("own_account", "You can’t do this to your own account")
 
 // userPair has the fields of the parameters of each query in relationships.sql, so that it converts to them.
 type userPair struct {
@@ -42,7 +40,7 @@ func (h *Handler) GetRelationship(ctx context.Context, request friendapi.GetRela
 func loadRelationship(ctx context.Context, db database.Executor, pair userPair) (relationship, error) {
 	row, err := frienddb.New(db).GetRelationship(ctx, frienddb.GetRelationshipParams(pair))
 	if err != nil {
-		return relationship{}, database.ReplaceNoRows(err, errUserNotFound)
+		return relationship{}, database.ReplaceNoRows(err, user.ErrNotFound)
 	}
 	return relationship{pair: pair, status: friendapi.RelationshipStatus(row.Status), hasBlock: row.HasBlock}, nil
 }

@@ -3,22 +3,26 @@ package gallery
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"homespawn/internal/comment"
 	"homespawn/internal/database"
 	"homespawn/internal/gallery/galleryapi"
 	"homespawn/internal/gallery/gallerydb"
 	"homespawn/internal/markup"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
+	"homespawn/internal/validation"
 	"homespawn/internal/visibility"
 )
 
 // CreateGallery adds an album or a memorial page.
 func (h *Handler) CreateGallery(ctx context.Context, request galleryapi.CreateGalleryRequestObject) (galleryapi.CreateGalleryResponseObject, error) {
 	gallery, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (galleryapi.Gallery, error) {
-		return saveGallery(ctx, tx, database.GenerateID(), request.Body)
+		return saveGallery(ctx, tx, database.GenerateID(), *request.Body)
 	})
 	return galleryapi.CreateGallery201JSONResponse(gallery), err
 }
@@ -29,7 +33,7 @@ func (h *Handler) UpdateGallery(ctx context.Context, request galleryapi.UpdateGa
 		if _, err := gallerydb.New(tx).LockGallery(ctx, request.ID); err != nil {
 			return galleryapi.Gallery{}, database.ReplaceNoRows(err, errGalleryNotFound)
 		}
-		return saveGallery(ctx, tx, request.ID, request.Body)
+		return saveGallery(ctx, tx, request.ID, *request.Body)
 	})
 	return galleryapi.UpdateGallery200JSONResponse(gallery), err
 }
@@ -48,17 +52,19 @@ func (h *Handler) DeleteGallery(ctx context.Context, request galleryapi.DeleteGa
 		if err := queries.DeleteGallery(ctx, request.ID); err != nil {
 			return fmt.Errorf("delete gallery %s: %w", request.ID, err)
 		}
-		return media.DetachUploads(ctx, tx, append(photoIDs, request.ID)...)
+		deletedIDs := slices.Concat(photoIDs, []uuid.UUID{request.ID})
+		if err := comment.DeleteComments(ctx, tx, deletedIDs...); err != nil {
+			return err
+		}
+		return media.DetachUploads(ctx, tx, deletedIDs...)
 	})
 }
 
-func saveGallery(ctx context.Context, tx pgx.Tx, galleryID uuid.UUID, input *galleryapi.GalleryInput) (galleryapi.Gallery, error) {
-	if !markup.IsBlank(input.Body) {
-		if _, err := markup.ParseBody(input.Body); err != nil {
-			return galleryapi.Gallery{}, err
-		}
+func saveGallery(ctx context.Context, tx pgx.Tx, galleryID uuid.UUID, input galleryapi.GalleryInput) (galleryapi.Gallery, error) {
+	if err := validation.ValidateOptionalBody(input.Body); err != nil {
+		return galleryapi.Gallery{}, err
 	}
-	if err := media.ReplaceUploads(ctx, tx, visibility.Target{Type: "gallery", ID: galleryID}, media.CollectIDs(input.CoverID)); err != nil {
+	if err := media.ReplaceUploads(ctx, tx, visibility.Target{Type: "gallery", ID: galleryID}, slice.CollectNonNil(input.CoverID)); err != nil {
 		return galleryapi.Gallery{}, err
 	}
 	row, err := gallerydb.New(tx).SaveGallery(ctx, gallerydb.SaveGalleryParams{

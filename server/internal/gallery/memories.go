@@ -38,14 +38,17 @@ func (h *Handler) GetMemoryCounts(ctx context.Context, request galleryapi.GetMem
 // ListMemoryPhotos returns one page of the photos in the galleries of kind memories, oldest first.
 func (h *Handler) ListMemoryPhotos(ctx context.Context, request galleryapi.ListMemoryPhotosRequestObject) (galleryapi.ListMemoryPhotosResponseObject, error) {
 	years := selectYears(request.Params.Year, memoryYears)
-	cursor, err := pagination.DecodeCursor(request.Params.After, yearCursor{Year: years.FirstYear})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NumberCursor{Number: years.FirstYear})
 	if err != nil {
 		return nil, err
 	}
 	rows, err := gallerydb.New(h.pool).ListMemoryPhotos(ctx, gallerydb.ListMemoryPhotosParams{
-		FirstYear: years.FirstYear, LastYear: years.LastYear, AfterYear: cursor.Year, AfterID: cursor.ID,
+		FirstYear: years.FirstYear, LastYear: years.LastYear, AfterYear: cursor.Number, AfterID: cursor.ID,
 	})
-	return galleryapi.ListMemoryPhotos200JSONResponse(buildPageByYear(ctx, rows)), err
+	if err != nil {
+		return nil, fmt.Errorf("list memory photos: %w", err)
+	}
+	return galleryapi.ListMemoryPhotos200JSONResponse(buildPageByYear(ctx, rows)), nil
 }
 
 // selectYears returns the range of year alone, or defaultYears when year is nil.

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"homespawn/internal/comment"
 	"homespawn/internal/database"
 	"homespawn/internal/gallery/galleryapi"
 	"homespawn/internal/gallery/gallerydb"
@@ -25,7 +26,7 @@ func (h *Handler) CreatePhotos(ctx context.Context, request galleryapi.CreatePho
 		if err := requirePhotoYear(galleryapi.GalleryKind(row.Kind), request.Body.Year); err != nil {
 			return galleryapi.Gallery{}, err
 		}
-		if err := createPhotos(ctx, tx, request.ID, request.Body); err != nil {
+		if err := createPhotos(ctx, tx, request.ID, *request.Body); err != nil {
 			return galleryapi.Gallery{}, err
 		}
 		return buildGallery(ctx, tx, row)
@@ -53,11 +54,14 @@ func (h *Handler) DeletePhoto(ctx context.Context, request galleryapi.DeletePhot
 		if _, err := gallerydb.New(tx).DeletePhoto(ctx, request.ID); err != nil {
 			return database.ReplaceNoRows(err, errPhotoNotFound)
 		}
+		if err := comment.DeleteComments(ctx, tx, request.ID); err != nil {
+			return err
+		}
 		return media.DetachUploads(ctx, tx, request.ID)
 	})
 }
 
-func createPhotos(ctx context.Context, tx pgx.Tx, galleryID uuid.UUID, input *galleryapi.PhotoBatchInput) error {
+func createPhotos(ctx context.Context, tx pgx.Tx, galleryID uuid.UUID, input galleryapi.PhotoBatchInput) error {
 	if err := media.RequireKind(ctx, tx, media.KindImage, input.ImageIDs...); err != nil {
 		return err
 	}

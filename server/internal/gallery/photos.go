@@ -2,6 +2,7 @@ package gallery
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -19,12 +20,6 @@ import (
 
 var errPhotoNotFound = apierror.NewNotFound("photo_not_found", "This photo is no longer available")
 
-// yearCursor is the sort key of a list of photos from several galleries.
-type yearCursor struct {
-	Year int32     `json:"year"`
-	ID   uuid.UUID `json:"id"`
-}
-
 // ListGalleryPhotos returns one page of a gallery's photos, in the order of adding.
 func (h *Handler) ListGalleryPhotos(ctx context.Context, request galleryapi.ListGalleryPhotosRequestObject) (galleryapi.ListGalleryPhotosResponseObject, error) {
 	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.TimeCursor{})
@@ -36,35 +31,47 @@ func (h *Handler) ListGalleryPhotos(ctx context.Context, request galleryapi.List
 		return nil, database.ReplaceNoRows(err, errGalleryNotFound)
 	}
 	rows, err := queries.ListGalleryPhotos(ctx, gallerydb.ListGalleryPhotosParams{GalleryID: request.ID, AfterTime: cursor.Time, AfterID: cursor.ID})
+	if err != nil {
+		return nil, fmt.Errorf("list photos of gallery %s: %w", request.ID, err)
+	}
 	rows, nextCursor := pagination.TrimPage(rows, func(row gallerydb.SizedPhoto) pagination.TimeCursor {
 		return pagination.TimeCursor{Time: row.CreatedAt, ID: row.ID}
 	})
-	return galleryapi.ListGalleryPhotos200JSONResponse{Items: buildPhotos(ctx, rows), NextCursor: nextCursor}, err
+	return galleryapi.ListGalleryPhotos200JSONResponse{Items: buildPhotos(ctx, rows), NextCursor: nextCursor}, nil
 }
 
 // ListUserPhotos returns one page of the photos in which a user has confirmed a tag, oldest first.
 func (h *Handler) ListUserPhotos(ctx context.Context, request galleryapi.ListUserPhotosRequestObject) (galleryapi.ListUserPhotosResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, yearCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NumberCursor{})
 	if err != nil {
 		return nil, err
 	}
 	if err := visibility.RequireTarget(ctx, h.pool, user.BuildTarget(request.ID)); err != nil {
 		return nil, err
 	}
-	rows, err := gallerydb.New(h.pool).ListUserPhotos(ctx, gallerydb.ListUserPhotosParams{UserID: request.ID, AfterYear: cursor.Year, AfterID: cursor.ID})
-	return galleryapi.ListUserPhotos200JSONResponse(buildPageByYear(ctx, rows)), err
+	rows, err := gallerydb.New(h.pool).ListUserPhotos(ctx, gallerydb.ListUserPhotosParams{UserID: request.ID, AfterYear: cursor.Number, AfterID: cursor.ID})
+	if err != nil {
+		return nil, fmt.Errorf("list photos of user %s: %w", request.ID, err)
+	}
+	return galleryapi.ListUserPhotos200JSONResponse(buildPageByYear(ctx, rows)), nil
 }
 
 // ListSharedPhotos returns one page of the photos that show both the viewer and a user, oldest first.
 func (h *Handler) ListSharedPhotos(ctx context.Context, request galleryapi.ListSharedPhotosRequestObject) (galleryapi.ListSharedPhotosResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, yearCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NumberCursor{})
 	if err != nil {
 		return nil, err
 	}
+	if err := visibility.RequireTarget(ctx, h.pool, user.BuildTarget(request.ID)); err != nil {
+		return nil, err
+	}
 	rows, err := gallerydb.New(h.pool).ListSharedPhotos(ctx, gallerydb.ListSharedPhotosParams{
-		ViewerID: viewer.GetUserID(ctx), UserID: request.ID, AfterYear: cursor.Year, AfterID: cursor.ID,
+		ViewerID: viewer.GetUserID(ctx), UserID: request.ID, AfterYear: cursor.Number, AfterID: cursor.ID,
 	})
-	return galleryapi.ListSharedPhotos200JSONResponse(buildPageByYear(ctx, rows)), err
+	if err != nil {
+		return nil, fmt.Errorf("list photos shared with user %s: %w", request.ID, err)
+	}
+	return galleryapi.ListSharedPhotos200JSONResponse(buildPageByYear(ctx, rows)), nil
 }
 
 // GetPhoto returns a photo with its gallery and its neighbours there.
@@ -85,7 +92,9 @@ func loadPhotoDetail(ctx context.Context, db database.Executor, photoID uuid.UUI
 }
 
 func buildPageByYear(ctx context.Context, rows []gallerydb.SizedPhoto) galleryapi.PhotoPage {
-	rows, nextCursor := pagination.TrimPage(rows, func(row gallerydb.SizedPhoto) yearCursor { return yearCursor{Year: row.Year, ID: row.ID} })
+	rows, nextCursor := pagination.TrimPage(rows, func(row gallerydb.SizedPhoto) pagination.NumberCursor {
+		return pagination.NumberCursor{Number: row.Year, ID: row.ID}
+	})
 	return galleryapi.PhotoPage{Items: buildPhotos(ctx, rows), NextCursor: nextCursor}
 }
 

@@ -40,9 +40,12 @@ func (h *Handler) ListPictureSchedule(ctx context.Context, request galleryapi.Li
 		return nil, err
 	}
 	rows, err := gallerydb.New(h.pool).ListPicturesOfDay(ctx, beforeDate)
+	if err != nil {
+		return nil, fmt.Errorf("list pictures of the day: %w", err)
+	}
 	rows, nextCursor := pagination.TrimPage(rows, func(row gallerydb.ListPicturesOfDayRow) time.Time { return row.Date })
 	pictures := slice.Map(rows, func(row gallerydb.ListPicturesOfDayRow) galleryapi.PictureOfDay { return buildPictureOfDay(ctx, row) })
-	return galleryapi.ListPictureSchedule200JSONResponse{Items: pictures, NextCursor: nextCursor}, err
+	return galleryapi.ListPictureSchedule200JSONResponse{Items: pictures, NextCursor: nextCursor}, nil
 }
 
 // SchedulePictureOfDay sets the picture of a day that has no other.

@@ -2,7 +2,6 @@ package gallery
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
@@ -10,6 +9,7 @@ import (
 
 	"homespawn/internal/apierror"
 	"homespawn/internal/database"
+	"homespawn/internal/friend"
 	"homespawn/internal/gallery/galleryapi"
 	"homespawn/internal/gallery/gallerydb"
 	"homespawn/internal/notification"
@@ -27,10 +27,10 @@ var (
 
 // CreateUserTag suggests a user and notifies them, or confirms a tag of the viewer at once.
 func (h *Handler) CreateUserTag(ctx context.Context, request galleryapi.CreateUserTagRequestObject) (galleryapi.CreateUserTagResponseObject, error) {
-	input, viewerID := request.Body, viewer.GetUserID(ctx)
+	input, viewerID := *request.Body, viewer.GetUserID(ctx)
 	target := visibility.Target{Type: string(input.TargetType), ID: input.TargetID}
 	row, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (gallerydb.UserTag, error) {
-		if err := requireTaggableUser(ctx, tx, input.UserID); err != nil {
+		if err := friend.RequireNoBlock(ctx, tx, input.UserID, errTagRefused); err != nil {
 			return gallerydb.UserTag{}, err
 		}
 		row, err := insertTag(ctx, tx, input)
@@ -98,18 +98,7 @@ func (h *Handler) changeTag(ctx context.Context, tagID uuid.UUID, applyChange fu
 	})
 }
 
-func requireTaggableUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	hasBlock, err := gallerydb.New(tx).HasBlockBetween(ctx, gallerydb.HasBlockBetweenParams{FirstUserID: viewer.GetUserID(ctx), SecondUserID: userID})
-	if err != nil {
-		return fmt.Errorf("check blocks with user %s: %w", userID, err)
-	}
-	if hasBlock {
-		return errTagRefused
-	}
-	return visibility.RequireTarget(ctx, tx, user.BuildTarget(userID))
-}
-
-func insertTag(ctx context.Context, tx pgx.Tx, input *galleryapi.UserTagInput) (gallerydb.UserTag, error) {
+func insertTag(ctx context.Context, tx pgx.Tx, input galleryapi.UserTagInput) (gallerydb.UserTag, error) {
 	params := gallerydb.CreateUserTagParams{ID: database.GenerateID(), UserID: input.UserID, SuggesterID: viewer.GetUserID(ctx), Status: tagSuggested}
 	if params.UserID == params.SuggesterID {
 		params.Status = tagConfirmed

@@ -9,12 +9,11 @@ import (
 
 	"homespawn/internal/apierror"
 	"homespawn/internal/database"
+	"homespawn/internal/friend"
 	"homespawn/internal/guestbook/guestbookapi"
 	"homespawn/internal/guestbook/guestbookdb"
 	"homespawn/internal/markup"
-	"homespawn/internal/user"
 	"homespawn/internal/viewer"
-	"homespawn/internal/visibility"
 )
 
 var (
@@ -29,7 +28,7 @@ func (h *Handler) CreateGuestbookEntry(ctx context.Context, request guestbookapi
 	}
 	params := guestbookdb.CreateEntryParams{ID: database.GenerateID(), ProfileID: request.ID, AuthorID: viewer.GetUserID(ctx), Body: request.Body.Body}
 	entry, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (guestbookapi.GuestbookEntry, error) {
-		if err := requireWritableGuestbook(ctx, tx, request.ID); err != nil {
+		if err := friend.RequireNoBlock(ctx, tx, request.ID, errGuestbookClosed); err != nil {
 			return guestbookapi.GuestbookEntry{}, err
 		}
 		if err := guestbookdb.New(tx).CreateEntry(ctx, params); err != nil {
@@ -49,7 +48,7 @@ func (h *Handler) UpdateGuestbookEntry(ctx context.Context, request guestbookapi
 	if err != nil {
 		return nil, err
 	}
-	if err := requireWritableGuestbook(ctx, h.pool, row.ProfileID); err != nil {
+	if err := friend.RequireNoBlock(ctx, h.pool, row.ProfileID, errGuestbookClosed); err != nil {
 		return nil, err
 	}
 	if err := guestbookdb.New(h.pool).UpdateEntry(ctx, guestbookdb.UpdateEntryParams{ID: row.ID, Body: request.Body.Body}); err != nil {
@@ -69,33 +68,16 @@ func (h *Handler) DeleteGuestbookEntry(ctx context.Context, request guestbookapi
 
 // SetGuestbookEntryVisibility hides or restores an entry on the viewer's own profile.
 func (h *Handler) SetGuestbookEntryVisibility(ctx context.Context, request guestbookapi.SetGuestbookEntryVisibilityRequestObject) (guestbookapi.SetGuestbookEntryVisibilityResponseObject, error) {
-	updatedCount, err := guestbookdb.New(h.pool).SetEntryHiddenByOwner(ctx, guestbookdb.SetEntryHiddenByOwnerParams{
+	_, err := guestbookdb.New(h.pool).SetEntryHiddenByOwner(ctx, guestbookdb.SetEntryHiddenByOwnerParams{
 		ID: request.ID, ProfileID: viewer.GetUserID(ctx), HiddenByOwner: request.Body.IsHidden,
 	})
-	if err == nil && updatedCount == 0 {
-		return nil, errEntryNotFound
-	}
-	return guestbookapi.SetGuestbookEntryVisibility204Response{}, err
+	return guestbookapi.SetGuestbookEntryVisibility204Response{}, database.ReplaceNoRows(err, errEntryNotFound)
 }
 
 // SetEntryHidden hides or restores an entry for moderation.
 func SetEntryHidden(ctx context.Context, tx pgx.Tx, entryID uuid.UUID, isHidden bool) error {
-	updatedCount, err := guestbookdb.New(tx).SetEntryHidden(ctx, guestbookdb.SetEntryHiddenParams{ID: entryID, Hidden: isHidden})
-	if err == nil && updatedCount == 0 {
-		return errEntryNotFound
-	}
-	return err
-}
-
-func requireWritableGuestbook(ctx context.Context, db database.Executor, profileID uuid.UUID) error {
-	if err := visibility.RequireTarget(ctx, db, user.BuildTarget(profileID)); err != nil {
-		return err
-	}
-	hasBlock, err := guestbookdb.New(db).HasBlock(ctx, guestbookdb.HasBlockParams{AuthorID: viewer.GetUserID(ctx), ProfileID: profileID})
-	if hasBlock {
-		return errGuestbookClosed
-	}
-	return err
+	_, err := guestbookdb.New(tx).SetEntryHidden(ctx, guestbookdb.SetEntryHiddenParams{ID: entryID, Hidden: isHidden})
+	return database.ReplaceNoRows(err, errEntryNotFound)
 }
 
 func getOwnEntryRow(ctx context.Context, db database.Executor, entryID uuid.UUID) (guestbookdb.GuestbookEntry, error) {

@@ -5,10 +5,8 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"homespawn/internal/guestbook"
 	"homespawn/internal/guestbook/guestbookapi"
 	"homespawn/internal/testserver"
 )
@@ -85,9 +83,7 @@ func TestOwnerCannotRestoreEntryHiddenByModerator(t *testing.T) {
 	t.Parallel()
 	_, owner, entryPath := createEntry(t)
 	entryID := fetchPage(t, owner, "").Items[0].ID
-	require.NoError(t, pgx.BeginFunc(t.Context(), owner.Server.Pool, func(tx pgx.Tx) error {
-		return guestbook.SetEntryHidden(t.Context(), tx, entryID, true)
-	}))
+	owner.Server.HideContent(t, "guestbook_entry", entryID)
 
 	owner.PutJSON(t, entryPath+"/visibility", guestbookapi.GuestbookVisibilityInput{IsHidden: false})
 

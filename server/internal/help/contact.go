@@ -2,7 +2,6 @@ package help
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -12,17 +11,12 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/help/helpapi"
 	"homespawn/internal/help/helpdb"
-	"homespawn/internal/httpapi"
 	"homespawn/internal/jobs"
 	"homespawn/internal/mail"
 	"homespawn/internal/markup"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
-
-// replyAddress validates the email field after trimming, since a keyboard's suggestion ends with a space.
-type replyAddress struct {
-	Email string `json:"email" validate:"email"`
-}
 
 type mailContactMessageArgs struct {
 	MessageID uuid.UUID `json:"messageId"`
@@ -32,19 +26,20 @@ func (mailContactMessageArgs) Kind() string { return "mail_contact_message" }
 
 // SendContactMessage stores a message of a guest or user in the moderators' inbox, and enqueues its mail.
 func (h *Handler) SendContactMessage(ctx context.Context, request helpapi.SendContactMessageRequestObject) (helpapi.SendContactMessageResponseObject, error) {
+	email, err := validation.ParseEmail(request.Body.Email)
+	if err != nil {
+		return nil, err
+	}
 	params := helpdb.CreateContactMessageParams{
 		ID:      database.GenerateID(),
-		Email:   strings.TrimSpace(request.Body.Email),
+		Email:   email,
 		Subject: markup.CollapseWhitespace(request.Body.Subject),
 		Message: strings.TrimSpace(request.Body.Message),
-	}
-	if err := httpapi.ValidateStruct(replyAddress{Email: params.Email}); err != nil {
-		return nil, err
 	}
 	if sender := viewer.FromContext(ctx); !sender.IsGuest() {
 		params.SenderID = &sender.UserID
 	}
-	_, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (uuid.UUID, error) {
+	_, err = database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (uuid.UUID, error) {
 		if err := helpdb.New(tx).CreateContactMessage(ctx, params); err != nil {
 			return uuid.Nil, fmt.Errorf("create contact message %s: %w", params.ID, err)
 		}
@@ -59,11 +54,8 @@ func (h *Handler) mailContactMessage(ctx context.Context, args mailContactMessag
 		return nil
 	}
 	row, err := helpdb.New(h.pool).GetContactMessage(ctx, args.MessageID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
-	}
 	if err != nil {
-		return fmt.Errorf("get contact message %s: %w", args.MessageID, err)
+		return database.ReplaceNoRows(err, nil)
 	}
 	senderName := "a guest"
 	if row.SenderUsername != nil {

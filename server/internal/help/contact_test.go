@@ -1,7 +1,6 @@
 package help_test
 
 import (
-	"context"
 	"net/http"
 	"testing"
 
@@ -15,20 +14,12 @@ import (
 
 var contactInput = helpapi.ContactMessageInput{Email: "fox@example.org ", Subject: "Old\r\naccount", Message: "I was <b>oldfox</b> in 2003."}
 
-// mailbox is a mail.Sender that buffers what it is given.
-type mailbox chan mail.Message
-
-func (m mailbox) SendMail(_ context.Context, message mail.Message) error {
-	m <- message
-	return nil
-}
-
-func startMailServer(t *testing.T, contactEmail string) (*testserver.Server, mailbox) {
+func startMailServer(t *testing.T, contactEmail string) (*testserver.Server, *testserver.MailRecorder) {
 	t.Helper()
-	sentMail := make(mailbox, 10)
+	mailRecorder := &testserver.MailRecorder{}
 	return testserver.New(t, func(dependencies *server.Dependencies) {
-		dependencies.MailSender, dependencies.Config.ContactEmail = sentMail, contactEmail
-	}), sentMail
+		dependencies.MailSender, dependencies.Config.ContactEmail = mailRecorder, contactEmail
+	}), mailRecorder
 }
 
 func sendContactMessage(t *testing.T, sender *testserver.Client) {
@@ -51,27 +42,26 @@ func createOpenMessage(t *testing.T) (*testserver.Client, string) {
 
 func TestGuestMessageIsMailedAsPlainText(t *testing.T) {
 	t.Parallel()
-	application, sentMail := startMailServer(t, "staff@example.org")
+	application, mailRecorder := startMailServer(t, "staff@example.org")
 	sendContactMessage(t, application.Guest)
 
 	application.RunJobs(t)
 
-	require.Len(t, sentMail, 1)
-	require.Equal(t, mail.Message{
+	require.Equal(t, []mail.Message{{
 		To:      "staff@example.org",
 		Subject: "Homespawn contact: Old account",
 		Body:    "From a guest\nAnswer to fox@example.org (not verified)\n\nI was <b>oldfox</b> in 2003.\n",
-	}, <-sentMail)
+	}}, mailRecorder.DrainMessages())
 }
 
 func TestNothingIsMailedWithoutContactEmail(t *testing.T) {
 	t.Parallel()
-	application, sentMail := startMailServer(t, "")
+	application, mailRecorder := startMailServer(t, "")
 	sendContactMessage(t, application.Guest)
 
 	application.RunJobs(t)
 
-	require.Empty(t, sentMail)
+	require.Empty(t, mailRecorder.DrainMessages())
 }
 
 func TestMessageReachesTheInboxWithoutMailSender(t *testing.T) {

@@ -1,8 +1,10 @@
 package help
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"math"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,20 +15,32 @@ import (
 	"homespawn/internal/markup"
 )
 
+const lastPosition int32 = math.MaxInt32
+
 // CreateFaq adds a question at the requested position, or last.
 func (h *Handler) CreateFaq(ctx context.Context, request helpapi.CreateFaqRequestObject) (helpapi.CreateFaqResponseObject, error) {
-	params := helpdb.CreateFaqParams{ID: database.GenerateID(), Title: markup.CollapseWhitespace(request.Body.Title), Body: request.Body.Body}
 	faq, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (helpapi.Faq, error) {
-		return saveFaq(ctx, tx, params.ID, *request.Body, func(queries *helpdb.Queries) error { return queries.CreateFaq(ctx, params) })
+		queries := helpdb.New(tx)
+		if err := queries.LockFaqs(ctx); err != nil {
+			return helpapi.Faq{}, fmt.Errorf("lock FAQs: %w", err)
+		}
+		return saveFaq(ctx, queries, database.GenerateID(), *request.Body, lastPosition)
 	})
 	return helpapi.CreateFaq201JSONResponse(faq), err
 }
 
 // UpdateFaq replaces a question and its answer, and moves it to the requested position.
 func (h *Handler) UpdateFaq(ctx context.Context, request helpapi.UpdateFaqRequestObject) (helpapi.UpdateFaqResponseObject, error) {
-	params := helpdb.UpdateFaqParams{ID: request.ID, Title: markup.CollapseWhitespace(request.Body.Title), Body: request.Body.Body}
 	faq, err := database.RunTransaction(ctx, h.pool, func(tx pgx.Tx) (helpapi.Faq, error) {
-		return saveFaq(ctx, tx, params.ID, *request.Body, func(queries *helpdb.Queries) error { return queries.UpdateFaq(ctx, params) })
+		queries := helpdb.New(tx)
+		if err := queries.LockFaqs(ctx); err != nil {
+			return helpapi.Faq{}, fmt.Errorf("lock FAQs: %w", err)
+		}
+		stored, err := loadFaq(ctx, queries, request.ID)
+		if err != nil {
+			return stored, err
+		}
+		return saveFaq(ctx, queries, request.ID, *request.Body, stored.Position)
 	})
 	return helpapi.UpdateFaq200JSONResponse(faq), err
 }
@@ -38,30 +52,29 @@ func (h *Handler) DeleteFaq(ctx context.Context, request helpapi.DeleteFaqReques
 		if err := queries.LockFaqs(ctx); err != nil {
 			return fmt.Errorf("lock FAQs: %w", err)
 		}
-		position, err := queries.DeleteFaq(ctx, request.ID)
-		if err != nil {
+		if _, err := queries.DeleteFaq(ctx, request.ID); err != nil {
 			return database.ReplaceNoRows(err, errFaqNotFound)
 		}
-		return queries.ClosePositionGap(ctx, position)
+		_, err := queries.RenumberOtherFaqs(ctx, helpdb.RenumberOtherFaqsParams{FaqID: request.ID, ReservedPosition: lastPosition})
+		return err
 	})
 }
 
-// saveFaq validates input, runs writeRow and applies input.Position. It locks the table, as a move renumbers other rows.
-func saveFaq(ctx context.Context, tx pgx.Tx, faqID uuid.UUID, input helpapi.FaqInput, writeRow func(queries *helpdb.Queries) error) (helpapi.Faq, error) {
+// saveFaq requires the lock of LockFaqs. A position past the end makes the question the last.
+func saveFaq(ctx context.Context, queries *helpdb.Queries, faqID uuid.UUID, input helpapi.FaqInput, defaultPosition int32) (helpapi.Faq, error) {
 	if _, err := markup.ParseBody(input.Body); err != nil {
 		return helpapi.Faq{}, err
 	}
-	queries := helpdb.New(tx)
-	if err := queries.LockFaqs(ctx); err != nil {
-		return helpapi.Faq{}, fmt.Errorf("lock FAQs: %w", err)
+	position := *cmp.Or(input.Position, &defaultPosition)
+	otherCount, err := queries.RenumberOtherFaqs(ctx, helpdb.RenumberOtherFaqsParams{FaqID: faqID, ReservedPosition: position})
+	if err != nil {
+		return helpapi.Faq{}, fmt.Errorf("reserve position %d: %w", position, err)
 	}
-	if err := writeRow(queries); err != nil {
-		return helpapi.Faq{}, fmt.Errorf("write FAQ %s: %w", faqID, err)
-	}
-	if input.Position != nil {
-		if err := queries.MoveFaq(ctx, helpdb.MoveFaqParams{ID: faqID, Position: *input.Position}); err != nil {
-			return helpapi.Faq{}, fmt.Errorf("move FAQ %s to position %d: %w", faqID, *input.Position, err)
-		}
+	err = queries.SaveFaq(ctx, helpdb.SaveFaqParams{
+		ID: faqID, Position: min(position, int32(otherCount)+1), Title: markup.CollapseWhitespace(input.Title), Body: input.Body,
+	})
+	if err != nil {
+		return helpapi.Faq{}, fmt.Errorf("save FAQ %s: %w", faqID, err)
 	}
 	return loadFaq(ctx, queries, faqID)
 }

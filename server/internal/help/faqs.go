@@ -17,23 +17,19 @@ import (
 
 var errFaqNotFound = apierror.NewNotFound("faq_not_found", "This question is no longer available")
 
-// faqCursor is the sort key of ListFaqs.
-type faqCursor struct {
-	Position int32     `json:"position"`
-	ID       uuid.UUID `json:"id"`
-}
-
 // ListFaqs returns one page of the questions and their answers, by position.
 func (h *Handler) ListFaqs(ctx context.Context, request helpapi.ListFaqsRequestObject) (helpapi.ListFaqsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, faqCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NumberCursor{})
 	if err != nil {
 		return nil, err
 	}
-	rows, err := helpdb.New(h.pool).ListFaqs(ctx, helpdb.ListFaqsParams{AfterPosition: cursor.Position, AfterID: cursor.ID})
+	rows, err := helpdb.New(h.pool).ListFaqs(ctx, helpdb.ListFaqsParams{AfterPosition: cursor.Number, AfterID: cursor.ID})
 	if err != nil {
 		return nil, fmt.Errorf("list FAQs: %w", err)
 	}
-	rows, nextCursor := pagination.TrimPage(rows, func(row helpdb.Faq) faqCursor { return faqCursor{Position: row.Position, ID: row.ID} })
+	rows, nextCursor := pagination.TrimPage(rows, func(row helpdb.Faq) pagination.NumberCursor {
+		return pagination.NumberCursor{Number: row.Position, ID: row.ID}
+	})
 	return helpapi.ListFaqs200JSONResponse{Items: slice.Map(rows, buildFaq), NextCursor: nextCursor}, nil
 }
 

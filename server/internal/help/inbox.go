@@ -49,12 +49,7 @@ func (h *Handler) DeleteContactMessage(ctx context.Context, request helpapi.Dele
 }
 
 func buildContactMessages(ctx context.Context, db database.Executor, rows []helpdb.ContactMessage) ([]helpapi.ContactMessage, error) {
-	var senderIDs []uuid.UUID
-	for _, row := range rows {
-		if row.SenderID != nil {
-			senderIDs = append(senderIDs, *row.SenderID)
-		}
-	}
+	senderIDs := slice.CollectNonNil(slice.Map(rows, func(row helpdb.ContactMessage) *uuid.UUID { return row.SenderID })...)
 	senders, err := user.LoadSummaries(ctx, db, senderIDs)
 	return slice.Map(rows, func(row helpdb.ContactMessage) helpapi.ContactMessage {
 		message := helpapi.ContactMessage{

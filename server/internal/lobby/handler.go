@@ -6,6 +6,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"homespawn/internal/httpapi"
+	"homespawn/internal/jobs"
 	"homespawn/internal/lobby/lobbyapi"
 )
 
@@ -27,4 +28,9 @@ func (h *Handler) RegisterRoutes(router chi.Router) {
 		RequestErrorHandlerFunc: httpapi.WriteDecodingError, ResponseErrorHandlerFunc: httpapi.WriteError,
 	})
 	lobbyapi.HandlerWithOptions(operations, lobbyapi.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: httpapi.WriteDecodingError})
+}
+
+// RegisterJobs adds the feature's background jobs to registry.
+func (h *Handler) RegisterJobs(registry *jobs.Registry) {
+	jobs.AddPeriodicJob[SendRemindersArgs](registry, "* * * * *", h.sendReminders)
 }

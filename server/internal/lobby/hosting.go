@@ -9,18 +9,18 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"homespawn/internal/database"
-	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/lobby/lobbyapi"
 	"homespawn/internal/lobby/lobbydb"
 	"homespawn/internal/markup"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
 
 // CreateLobby creates a lobby with the viewer as host on side a.
 func (h *Handler) CreateLobby(ctx context.Context, request lobbyapi.CreateLobbyRequestObject) (lobbyapi.CreateLobbyResponseObject, error) {
 	lobbyID, err := database.RunIdempotentTransaction(ctx, h.pool, func(tx pgx.Tx) (uuid.UUID, error) {
-		if err := esport.RequireNearFuture("startsAt", request.Body.StartsAt); err != nil {
+		if err := validation.RequireNearFuture("startsAt", request.Body.StartsAt); err != nil {
 			return uuid.Nil, err
 		}
 		lobbyID := database.GenerateID()
@@ -51,7 +51,7 @@ func (h *Handler) UpdateLobby(ctx context.Context, request lobbyapi.UpdateLobbyR
 			input.StartsAt = lobby.StartsAt
 			return saveLobby(ctx, tx, lobby.ID, input)
 		}
-		if err := esport.RequireNearFuture("startsAt", input.StartsAt); err != nil {
+		if err := validation.RequireNearFuture("startsAt", input.StartsAt); err != nil {
 			return err
 		}
 		if err := saveLobby(ctx, tx, lobby.ID, input); err != nil {

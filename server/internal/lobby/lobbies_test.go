@@ -6,7 +6,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/esport/esportapi"
@@ -153,7 +152,7 @@ func TestReminderIsSentOnceWithin30MinutesOfStart(t *testing.T) {
 	require.Len(t, testserver.DrainEventData[any](t, socket, "notification:new"), 1)
 }
 
-func TestCancellationNotifiesPlayersAndClosesLobby(t *testing.T) {
+func TestCancellationNotifiesPlayers(t *testing.T) {
 	t.Parallel()
 	f := createLobby(t, time.Hour)
 	player := f.addPlayer(t, "b")
@@ -161,6 +160,14 @@ func TestCancellationNotifiesPlayersAndClosesLobby(t *testing.T) {
 	f.host.PutJSON(t, f.path+"/cancellation", nil)
 
 	require.Equal(t, "Cancelled: Saturday 5v5", player.FetchNotifications(t)[0].Subject)
+}
+
+func TestCancelledLobbyRefusesJoins(t *testing.T) {
+	t.Parallel()
+	f := createLobby(t, time.Hour)
+
+	f.host.PutJSON(t, f.path+"/cancellation", nil)
+
 	f.joinSide(t, f.CreateMember(t), "b").RequireError(t, http.StatusUnprocessableEntity, "lobby_closed")
 }
 
@@ -197,7 +204,7 @@ func TestHiddenLobbyLeavesListsAndResults(t *testing.T) {
 	f.addPlayer(t, "b")
 	f.recordResult(t)
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), f.Pool, func(tx pgx.Tx) error { return lobby.SetLobbyHidden(t.Context(), tx, f.lobby.ID, true) }))
+	f.HideContent(t, "lobby", f.lobby.ID)
 
 	require.Empty(t, fetchResults(t, f.host))
 	require.Empty(t, testserver.DecodeJSON[lobbyapi.LobbyPage](t, f.host.Get(t, "/past-lobbies")).Items)

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"homespawn/internal/jobs"
 	"homespawn/internal/lobby/lobbydb"
 	"homespawn/internal/notification"
 	"homespawn/internal/notification/notificationapi"
@@ -24,11 +23,6 @@ type SendRemindersArgs struct{}
 
 // Kind implements river.JobArgs.
 func (SendRemindersArgs) Kind() string { return "send_lobby_reminders" }
-
-// RegisterJobs schedules the reminders.
-func (h *Handler) RegisterJobs(registry *jobs.Registry) {
-	jobs.AddPeriodicJob[SendRemindersArgs](registry, "* * * * *", h.sendReminders)
-}
 
 func (h *Handler) sendReminders(ctx context.Context) error {
 	return pgx.BeginFunc(ctx, h.pool, func(tx pgx.Tx) error {

@@ -10,13 +10,13 @@ import (
 	"homespawn/internal/apierror"
 	"homespawn/internal/comment"
 	"homespawn/internal/database"
-	"homespawn/internal/esport"
 	"homespawn/internal/lobby/lobbyapi"
 	"homespawn/internal/lobby/lobbydb"
 	"homespawn/internal/markup"
 	"homespawn/internal/pagination"
 	"homespawn/internal/slice"
 	"homespawn/internal/user"
+	"homespawn/internal/validation"
 	"homespawn/internal/viewer"
 )
 
@@ -29,7 +29,7 @@ func (h *Handler) ListLobbyPosts(ctx context.Context, request lobbyapi.ListLobby
 		return nil, err
 	}
 	rows, err := lobbydb.New(h.pool).ListPosts(ctx, lobbydb.ListPostsParams{
-		ViewerID: viewer.GetUserID(ctx), Kind: string(request.Params.Kind), Game: esport.NormalizeSearchText(request.Params.Game),
+		ViewerID: viewer.GetUserID(ctx), Kind: string(request.Params.Kind), Game: validation.NormalizeSearchText(request.Params.Game),
 		AfterTime: cursor.Time, AfterID: cursor.ID,
 	})
 	if err != nil {
@@ -54,7 +54,7 @@ func (h *Handler) GetLobbyPost(ctx context.Context, request lobbyapi.GetLobbyPos
 	if err != nil {
 		return nil, err
 	}
-	post, err := buildSinglePost(ctx, h.pool, row)
+	post, err := buildPost(ctx, h.pool, row)
 	return lobbyapi.GetLobbyPost200JSONResponse(post), err
 }
 
@@ -63,7 +63,7 @@ func getPostRow(ctx context.Context, db database.Executor, postID uuid.UUID) (lo
 	return row, database.ReplaceNoRows(err, errPostNotFound)
 }
 
-func buildSinglePost(ctx context.Context, db database.Executor, row lobbydb.LobbyPost) (lobbyapi.LobbyPost, error) {
+func buildPost(ctx context.Context, db database.Executor, row lobbydb.LobbyPost) (lobbyapi.LobbyPost, error) {
 	posts, err := buildPosts(ctx, db, []lobbydb.LobbyPost{row})
 	if err != nil {
 		return lobbyapi.LobbyPost{}, err

@@ -5,11 +5,9 @@ import (
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/comment/commentapi"
-	"homespawn/internal/lobby"
 	"homespawn/internal/lobby/lobbyapi"
 	"homespawn/internal/testserver"
 )
@@ -92,7 +90,7 @@ func TestHiddenPostIsUnreadable(t *testing.T) {
 	server := testserver.New(t)
 	post := createPost(t, server.CreateMember(t), "CS2")
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error { return lobby.SetLobbyPostHidden(t.Context(), tx, post.ID, true) }))
+	server.HideContent(t, "lobby_post", post.ID)
 
 	require.Empty(t, fetchPosts(t, server.Guest, ""))
 	server.Guest.Get(t, "/lobby-posts/"+post.ID.String()).RequireStatus(t, http.StatusNotFound)

@@ -10,6 +10,7 @@ import (
 
 	"homespawn/internal/apierror"
 	"homespawn/internal/esport/esportapi"
+	"homespawn/internal/friend"
 	"homespawn/internal/lobby/lobbyapi"
 	"homespawn/internal/lobby/lobbydb"
 	"homespawn/internal/viewer"
@@ -28,19 +29,21 @@ var (
 // JoinLobby gives the viewer a slot on one side, or moves the viewer there.
 func (h *Handler) JoinLobby(ctx context.Context, request lobbyapi.JoinLobbyRequestObject) (lobbyapi.JoinLobbyResponseObject, error) {
 	lobby, err := h.changeLobby(ctx, request.ID, func(tx pgx.Tx, lobby lobbydb.Lobby) error {
-		conditions, err := lobbydb.New(tx).GetJoinConditions(ctx, lobbydb.GetJoinConditionsParams{
-			LobbyID: lobby.ID, HostID: lobby.HostID, UserID: viewer.GetUserID(ctx), Side: string(request.Body.Side),
+		if !acceptsJoins(lobby) {
+			return errLobbyClosed
+		}
+		if err := friend.RequireNoBlock(ctx, tx, lobby.HostID, errJoinRefused); err != nil {
+			return err
+		}
+		counts, err := lobbydb.New(tx).CountOtherPlayers(ctx, lobbydb.CountOtherPlayersParams{
+			LobbyID: lobby.ID, UserID: viewer.GetUserID(ctx), Side: string(request.Body.Side),
 		})
 		switch {
 		case err != nil:
 			return fmt.Errorf("count players of lobby %s: %w", lobby.ID, err)
-		case !acceptsJoins(lobby):
-			return errLobbyClosed
-		case conditions.IsBlocked:
-			return errJoinRefused
-		case conditions.OtherPlayerCount >= lobby.Slots:
+		case counts.OtherPlayerCount >= lobby.Slots:
 			return errLobbyFull
-		case conditions.SidePlayerCount >= lobby.Slots/2:
+		case counts.SidePlayerCount >= lobby.Slots/2:
 			return errSideFull
 		default:
 			return saveOwnSlot(ctx, tx, lobby.ID, request.Body.Side)

@@ -6,10 +6,8 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"homespawn/internal/marketplace"
 	"homespawn/internal/marketplace/marketplaceapi"
 	"homespawn/internal/slice"
 	"homespawn/internal/testserver"
@@ -140,9 +138,7 @@ func TestHiddenAdIsUnreadable(t *testing.T) {
 	seller, ad, adPath := createAdWithPhoto(t)
 	guest := seller.Server.Guest
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), seller.Server.Pool, func(tx pgx.Tx) error {
-		return marketplace.SetAdHidden(t.Context(), tx, ad.ID, true)
-	}))
+	seller.Server.HideContent(t, "ad", ad.ID)
 
 	require.Empty(t, fetchTitles(t, guest, ""))
 	guest.Get(t, adPath).RequireStatus(t, http.StatusNotFound)

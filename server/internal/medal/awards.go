@@ -3,6 +3,7 @@ package medal
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,12 +29,15 @@ func (h *Handler) ListUserMedals(ctx context.Context, request medalapi.ListUserM
 		return nil, err
 	}
 	rows, err := medaldb.New(h.pool).ListAwards(ctx, request.ID)
+	if err != nil {
+		return nil, fmt.Errorf("list medals of user %s: %w", request.ID, err)
+	}
 	medals := slice.Map(rows, func(row medaldb.ListAwardsRow) medalapi.AwardedMedal {
 		return medalapi.AwardedMedal{
 			ID: row.ID, Name: row.Name, Description: row.Description, IconURL: media.BuildThumbnailURL(ctx, row.IconID), AwardedAt: row.AwardedAt,
 		}
 	})
-	return medalapi.ListUserMedals200JSONResponse{Items: medals}, err
+	return medalapi.ListUserMedals200JSONResponse{Items: medals}, nil
 }
 
 // AwardUserMedal awards a medal, dated now or in the past.

@@ -23,7 +23,10 @@ var errMedalAwarded = apierror.NewRuleViolation("medal_awarded", "Members hold t
 // ListMedals returns every medal.
 func (h *Handler) ListMedals(ctx context.Context, _ medalapi.ListMedalsRequestObject) (medalapi.ListMedalsResponseObject, error) {
 	rows, err := medaldb.New(h.pool).ListMedals(ctx)
-	return medalapi.ListMedals200JSONResponse{Items: slice.Map(rows, func(row medaldb.Medal) medalapi.Medal { return buildMedal(ctx, row) })}, err
+	if err != nil {
+		return nil, fmt.Errorf("list medals: %w", err)
+	}
+	return medalapi.ListMedals200JSONResponse{Items: slice.Map(rows, func(row medaldb.Medal) medalapi.Medal { return buildMedal(ctx, row) })}, nil
 }
 
 // CreateMedal adds a medal that can then be awarded.
@@ -54,14 +57,14 @@ func (h *Handler) DeleteMedal(ctx context.Context, request medalapi.DeleteMedalR
 		case err != nil:
 			return fmt.Errorf("delete medal %s: %w", request.ID, err)
 		default:
-			return media.ReplaceUploads(ctx, tx, buildTarget(request.ID), nil)
+			return media.DetachUploads(ctx, tx, request.ID)
 		}
 	})
 }
 
 // SaveMedal creates or replaces the medal medalID.
 func SaveMedal(ctx context.Context, tx pgx.Tx, medalID uuid.UUID, input medalapi.MedalInput) (medalapi.Medal, error) {
-	if err := media.ReplaceUploads(ctx, tx, buildTarget(medalID), media.CollectIDs(input.IconID)); err != nil {
+	if err := media.ReplaceUploads(ctx, tx, buildTarget(medalID), slice.CollectNonNil(input.IconID)); err != nil {
 		return medalapi.Medal{}, err
 	}
 	row, err := medaldb.New(tx).SaveMedal(ctx, medaldb.SaveMedalParams{

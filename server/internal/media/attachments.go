@@ -11,6 +11,7 @@ import (
 	"homespawn/internal/commonapi"
 	"homespawn/internal/database"
 	"homespawn/internal/media/mediadb"
+	"homespawn/internal/slice"
 	"homespawn/internal/viewer"
 	"homespawn/internal/visibility"
 )
@@ -54,15 +55,9 @@ func DetachUploads(ctx context.Context, tx pgx.Tx, targetIDs ...uuid.UUID) error
 	return nil
 }
 
-// CollectIDs returns the non-nil optionalIDs, for a row whose uploads are nullable columns.
+// CollectIDs returns the uploadIDs of a row whose uploads are nullable columns.
 func CollectIDs(optionalIDs ...*uuid.UUID) []uuid.UUID {
-	var uploadIDs []uuid.UUID
-	for _, optionalID := range optionalIDs {
-		if optionalID != nil {
-			uploadIDs = append(uploadIDs, *optionalID)
-		}
-	}
-	return uploadIDs
+	return slice.CollectNonNil(optionalIDs...)
 }
 
 // ImagesByTarget holds attached images by the ID of their target.

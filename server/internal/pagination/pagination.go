@@ -25,6 +25,18 @@ type TimeCursor struct {
 	ID   uuid.UUID `json:"id"`
 }
 
+// TextCursor is the sort key of a list that is ordered by a text and then by ID.
+type TextCursor struct {
+	Text string    `json:"text"`
+	ID   uuid.UUID `json:"id"`
+}
+
+// NumberCursor is the sort key of a list that is ordered by a number and then by ID.
+type NumberCursor struct {
+	Number int32     `json:"number"`
+	ID     uuid.UUID `json:"id"`
+}
+
 // NewestFirst is the cursor of the first page of a list in descending time order.
 // An ascending list starts from the zero TimeCursor.
 var NewestFirst = TimeCursor{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC), ID: uuid.Max}

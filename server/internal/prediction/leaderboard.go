@@ -25,11 +25,6 @@ const allTimePeriod = "all"
 
 type leaderRow = predictiondb.PredictionLeader
 
-type leaderCursor struct {
-	Points int32     `json:"points"`
-	ID     uuid.UUID `json:"id"`
-}
-
 // leaderRows holds the rows that follow a cursor, and the viewer's row when there is one.
 type leaderRows struct {
 	rows   []leaderRow
@@ -38,7 +33,7 @@ type leaderRows struct {
 
 // ListPredictionLeaders returns one page of a leaderboard, with the viewer's own entry.
 func (h *Handler) ListPredictionLeaders(ctx context.Context, request predictionapi.ListPredictionLeadersRequestObject) (predictionapi.ListPredictionLeadersResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, leaderCursor{Points: math.MaxInt32})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.NumberCursor{Number: math.MaxInt32})
 	if err != nil {
 		return nil, err
 	}
@@ -46,7 +41,9 @@ func (h *Handler) ListPredictionLeaders(ctx context.Context, request predictiona
 	if err != nil {
 		return nil, fmt.Errorf("list leaders of scope %s: %w", request.Params.Scope, err)
 	}
-	rows, nextCursor := pagination.TrimPage(leaders.rows, func(row leaderRow) leaderCursor { return leaderCursor{Points: row.Points, ID: row.UserID} })
+	rows, nextCursor := pagination.TrimPage(leaders.rows, func(row leaderRow) pagination.NumberCursor {
+		return pagination.NumberCursor{Number: row.Points, ID: row.UserID}
+	})
 	userIDs := slice.Map(rows, func(row leaderRow) uuid.UUID { return row.UserID })
 	users, err := user.LoadSummaries(ctx, h.pool, append(userIDs, viewer.GetUserID(ctx)))
 	buildEntry := func(row leaderRow) predictionapi.LeaderboardEntry {
@@ -59,7 +56,7 @@ func (h *Handler) ListPredictionLeaders(ctx context.Context, request predictiona
 	return page, err
 }
 
-func (h *Handler) listLeaders(ctx context.Context, scope predictionapi.LeaderboardScope, cursor leaderCursor) (leaderRows, error) {
+func (h *Handler) listLeaders(ctx context.Context, scope predictionapi.LeaderboardScope, cursor pagination.NumberCursor) (leaderRows, error) {
 	switch scope {
 	case predictionapi.LeaderboardScopeFriends:
 		return h.listFriendLeaders(ctx, cursor)
@@ -70,9 +67,9 @@ func (h *Handler) listLeaders(ctx context.Context, scope predictionapi.Leaderboa
 	}
 }
 
-func (h *Handler) listPeriodLeaders(ctx context.Context, period string, cursor leaderCursor) (leaderRows, error) {
+func (h *Handler) listPeriodLeaders(ctx context.Context, period string, cursor pagination.NumberCursor) (leaderRows, error) {
 	queries := predictiondb.New(h.pool)
-	rows, err := queries.ListLeaders(ctx, predictiondb.ListLeadersParams{Period: period, AfterPoints: cursor.Points, AfterID: cursor.ID})
+	rows, err := queries.ListLeaders(ctx, predictiondb.ListLeadersParams{Period: period, AfterPoints: cursor.Number, AfterID: cursor.ID})
 	if err != nil {
 		return leaderRows{}, err
 	}
@@ -84,7 +81,7 @@ func (h *Handler) listPeriodLeaders(ctx context.Context, period string, cursor l
 }
 
 // listFriendLeaders applies cursor in memory, since ranking reads the row of every friend anyway.
-func (h *Handler) listFriendLeaders(ctx context.Context, cursor leaderCursor) (leaderRows, error) {
+func (h *Handler) listFriendLeaders(ctx context.Context, cursor pagination.NumberCursor) (leaderRows, error) {
 	viewerID := viewer.GetUserID(ctx)
 	rows, err := predictiondb.New(h.pool).ListFriendLeaders(ctx, viewerID)
 	var leaders leaderRows
@@ -92,7 +89,7 @@ func (h *Handler) listFriendLeaders(ctx context.Context, cursor leaderCursor) (l
 		if row.UserID == viewerID {
 			leaders.ownRow = new(leaderRow(row))
 		}
-		if cmp.Or(cmp.Compare(row.Points, cursor.Points), bytes.Compare(row.UserID[:], cursor.ID[:])) < 0 {
+		if cmp.Or(cmp.Compare(row.Points, cursor.Number), bytes.Compare(row.UserID[:], cursor.ID[:])) < 0 {
 			leaders.rows = append(leaders.rows, leaderRow(row))
 		}
 	}

@@ -17,11 +17,6 @@ import (
 	"homespawn/internal/testserver"
 )
 
-func getBalance(t *testing.T, member *testserver.Client) int {
-	t.Helper()
-	return testserver.QueryValue[int](t, member.Server, "SELECT points FROM users WHERE id = $1", member.UserID)
-}
-
 // runScoring does the work of the job, without the queue.
 func runScoring(t *testing.T, server *testserver.Server, matchID uuid.UUID) error {
 	t.Helper()
@@ -36,7 +31,7 @@ func TestFinishingMatchEnqueuesScoring(t *testing.T) {
 	f.moderator.SetMatchResult(t, f.match, testserver.BuildFinishedResult("aba"))
 	f.server.RunJobs(t)
 
-	require.Equal(t, 3, getBalance(t, f.member))
+	require.Equal(t, 3, f.member.FetchBalance(t))
 	require.EqualValues(t, 3, *fetchOnlyPrediction(t, f.member).PointsAwarded)
 }
 
@@ -66,7 +61,7 @@ func TestReplacingTeamVoidsPicks(t *testing.T) {
 	f.server.RunJobs(t)
 
 	require.True(t, fetchOnlyPrediction(t, f.member).IsVoid)
-	require.Zero(t, getBalance(t, f.member))
+	require.Zero(t, f.member.FetchBalance(t))
 }
 
 func TestNewPickReplacesVoidOne(t *testing.T) {

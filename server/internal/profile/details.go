@@ -1,26 +1,18 @@
 package profile
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
-
-	"homespawn/internal/markup"
 	"homespawn/internal/media"
 	"homespawn/internal/pagination"
 	"homespawn/internal/profile/profileapi"
 	"homespawn/internal/profile/profiledb"
 	"homespawn/internal/slice"
 	"homespawn/internal/user"
+	"homespawn/internal/validation"
 	"homespawn/internal/visibility"
 )
-
-type optionCursor struct {
-	NameKey string    `json:"nameKey"`
-	ID      uuid.UUID `json:"id"`
-}
 
 // GetProfileDetails returns a profile's gear and favourites.
 func (h *Handler) GetProfileDetails(ctx context.Context, request profileapi.GetProfileDetailsRequestObject) (profileapi.GetProfileDetailsResponseObject, error) {
@@ -48,19 +40,19 @@ func (h *Handler) GetProfileDetails(ctx context.Context, request profileapi.GetP
 
 // ListFavouriteOptions returns one page of the rows of a kind whose name contains the query.
 func (h *Handler) ListFavouriteOptions(ctx context.Context, request profileapi.ListFavouriteOptionsRequestObject) (profileapi.ListFavouriteOptionsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.After, optionCursor{})
+	cursor, err := pagination.DecodeCursor(request.Params.After, pagination.TextCursor{})
 	if err != nil {
 		return nil, err
 	}
 	kind := request.Params.Kind
 	rows, err := profiledb.New(h.pool).ListFavouriteOptions(ctx, profiledb.ListFavouriteOptionsParams{
-		Kind: string(kind), SearchText: markup.CollapseWhitespace(*cmp.Or(request.Params.Q, new(""))), AfterNameKey: cursor.NameKey, AfterID: cursor.ID,
+		Kind: string(kind), SearchText: validation.NormalizeSearchText(request.Params.Q), AfterNameKey: cursor.Text, AfterID: cursor.ID,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list favourite options of kind %s: %w", kind, err)
 	}
-	rows, nextCursor := pagination.TrimPage(rows, func(row profiledb.FavouriteOption) optionCursor {
-		return optionCursor{NameKey: row.NameKey, ID: row.ID}
+	rows, nextCursor := pagination.TrimPage(rows, func(row profiledb.FavouriteOption) pagination.TextCursor {
+		return pagination.TextCursor{Text: row.NameKey, ID: row.ID}
 	})
 	options := slice.Map(rows, func(row profiledb.FavouriteOption) profileapi.Favourite {
 		return profileapi.Favourite{Kind: kind, RefID: &row.ID, Name: row.Name, ImageURL: media.BuildThumbnailURL(ctx, row.ImageID)}

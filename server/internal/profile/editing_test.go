@@ -4,10 +4,8 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"homespawn/internal/profile"
 	"homespawn/internal/profile/profileapi"
 	"homespawn/internal/testserver"
 )
@@ -56,9 +54,7 @@ func TestHiddenProfileShowsNoWrittenText(t *testing.T) {
 	member := server.CreateMember(t)
 	member.PutJSON(t, "/me/profile", profileapi.ProfileInput{Bio: "Spam", Gear: sampleGear}).RequireStatus(t, http.StatusNoContent)
 
-	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error {
-		return profile.SetProfileHidden(t.Context(), tx, member.UserID, true)
-	}))
+	server.HideContent(t, "user", member.UserID)
 
 	require.Empty(t, fetchAsGuest[profileapi.Profile](t, member, "").Bio)
 	require.Empty(t, fetchAsGuest[profileapi.ProfileDetails](t, member, "/details").Gear)

@@ -60,3 +60,16 @@ func TestUserPostsArePagedNewestFirst(t *testing.T) {
 	require.Equal(t, "Post 21", firstPage.Items[0].Excerpt)
 	require.Equal(t, "Post 1", lastPage.Items[0].Excerpt)
 }
+
+func TestConfirmedPhotoJoinsTheStoryInItsYear(t *testing.T) {
+	t.Parallel()
+	server, member, _ := createPair(t)
+	insertTaggedPhoto(t, server, map[*testserver.Client]string{member: "confirmed"})
+	insertTaggedPhoto(t, server, map[*testserver.Client]string{member: "suggested"})
+
+	storyYear := fetchAsGuest[profileapi.ProfileStory](t, member, "/story").Years[0]
+
+	require.EqualValues(t, 2003, storyYear.Year)
+	require.Equal(t, []string{"photo"}, listEventKinds(storyYear))
+	require.Equal(t, []profileapi.StoryCount{{Kind: "photos", Count: 1}}, storyYear.Counts)
+}

@@ -13,6 +13,7 @@ import (
 	"homespawn/internal/media"
 	"homespawn/internal/shop/shopapi"
 	"homespawn/internal/shop/shopdb"
+	"homespawn/internal/slice"
 	"homespawn/internal/viewer"
 	"homespawn/internal/visibility"
 )
@@ -69,7 +70,7 @@ func saveItem(ctx context.Context, tx pgx.Tx, itemID uuid.UUID, input shopapi.Sh
 	if input.ImageID == nil && input.Kind != shopapi.ShopItemKindGoldNick {
 		return shopapi.ShopItem{}, errItemImageMissing
 	}
-	if err := media.ReplaceUploads(ctx, tx, visibility.Target{Type: "shop_item", ID: itemID}, media.CollectIDs(input.ImageID)); err != nil {
+	if err := media.ReplaceUploads(ctx, tx, visibility.Target{Type: "shop_item", ID: itemID}, slice.CollectNonNil(input.ImageID)); err != nil {
 		return shopapi.ShopItem{}, err
 	}
 	row, err := shopdb.New(tx).SaveItem(ctx, shopdb.SaveItemParams{

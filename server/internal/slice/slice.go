@@ -9,3 +9,14 @@ func Map[T, R any](items []T, convert func(T) R) []R {
 	}
 	return results
 }
+
+// CollectNonNil returns the values of the pointers that are not nil.
+func CollectNonNil[T any](pointers ...*T) []T {
+	var values []T
+	for _, pointer := range pointers {
+		if pointer != nil {
+			values = append(values, *pointer)
+		}
+	}
+	return values
+}

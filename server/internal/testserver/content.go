@@ -1,10 +1,14 @@
 package testserver
 
 import (
+	"net/http"
 	"testing"
+
+	"github.com/google/uuid"
 
 	"homespawn/internal/article/articleapi"
 	"homespawn/internal/marketplace/marketplaceapi"
+	"homespawn/internal/moderation/moderationapi"
 )
 
 // BuildNewsInput returns published news.
@@ -27,4 +31,11 @@ func BuildAdInput(title string) marketplaceapi.AdInput {
 func (c *Client) CreateAd(t testing.TB, input marketplaceapi.AdInput) marketplaceapi.Ad {
 	t.Helper()
 	return DecodeJSON[marketplaceapi.Ad](t, c.PostJSON(t, "/ads", input))
+}
+
+// HideContent hides a target through the API, as a new moderator.
+func (s *Server) HideContent(t testing.TB, targetType string, targetID uuid.UUID) {
+	t.Helper()
+	input := moderationapi.ModerationDecisionInput{TargetType: targetType, TargetID: targetID, Decision: moderationapi.ModerationDecisionInputDecisionHide}
+	s.CreateModerator(t).PostJSON(t, "/moderation-decisions", input).RequireStatus(t, http.StatusNoContent)
 }

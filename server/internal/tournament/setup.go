@@ -12,6 +12,7 @@ import (
 	"homespawn/internal/esport"
 	"homespawn/internal/tournament/tournamentapi"
 	"homespawn/internal/tournament/tournamentdb"
+	"homespawn/internal/validation"
 )
 
 var (
@@ -26,7 +27,7 @@ var (
 func (h *Handler) SetTournamentRules(ctx context.Context, request tournamentapi.SetTournamentRulesRequestObject) (tournamentapi.SetTournamentRulesResponseObject, error) {
 	rules := request.Body
 	return tournamentapi.SetTournamentRules204Response{}, h.changeUpcomingTournament(ctx, request.ID, func(tx pgx.Tx, tournament tournamentdb.Tournament) error {
-		if err := esport.RequireRevision(tournament.Revision, request.Params.Revision); err != nil {
+		if err := validation.RequireRevision(tournament.Revision, request.Params.Revision); err != nil {
 			return err
 		}
 		switch {

@@ -27,20 +27,17 @@ SELECT recent.category FROM (
 WHERE recent.category <> ''
 GROUP BY recent.category ORDER BY count(*) DESC, recent.category LIMIT 20;
 
--- name: CreateArticle :exec
-INSERT INTO articles (id, kind, author_id, title, summary, category, body, score, cover_id, draft, published_at, search_vector)
-VALUES (@id, @kind, @author_id, @title, @summary, @category, @body, @score, @cover_id, @draft::boolean,
-        CASE WHEN NOT @draft::boolean THEN now() END, array_to_tsvector(@search_terms::text[]));
-
 -- name: LockArticle :one
 SELECT revision FROM articles WHERE id = @id FOR UPDATE;
 
--- name: UpdateArticle :exec
-UPDATE articles
-SET kind = @kind, title = @title, summary = @summary, category = @category, body = @body, score = @score,
-    cover_id = @cover_id, draft = @draft::boolean, published_at = coalesce(published_at, CASE WHEN NOT @draft::boolean THEN now() END),
-    search_vector = array_to_tsvector(@search_terms::text[]), revision = revision + 1
-WHERE id = @id;
+-- name: SaveArticle :exec
+INSERT INTO articles (id, kind, author_id, title, summary, category, body, score, cover_id, draft, published_at, search_vector)
+VALUES (@id, @kind, @author_id, @title, @summary, @category, @body, @score, @cover_id, @draft::boolean,
+        CASE WHEN NOT @draft::boolean THEN now() END, array_to_tsvector(@search_terms::text[]))
+ON CONFLICT (id) DO UPDATE
+SET kind = excluded.kind, title = excluded.title, summary = excluded.summary, category = excluded.category, body = excluded.body,
+    score = excluded.score, cover_id = excluded.cover_id, draft = excluded.draft, search_vector = excluded.search_vector,
+    published_at = coalesce(articles.published_at, excluded.published_at), revision = articles.revision + 1;
 
 -- name: DeleteArticle :one
 DELETE FROM articles WHERE id = @id RETURNING id;

@@ -1,5 +1,5 @@
 -- name: ListClanKeys :many
-SELECT name_key AS name, id FROM active_clans
+SELECT id, name_key FROM active_clans
 WHERE (name_key, id) > (@after_name::text, @after_id::uuid) AND strpos(name_key, fold_name(@search_text::text)) > 0
 ORDER BY name_key, id LIMIT 21;
 

@@ -2,8 +2,7 @@
 SELECT user_id FROM clan_invitations WHERE team_id = @team_id ORDER BY created_at;
 
 -- name: GetInvitationConditions :one
-SELECT has_block_between(@captain_id::uuid, @user_id::uuid)::boolean AS is_blocked,
-       EXISTS (SELECT FROM current_team_users WHERE team_id = @team_id::uuid AND user_id = @user_id::uuid) AS is_member,
+SELECT EXISTS (SELECT FROM current_team_users WHERE team_id = @team_id::uuid AND user_id = @user_id::uuid) AS is_member,
        (SELECT count(*) FROM clan_invitations WHERE team_id = @team_id::uuid AND user_id <> @user_id::uuid)::integer AS other_invitation_count;
 
 -- name: CreateInvitation :execrows

@@ -23,5 +23,8 @@ UPDATE comments SET body = @body, edited_at = now() WHERE id = @id RETURNING *;
 -- name: DeleteComment :exec
 DELETE FROM comments WHERE id = @id;
 
+-- name: DeleteTargetComments :exec
+DELETE FROM comments WHERE target_id = ANY (@target_ids::uuid[]);
+
 -- name: SetCommentHidden :one
 UPDATE comments SET hidden = @hidden WHERE id = @id RETURNING id;

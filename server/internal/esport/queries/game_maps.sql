@@ -14,14 +14,13 @@ WHERE game_maps.id = @id GROUP BY game_maps.id;
 -- name: ListTopMapRecords :many
 SELECT * FROM team_map_records WHERE map_name = @map_name ORDER BY win_count DESC, played_count, team_id LIMIT 10;
 
--- name: CreateGameMap :one
-INSERT INTO game_maps (id, name, artwork_id) VALUES (@id, @name, @artwork_id) RETURNING *;
-
 -- name: LockGameMap :one
 SELECT * FROM game_maps WHERE id = @id FOR UPDATE;
 
--- name: UpdateGameMap :one
-UPDATE game_maps SET name = @name, artwork_id = @artwork_id, revision = revision + 1 WHERE id = @id RETURNING *;
+-- name: SaveGameMap :one
+INSERT INTO game_maps (id, name, artwork_id) VALUES (@id, @name, @artwork_id)
+ON CONFLICT (id) DO UPDATE SET name = excluded.name, artwork_id = excluded.artwork_id, revision = game_maps.revision + 1
+RETURNING *;
 
 -- name: RenamePlayedMaps :many
 WITH renamed AS (UPDATE match_maps SET map_name = @new_name::text WHERE map_name = @old_name::text RETURNING match_id)

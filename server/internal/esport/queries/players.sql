@@ -11,14 +11,10 @@ LEFT JOIN team_members ON team_members.player_id = players.id AND team_members.t
 WHERE players.id = ANY (@ids::uuid[])
 ORDER BY players.id, team_members.from_date DESC, team_members.team_id DESC;
 
--- name: GetUserIDByName :one
-SELECT id FROM users WHERE username_key = @username_key AND deleted_at IS NULL;
-
--- name: CreatePlayer :exec
-INSERT INTO players (id, nickname, country, user_id) VALUES (@id, @nickname, @country, @user_id);
-
--- name: UpdatePlayer :one
-UPDATE players SET nickname = $2, country = $3, user_id = $4, revision = revision + 1 WHERE id = $1 RETURNING revision;
+-- name: SavePlayer :exec
+INSERT INTO players (id, nickname, country, user_id) VALUES (@id, @nickname, @country, @user_id)
+ON CONFLICT (id) DO UPDATE
+SET nickname = excluded.nickname, country = excluded.country, user_id = excluded.user_id, revision = players.revision + 1;
 
 -- name: EnsureUserPlayer :one
 INSERT INTO players (id, nickname, user_id)
@@ -27,4 +23,4 @@ ON CONFLICT (user_id) DO UPDATE SET nickname = players.nickname
 RETURNING id;
 
 -- name: LockPlayer :one
-SELECT id FROM players WHERE id = @id FOR NO KEY UPDATE;
+SELECT revision FROM players WHERE id = @id FOR NO KEY UPDATE;

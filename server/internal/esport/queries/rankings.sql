@@ -36,11 +36,14 @@ SELECT * FROM rankings
 WHERE team_id = @team_id AND game = @game AND region = @region AND period <= @max_period::text
 ORDER BY period DESC LIMIT 12;
 
--- name: CreateRankingTable :one
-INSERT INTO ranking_tables (id, game, region, period) VALUES (@id, @game, @region, @period) RETURNING *;
+-- name: LockRankingTable :one
+SELECT revision FROM ranking_tables WHERE id = @id FOR UPDATE;
 
--- name: UpdateRankingTable :one
-UPDATE ranking_tables SET game = $2, region = $3, period = $4, revision = revision + 1 WHERE id = $1 RETURNING *;
+-- name: SaveRankingTable :one
+INSERT INTO ranking_tables (id, game, region, period) VALUES (@id, @game, @region, @period)
+ON CONFLICT (id) DO UPDATE
+SET game = excluded.game, region = excluded.region, period = excluded.period, revision = ranking_tables.revision + 1
+RETURNING *;
 
 -- name: DeleteRankingEntries :exec
 DELETE FROM rankings WHERE game = @game AND region = @region AND period = @period;

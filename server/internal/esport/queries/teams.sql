@@ -9,11 +9,15 @@ SELECT * FROM teams WHERE id = ANY (@ids::uuid[]);
 -- name: GetTeam :one
 SELECT * FROM teams WHERE id = @id AND NOT hidden;
 
--- name: CreateTeam :one
-INSERT INTO teams (id, name, tag, game, color, logo_id) VALUES (@id, @name, @tag, @game, @color, @logo_id) RETURNING *;
+-- name: LockTeam :one
+SELECT revision FROM teams WHERE id = @id AND NOT hidden FOR NO KEY UPDATE;
 
--- name: UpdateTeam :one
-UPDATE teams SET name = $2, tag = $3, game = $4, color = $5, logo_id = $6, revision = revision + 1 WHERE id = $1 AND NOT hidden RETURNING *;
+-- name: SaveTeam :one
+INSERT INTO teams (id, name, tag, game, color, logo_id) VALUES (@id, @name, @tag, @game, @color, @logo_id)
+ON CONFLICT (id) DO UPDATE
+SET name = excluded.name, tag = excluded.tag, game = excluded.game, color = excluded.color, logo_id = excluded.logo_id,
+    revision = teams.revision + 1
+RETURNING *;
 
 -- name: ListTeamMapRecords :many
 SELECT * FROM team_map_records WHERE team_id = @team_id ORDER BY played_count DESC, map_name LIMIT 20;

@@ -14,16 +14,18 @@ ORDER BY starts_at, id LIMIT @max_count;
 -- name: GetTournament :one
 SELECT * FROM tournaments WHERE id = @id;
 
--- name: CreateTournament :one
+-- name: LockTournament :one
+SELECT revision FROM tournaments WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: SaveTournament :one
+-- The status of a tournament with a bracket follows its results.
 INSERT INTO tournaments (id, name, game, status, format, location, starts_at, cover_id)
 VALUES (@id, @name, @game, @status, @format, @location, @starts_at, @cover_id)
+ON CONFLICT (id) DO UPDATE
+SET name = excluded.name, game = excluded.game, format = excluded.format, location = excluded.location,
+    starts_at = excluded.starts_at, cover_id = excluded.cover_id, revision = tournaments.revision + 1,
+    status = CASE WHEN tournaments.bracket_format IS NULL THEN excluded.status ELSE tournaments.status END
 RETURNING *;
-
--- name: UpdateTournament :one
-UPDATE tournaments
-SET name = $2, game = $3, format = $5, location = $6, starts_at = $7, cover_id = $8, revision = revision + 1,
-    status = CASE WHEN bracket_format IS NULL THEN $4 ELSE status END
-WHERE id = $1 RETURNING *;
 
 -- name: CountFinishedTournamentMatches :one
 SELECT (SELECT count(*) FROM matches WHERE tournament_id = tournaments.id AND matches.status = 'finished')::integer

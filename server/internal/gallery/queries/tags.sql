@@ -13,9 +13,6 @@ LEFT JOIN galleries ON galleries.id = photo.gallery_id
 WHERE tag.user_id = @viewer_id::uuid AND tag.status = 'suggested' AND (tag.created_at, tag.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY tag.created_at DESC, tag.id DESC LIMIT 21;
 
--- name: HasBlockBetween :one
-SELECT has_block_between(@first_user_id::uuid, @second_user_id::uuid);
-
 -- name: CreateUserTag :one
 -- Returns no row when the user already has a tag, except that a user's own tag replaces a suggested or declined one.
 INSERT INTO user_tags (id, photo_id, demo_id, user_id, suggester_id, status)

@@ -16,7 +16,7 @@ SELECT lobby.* FROM visible_lobbies(@viewer_id::uuid) lobby WHERE lobby.id = @id
 SELECT * FROM lobbies WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: ListMapArtworks :many
-SELECT lobbies.id AS lobby_id, game_maps.artwork_id FROM lobbies JOIN game_maps ON lower(game_maps.name) = lower(lobbies.map_name)
+SELECT lobbies.id AS lobby_id, game_maps.artwork_id FROM lobbies JOIN game_maps ON lower(game_maps.name) = get_map_key(lobbies.map_name)
 WHERE lobbies.id = ANY (@lobby_ids::uuid[]);
 
 -- name: SaveLobby :exec

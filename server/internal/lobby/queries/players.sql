@@ -1,10 +1,9 @@
 -- name: ListPlayers :many
 SELECT * FROM lobby_players WHERE lobby_id = ANY (@lobby_ids::uuid[]) ORDER BY joined_at, user_id;
 
--- name: GetJoinConditions :one
-SELECT count(*)::integer AS other_player_count, (count(*) FILTER (WHERE side = @side::text))::integer AS side_player_count,
-       has_block_between(@host_id::uuid, @user_id::uuid)::boolean AS is_blocked
-FROM lobby_players WHERE lobby_id = @lobby_id AND user_id <> @user_id::uuid;
+-- name: CountOtherPlayers :one
+SELECT count(*)::integer AS other_player_count, (count(*) FILTER (WHERE side = @side::text))::integer AS side_player_count
+FROM lobby_players WHERE lobby_id = @lobby_id AND user_id <> @user_id;
 
 -- name: SavePlayer :exec
 INSERT INTO lobby_players (lobby_id, user_id, side) VALUES (@lobby_id, @user_id, @side)

@@ -12,16 +12,18 @@ GROUP BY fold_name(post.game) ORDER BY count(*) DESC, name LIMIT 30;
 -- name: GetPost :one
 SELECT post.* FROM visible_lobby_posts(@viewer_id::uuid) post WHERE post.id = @id::uuid;
 
--- name: CreatePost :one
-INSERT INTO lobby_posts (id, author_id, kind, title, game, body, expires_at) VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING *;
+-- name: LockPost :exec
+SELECT FROM lobby_posts WHERE id = @id FOR UPDATE;
 
--- name: UpdatePost :one
-UPDATE lobby_posts SET kind = $3, title = $4, game = $5, body = $6, expires_at = $7 WHERE id = $1 AND author_id = $2 RETURNING *;
+-- name: SavePost :one
+INSERT INTO lobby_posts (id, author_id, kind, title, game, body, expires_at)
+VALUES (@id, @author_id, @kind, @title, @game, @body, @expires_at)
+ON CONFLICT (id) DO UPDATE
+SET kind = excluded.kind, title = excluded.title, game = excluded.game, body = excluded.body, expires_at = excluded.expires_at
+RETURNING *;
 
 -- name: DeletePost :exec
--- Hidden comments are not indexed by target. They stay, and are unreadable without the post.
-WITH deleted_comments AS (DELETE FROM comments WHERE target_id = @id::uuid AND NOT comments.hidden)
-DELETE FROM lobby_posts WHERE lobby_posts.id = @id::uuid;
+DELETE FROM lobby_posts WHERE id = @id;
 
 -- name: SetPostHidden :one
 UPDATE lobby_posts SET hidden = @hidden WHERE id = @id RETURNING id;

@@ -13,7 +13,7 @@ ORDER BY favourite.position;
 
 -- name: ListFavouriteOptions :many
 SELECT * FROM favourite_options
-WHERE kind = @kind::text AND strpos(name_key, lower(sqlc.arg(search_text)::text COLLATE "und-x-icu")) > 0
+WHERE kind = @kind::text AND strpos(name_key, fold_name(@search_text::text)) > 0
   AND (name_key, id) > (@after_name_key::text, @after_id::uuid)
 ORDER BY name_key, id LIMIT 21;
 
