@@ -43,6 +43,7 @@ CREATE TABLE uploads (
     CHECK ((target_type IS NULL) = (target_id IS NULL))
 );
 CREATE INDEX ON uploads (target_id, position);
+CREATE INDEX ON uploads (owner_id) WHERE owner_id IS NOT NULL;
 
 -- Makes upload_ids unreadable. The cleanup job deletes their rows and files a day later.
 CREATE FUNCTION detach_uploads(upload_ids uuid[]) RETURNS void

@@ -21,6 +21,7 @@ CREATE TABLE teams (
     revision integer NOT NULL DEFAULT 1
 );
 CREATE INDEX ON teams (name_key, id);
+CREATE INDEX ON teams (logo_id);
 
 CREATE FUNCTION visible_teams(viewer_id uuid) RETURNS SETOF teams
 LANGUAGE sql STABLE AS $$

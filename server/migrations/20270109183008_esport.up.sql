@@ -13,6 +13,8 @@ CREATE TABLE transfers (
 );
 CREATE INDEX ON transfers (date, id);
 CREATE INDEX ON transfers (player_id);
+CREATE INDEX ON transfers (ended_member_id);
+CREATE INDEX ON transfers (started_member_id);
 
 CREATE TABLE game_maps (
     id uuid PRIMARY KEY,
@@ -45,6 +47,7 @@ CREATE TABLE tournaments (
 );
 CREATE INDEX ON tournaments (starts_at, id);
 CREATE INDEX ON tournaments (status, starts_at, id);
+CREATE INDEX ON tournaments (cover_id);
 
 CREATE TABLE matches (
     id uuid PRIMARY KEY,
@@ -79,8 +82,8 @@ CREATE TABLE matches (
 );
 CREATE INDEX ON matches (status_order, starts_at, id);
 CREATE INDEX ON matches (tournament_id, starts_at, id);
-CREATE INDEX ON matches (team_a_id, starts_at, id);
-CREATE INDEX ON matches (team_b_id, starts_at, id);
+CREATE INDEX ON matches (team_a_id, starts_at, id) INCLUDE (status, winner);
+CREATE INDEX ON matches (team_b_id, starts_at, id) INCLUDE (status, winner);
 CREATE INDEX ON matches (team_a_id, team_b_id, starts_at);
 
 -- Each match twice, once from the side of each team.

@@ -35,6 +35,7 @@ CREATE TABLE medals (
     description text NOT NULL DEFAULT '',
     icon_id uuid REFERENCES uploads ON DELETE SET NULL
 );
+CREATE INDEX ON medals (icon_id);
 
 CREATE FUNCTION visible_medals(viewer_id uuid) RETURNS SETOF medals
 LANGUAGE sql STABLE AS $$
@@ -47,6 +48,7 @@ CREATE TABLE user_medals (
     awarded_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (user_id, medal_id)
 );
+CREATE INDEX ON user_medals (medal_id);
 
 CREATE TABLE beer_gifts (
     id uuid PRIMARY KEY,

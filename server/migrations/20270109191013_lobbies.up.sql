@@ -28,7 +28,7 @@ CREATE TABLE lobby_players (
     played_at timestamptz,
     PRIMARY KEY (lobby_id, user_id)
 );
-CREATE INDEX ON lobby_players (user_id, played_at, lobby_id);
+CREATE INDEX ON lobby_players (user_id, played_at, lobby_id) INCLUDE (side);
 
 CREATE TABLE lobby_late_leaves (
     id uuid PRIMARY KEY,

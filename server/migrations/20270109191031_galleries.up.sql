@@ -8,6 +8,7 @@ CREATE TABLE galleries (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON galleries (kind, created_at, id);
+CREATE INDEX ON galleries (cover_id);
 
 -- The photos of every kind of gallery.
 CREATE TABLE memory_photos (
@@ -40,6 +41,7 @@ CREATE TABLE memory_videos (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON memory_videos (created_at, id);
+CREATE INDEX ON memory_videos (poster_id);
 
 CREATE TABLE demos (
     id uuid PRIMARY KEY,
@@ -57,6 +59,7 @@ CREATE TABLE demos (
     map_key text NOT NULL GENERATED ALWAYS AS (left(fold_name(map), 150)) STORED,
     date_key text NOT NULL GENERATED ALWAYS AS ((year * 1000 + coalesce(extract(doy FROM played_on), 0)::integer)::text) STORED
 );
+CREATE INDEX ON demos (year); -- For counts: it is a fraction of the size of the sort indexes.
 CREATE INDEX ON demos (title_key, id);
 CREATE INDEX ON demos (map_key, id);
 CREATE INDEX ON demos (date_key, id);

@@ -7,12 +7,9 @@ SELECT author_id, topic_id, created_at FROM posts WHERE NOT hidden AND deleted_a
 
 CREATE INDEX ON articles (author_id, published_at) WHERE NOT draft;
 
--- The finished matches of a team, once for each user who was on its roster that UTC day.
-CREATE VIEW user_team_matches AS
-SELECT players.user_id, played.id AS match_id, played.starts_at, played.side, played.winner
-FROM players
-JOIN team_members member ON member.player_id = players.id
-JOIN team_matches played ON played.team_id = member.team_id
-    AND played.starts_at >= member.from_date::timestamp AT TIME ZONE 'UTC'
-    AND played.starts_at < coalesce(member.to_date, 'infinity')::timestamp AT TIME ZONE 'UTC'
-WHERE played.status = 'finished';
+-- Each user's lineup rows as times. Days are in UTC, and ended_at is exclusive.
+CREATE VIEW user_team_periods AS
+SELECT players.user_id, member.team_id,
+       (member.from_date::timestamp AT TIME ZONE 'UTC')::timestamptz AS started_at,
+       (coalesce(member.to_date, 'infinity')::timestamp AT TIME ZONE 'UTC')::timestamptz AS ended_at
+FROM players JOIN team_members member ON member.player_id = players.id;

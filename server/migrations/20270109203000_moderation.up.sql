@@ -19,6 +19,7 @@ CREATE TABLE reports (
     UNIQUE (target_id, target_type, reporter_id),
     FOREIGN KEY (target_id, target_type) REFERENCES moderation_cases
 );
+CREATE INDEX ON reports (reporter_id);
 
 CREATE TABLE blocked_terms (
     term_key text PRIMARY KEY, -- tokenizer.FoldWords(term)

@@ -119,6 +119,16 @@ func TestSharedMatchesCountOnlyWhileBothWereOnARoster(t *testing.T) {
 	require.Equal(t, profileapi.SharedMatchRecord{OpponentCount: 1, WinCount: 1}, fetchSharedHistory(t, viewer, other).TeamMatches)
 }
 
+func TestMatchOfCommonTeamCountsForTeammates(t *testing.T) {
+	t.Parallel()
+	server, viewer, other := createPair(t)
+	teamID := server.InsertTeam(t, viewer, other)
+	server.ExecuteSQL(t, "UPDATE team_members SET from_date = '2004-01-01'")
+	insertWonMatch(t, server, server.InsertTeam(t), teamID, "2004-01-01")
+
+	require.Equal(t, profileapi.SharedMatchRecord{TeammateCount: 1}, fetchSharedHistory(t, viewer, other).TeamMatches)
+}
+
 func TestSharedLobbyIsScoredFromTheViewersSide(t *testing.T) {
 	t.Parallel()
 	server, viewer, other := createPair(t)

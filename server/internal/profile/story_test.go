@@ -73,3 +73,15 @@ func TestConfirmedPhotoJoinsTheStoryInItsYear(t *testing.T) {
 	require.Equal(t, []string{"photo"}, listEventKinds(storyYear))
 	require.Equal(t, []profileapi.StoryCount{{Kind: "photos", Count: 1}}, storyYear.Counts)
 }
+
+func TestStoryCountsMatchesWhileOnTheRoster(t *testing.T) {
+	t.Parallel()
+	server, member, _ := createPair(t)
+	teamID, opponentID := server.InsertTeam(t, member), server.InsertTeam(t)
+	server.ExecuteSQL(t, "UPDATE team_members SET from_date = '2004-02-01', to_date = '2004-06-01'")
+	for _, playedOn := range []string{"2004-01-31", "2004-02-01", "2004-06-01"} {
+		insertWonMatch(t, server, teamID, opponentID, playedOn)
+	}
+
+	require.Equal(t, []profileapi.StoryCount{{Kind: "matches", Count: 1}}, fetchAsGuest[profileapi.ProfileStory](t, member, "/story").Years[0].Counts)
+}
