@@ -11,3 +11,6 @@ CREATE TABLE legacy_ids (
 -- legacy_ids without the former members that stand in for unknown authors.
 CREATE VIEW imported_ids AS
 SELECT * FROM legacy_ids WHERE NOT EXISTS (SELECT FROM users WHERE users.id = legacy_ids.id AND auth_id IS NULL);
+
+-- The indexes that a first import has dropped and not yet built again. A rerun builds those of a killed import.
+CREATE TABLE dropped_indexes (definition text PRIMARY KEY);

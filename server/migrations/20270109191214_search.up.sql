@@ -1,7 +1,7 @@
 CREATE INDEX ON topics USING gin (search_vector);
-CREATE INDEX ON users USING gin (search_vector) WITH (fastupdate = off);
-CREATE INDEX ON articles USING gin (search_vector) WITH (fastupdate = off);
-CREATE INDEX ON ads USING gin (search_vector) WITH (fastupdate = off);
+CREATE INDEX ON users USING gin (search_vector);
+CREATE INDEX ON articles USING gin (search_vector);
+CREATE INDEX ON ads USING gin (search_vector);
 
 -- A period is the first 13 bits of a UUIDv7, which span 398 days.
 CREATE FUNCTION get_period(id uuid) RETURNS integer

@@ -10,10 +10,12 @@ import (
 	"fmt"
 	"io"
 	"io/fs"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
 
 	"homespawn/internal/filestore"
 )
@@ -64,13 +66,33 @@ func (i *Importer) ImportArchive(ctx context.Context) ([]FileSummary, error) {
 	}
 	// Closing drops the temporary objects, releases the import lock and rolls back a dry run.
 	defer connection.Close(context.WithoutCancel(ctx))
-	var db transactionStarter = connection
 	if i.IsDryRun {
-		if db, err = connection.Begin(ctx); err != nil {
+		tx, err := connection.Begin(ctx)
+		if err != nil {
 			return nil, err
 		}
+		return i.importGroups(ctx, tx, func() {})
 	}
 
+	if err := executeScript(ctx, connection, "drop_post_indexes.sql"); err != nil {
+		return nil, err
+	}
+	// The indexes are built on a second connection while the remaining files load, and also after a failure.
+	var indexBuild errgroup.Group
+	startIndexBuild := sync.OnceFunc(func() {
+		indexBuild.Go(func() error { return executeScript(context.WithoutCancel(ctx), i.Pool, "restore_indexes.sql") })
+	})
+	summaries, err := i.importGroups(ctx, connection, startIndexBuild)
+	startIndexBuild()
+	if err := errors.Join(err, indexBuild.Wait()); err != nil {
+		return summaries, err
+	}
+	// VACUUM also empties the pending lists of the search indexes.
+	_, err = connection.Exec(ctx, "VACUUM ANALYZE")
+	return summaries, err
+}
+
+func (i *Importer) importGroups(ctx context.Context, db transactionStarter, onPostsImported func()) ([]FileSummary, error) {
 	var summaries []FileSummary
 	for _, files := range fileGroups {
 		groupSummaries, err := i.importGroup(ctx, db, files)
@@ -78,14 +100,14 @@ func (i *Importer) ImportArchive(ctx context.Context) ([]FileSummary, error) {
 			return summaries, err
 		}
 		summaries = append(summaries, groupSummaries...)
+		if files[len(files)-1].name == postsFile.name {
+			onPostsImported()
+		}
 	}
 	if len(summaries) == 0 {
 		return nil, errors.New("the directory has no archive file, such as users.jsonl or posts.jsonl")
 	}
-	if !i.IsDryRun {
-		_, err = connection.Exec(ctx, "ANALYZE")
-	}
-	return summaries, err
+	return summaries, nil
 }
 
 // openConnection returns a dedicated connection that holds the import lock and has the temporary SQL functions.

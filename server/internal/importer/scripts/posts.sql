@@ -28,4 +28,3 @@ ANALYZE posts (topic_id, post_number);
 UPDATE topics SET max_post_number = (SELECT max(post_number) FROM posts WHERE topic_id = topics.id)
 WHERE id IN (SELECT id FROM changed_topics);
 SELECT update_topic_counters(ARRAY(SELECT id FROM changed_topics));
-SELECT gin_clean_pending_list('posts_search_idx'), gin_clean_pending_list('topics_search_vector_idx');
