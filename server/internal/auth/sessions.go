@@ -69,7 +69,9 @@ func (s *Sessions) AuthenticateToken(ctx context.Context, token string) (viewer.
 	if err != nil {
 		return viewer.Viewer{}, database.ReplaceNoRows(err, httpapi.ErrSignInRequired)
 	}
-	return viewer.Viewer{UserID: row.ID, SessionID: sessionID, IsModerator: row.Role == user.RoleModerator}, nil
+	return viewer.Viewer{
+		UserID: row.ID, SessionID: sessionID, IsModerator: row.Role == user.RoleModerator, UserSummaryVersion: row.UserSummaryVersion,
+	}, nil
 }
 
 // SignOut revokes the session of the request.

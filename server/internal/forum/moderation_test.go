@@ -53,6 +53,17 @@ func TestSectionsAreListedInEditedOrder(t *testing.T) {
 	require.Equal(t, []string{"First", "Second"}, []string{sections[0].Title, sections[1].Title})
 }
 
+func TestTopicShowsTheNewTitleOfItsSection(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	moderator, sectionID := server.CreateModerator(t), server.InsertSection(t)
+	topic := moderator.CreateTopic(t, sectionID, "Rules", "Be kind")
+
+	moderator.PutJSON(t, "/sections/"+sectionID.String(), forumapi.SectionInput{Title: "Renamed", Kind: forumapi.SectionKindGame})
+
+	require.Equal(t, "Renamed", moderator.FetchTopic(t, topic.ID).SectionTitle)
+}
+
 func TestOnlyEmptySectionCanBeDeleted(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

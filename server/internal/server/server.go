@@ -20,6 +20,7 @@ import (
 	"homespawn/internal/metrics"
 	"homespawn/internal/moderation"
 	"homespawn/internal/push"
+	"homespawn/internal/user"
 )
 
 // Dependencies are the settings and external systems that an entry point hands to the server.
@@ -66,6 +67,10 @@ func New(dependencies Dependencies) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	summaryCache, err := user.NewSummaryCache()
+	if err != nil {
+		return nil, err
+	}
 	serverMetrics := metrics.New(dependencies.Pool)
 	router := newRouter(dependencies, serverMetrics)
 	moderationHandler := moderation.New(dependencies.Pool)
@@ -77,7 +82,7 @@ func New(dependencies Dependencies) (*Server, error) {
 		dependencies: dependencies,
 	}
 	database.RegisterJobs(s.Jobs, dependencies.Pool)
-	guardedRouter := router.With(guard.AuthorizeRequest, moderationHandler.InspectWrites)
+	guardedRouter := router.With(guard.AuthorizeRequest, summaryCache.AttachToReads, moderationHandler.InspectWrites)
 	for _, f := range append(buildFeatures(dependencies, sessions), moderationHandler) {
 		s.registerFeature(guardedRouter, f)
 	}

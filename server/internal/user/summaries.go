@@ -9,7 +9,6 @@ import (
 	"homespawn/internal/commonapi"
 	"homespawn/internal/database"
 	"homespawn/internal/media"
-	"homespawn/internal/user/userdb"
 )
 
 const deletedUsername = "Former member"
@@ -17,12 +16,12 @@ const deletedUsername = "Former member"
 // Summaries holds user summaries by user ID.
 type Summaries map[uuid.UUID]commonapi.UserSummary
 
-// LoadSummaries returns the summaries of userIDs, which may repeat, in one query.
+// LoadSummaries returns the summaries of userIDs, which may repeat, in at most one query.
 func LoadSummaries(ctx context.Context, db database.Executor, userIDs []uuid.UUID) (Summaries, error) {
 	if len(userIDs) == 0 {
 		return Summaries{}, nil
 	}
-	rows, err := userdb.New(db).ListUserSummaries(ctx, userIDs)
+	rows, err := listSummaryRows(ctx, db, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list summaries of %d users: %w", len(userIDs), err)
 	}
@@ -39,7 +38,7 @@ func LoadSummary(ctx context.Context, db database.Executor, userID uuid.UUID) (c
 	return summaries[userID], err
 }
 
-func buildSummary(ctx context.Context, row userdb.ListUserSummariesRow) commonapi.UserSummary {
+func buildSummary(ctx context.Context, row summaryRow) commonapi.UserSummary {
 	if row.IsDeleted {
 		return commonapi.UserSummary{ID: row.ID, Username: deletedUsername, IsDeleted: true}
 	}

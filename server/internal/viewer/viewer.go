@@ -12,6 +12,8 @@ type Viewer struct {
 	UserID      uuid.UUID
 	SessionID   uuid.UUID
 	IsModerator bool
+	// UserSummaryVersion is the row of user_summary_version when the session was checked.
+	UserSummaryVersion int64
 }
 
 type contextKey struct{}

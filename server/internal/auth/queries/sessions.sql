@@ -2,7 +2,7 @@
 INSERT INTO sessions (id, user_id, device_name, expires_at) VALUES (@id, @user_id, @device_name, @expires_at);
 
 -- name: GetSessionUser :one
-SELECT users.id, users.role FROM sessions
+SELECT users.id, users.role, (SELECT version FROM user_summary_version) AS user_summary_version FROM sessions
 JOIN users ON users.id = sessions.user_id
 WHERE sessions.id = @session_id AND sessions.expires_at > now();
 

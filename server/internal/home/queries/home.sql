@@ -1,6 +1,6 @@
 -- name: ListAnniversaryTopics :many
-SELECT * FROM (
-    SELECT topic.id, topic.reply_count, topic.title, get_utc_year(topic.created_at)::integer AS year
+SELECT busiest.id, busiest.reply_count, busiest.title, get_utc_year(busiest.created_at)::integer AS year FROM (
+    SELECT topic.id, topic.reply_count, topic.title, topic.created_at
     FROM visible_topics(@viewer_id::uuid) topic
     WHERE get_utc_month_day(topic.created_at) = get_utc_month_day(now()) AND topic.created_at < current_date
     ORDER BY topic.reply_count DESC, topic.id LIMIT 3

@@ -6,6 +6,7 @@ VALUES (@id, @username, @username_key, @email, @role, array_to_tsvector(@search_
 UPDATE users SET legacy = false WHERE id = @id AND legacy;
 
 -- name: ListUserSummaries :many
+-- A change of each column here must fire the trigger renew_user_summary_version.
 SELECT users.id, users.username, users.avatar_id, users.gold_nick, (users.deleted_at IS NOT NULL)::boolean AS is_deleted,
        hat.image_id AS hat_image_id, team.id AS team_id, team.name AS team_name, team.color AS team_color
 FROM users
