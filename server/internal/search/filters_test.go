@@ -36,6 +36,19 @@ func TestFiltersApplyToAWordThatFillsAPage(t *testing.T) {
 	}
 }
 
+func TestFiltersApplyToAnAuthorAndASectionWithThousandsOfPosts(t *testing.T) {
+	t.Parallel()
+	otherAuthor, _ := createThread(t, "Another frag")
+	author, sectionID := otherAuthor.Server.CreateMember(t), otherAuthor.Server.InsertSection(t)
+	topic := author.CreateTopic(t, sectionID, "Frag movie", "My best frag")
+	insertLegacyPosts(t, author, topic.ID, 2004, 3000, "other")
+	author.Server.ExecuteSQL(t, "SELECT update_topic_counters(ARRAY[$1::uuid])", topic.ID)
+
+	for _, filter := range []string{"authorId=" + author.UserID.String(), "sectionId=" + sectionID.String()} {
+		require.Equal(t, []string{"My best frag"}, listSnippets(fetchResults(t, author, "posts", "frag", filter)), "filter %s", filter)
+	}
+}
+
 func TestSectionFilterAppliesToTopics(t *testing.T) {
 	t.Parallel()
 	author := testserver.New(t).CreateMember(t)
