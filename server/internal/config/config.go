@@ -2,11 +2,13 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"slices"
 	"strings"
 
@@ -66,11 +68,21 @@ type Config struct {
 // Parse reads a Config from environment, a map of variable names to values.
 func Parse(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		return Config{}, fmt.Errorf("parse %s: %w", getVariableName(parseError.Name), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
 	return config, config.validate()
+}
+
+// getVariableName returns the environment variable of a field of Config or SMTP. The other settings are strings, which always parse.
+func getVariableName(fieldName string) string {
+	configField, _ := reflect.TypeFor[Config]().FieldByName(fieldName)
+	smtpField, _ := reflect.TypeFor[SMTP]().FieldByName(fieldName)
+	return cmp.Or(configField.Tag.Get("env"), smtpField.Tag.Get("env"))
 }
 
 func (c Config) validate() error {

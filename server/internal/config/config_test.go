@@ -23,6 +23,8 @@ func TestParseNamesTheInvalidVariable(t *testing.T) {
 		{"WRITE_RATE_LIMIT", "0"},
 		{"LOGIN_RATE_LIMIT", "-1"},
 		{"MAX_SOCKETS_PER_ADDRESS", "0"},
+		{"SMTP_PORT", "submission"},
+		{"TRUSTED_PROXIES", "127.0.0.1"},
 		{"CONTACT_EMAIL", "staff"},
 		{"S3_ENDPOINT", "s3.example.org"},
 	} {
