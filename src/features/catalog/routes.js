@@ -9,17 +9,34 @@ import { GameServerEditorScreen } from "./screens/GameServerEditorScreen";
 import { GameServerListScreen } from "./screens/GameServerListScreen";
 import { GameServerScreen } from "./screens/GameServerScreen";
 
-const tab = "HomeTab";
-const options = SLIDE_UP_OPTIONS;
-
 export const catalogRoutes = [
-  { name: "DownloadList", component: DownloadListScreen, path: "downloads", tab },
-  { name: "Download", component: DownloadScreen, path: "downloads/:downloadId", tab },
-  { name: "DownloadEditor", component: DownloadEditorScreen, path: "downloads/edit", options },
-  { name: "GameServerList", component: GameServerListScreen, path: "servers", tab },
-  { name: "GameServer", component: GameServerScreen, path: "servers/:gameServerId", tab },
-  { name: "GameServerEditor", component: GameServerEditorScreen, path: "servers/edit", options },
-  { name: "Book", component: BookScreen, path: "book", tab },
+  { name: "DownloadList", component: DownloadListScreen, path: "downloads", tab: "HomeTab" },
+  { name: "Download", component: DownloadScreen, path: "downloads/:downloadId", tab: "HomeTab" },
+  {
+    name: "DownloadEditor",
+    component: DownloadEditorScreen,
+    path: "downloads/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
+  { name: "GameServerList", component: GameServerListScreen, path: "servers", tab: "HomeTab" },
+  {
+    name: "GameServer",
+    component: GameServerScreen,
+    path: "servers/:gameServerId",
+    tab: "HomeTab",
+  },
+  {
+    name: "GameServerEditor",
+    component: GameServerEditorScreen,
+    path: "servers/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
+  { name: "Book", component: BookScreen, path: "book", tab: "HomeTab" },
   { name: "Chapter", component: ChapterScreen, path: "book/:chapterId" },
-  { name: "ChapterEditor", component: ChapterEditorScreen, path: "book/edit", options },
+  {
+    name: "ChapterEditor",
+    component: ChapterEditorScreen,
+    path: "book/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

@@ -1,35 +1,54 @@
 import { SLIDE_UP_OPTIONS } from "@shared/navigation";
-import { ChallengeEditorScreen } from "./screens/ChallengeEditorScreen";
-import { ChallengeScreen } from "./screens/ChallengeScreen";
+import { ClanChallengeEditorScreen } from "./screens/ClanChallengeEditorScreen";
+import { ClanChallengeScreen } from "./screens/ClanChallengeScreen";
+import { ClanDisputeListScreen } from "./screens/ClanDisputeListScreen";
+import { ClanDisputeScreen } from "./screens/ClanDisputeScreen";
 import { ClanEditorScreen } from "./screens/ClanEditorScreen";
+import { ClanInvitationScreen } from "./screens/ClanInvitationScreen";
 import { ClanListScreen } from "./screens/ClanListScreen";
+import { ClanResultReportScreen } from "./screens/ClanResultReportScreen";
+import { ClanRulingScreen } from "./screens/ClanRulingScreen";
 import { ClanScreen } from "./screens/ClanScreen";
-import { DisputeListScreen } from "./screens/DisputeListScreen";
-import { DisputeScreen } from "./screens/DisputeScreen";
-import { InvitationScreen } from "./screens/InvitationScreen";
-import { ResultReportScreen, RulingScreen } from "./screens/ResultScreens";
-
-const formRoutes = [
-  { name: "ClanEditor", component: ClanEditorScreen, path: "clan-editor" },
-  { name: "ClanInvitation", component: InvitationScreen, path: "clans/:teamId/invite" },
-  {
-    name: "ClanChallengeEditor",
-    component: ChallengeEditorScreen,
-    path: "clans/:teamId/challenge",
-  },
-  {
-    name: "ClanResultReport",
-    component: ResultReportScreen,
-    path: "clan-challenges/:challengeId/report",
-  },
-  { name: "ClanDispute", component: DisputeScreen, path: "clan-challenges/:challengeId/dispute" },
-  { name: "ClanRuling", component: RulingScreen, path: "clan-challenges/:challengeId/ruling" },
-];
 
 export const clanRoutes = [
   { name: "ClanList", component: ClanListScreen, path: "clans", tab: "HomeTab" },
   { name: "Clan", component: ClanScreen, path: "clans/:teamId" },
-  { name: "ClanChallenge", component: ChallengeScreen, path: "clan-challenges/:challengeId" },
-  { name: "ClanDisputeList", component: DisputeListScreen, path: "clan-disputes" },
-  ...formRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
+  { name: "ClanChallenge", component: ClanChallengeScreen, path: "clan-challenges/:challengeId" },
+  { name: "ClanDisputeList", component: ClanDisputeListScreen, path: "clan-disputes" },
+  {
+    name: "ClanEditor",
+    component: ClanEditorScreen,
+    path: "clan-editor",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ClanInvitation",
+    component: ClanInvitationScreen,
+    path: "clans/:teamId/invite",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ClanChallengeEditor",
+    component: ClanChallengeEditorScreen,
+    path: "clans/:teamId/challenge",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ClanResultReport",
+    component: ClanResultReportScreen,
+    path: "clan-challenges/:challengeId/report",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ClanDispute",
+    component: ClanDisputeScreen,
+    path: "clan-challenges/:challengeId/dispute",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ClanRuling",
+    component: ClanRulingScreen,
+    path: "clan-challenges/:challengeId/ruling",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

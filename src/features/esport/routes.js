@@ -16,17 +16,6 @@ import { TeamEditorScreen } from "./screens/TeamEditorScreen";
 import { TeamScreen } from "./screens/TeamScreen";
 import { TransferEditorScreen } from "./screens/TransferEditorScreen";
 
-// Without its record's ID as a parameter, an editor creates a record.
-const editorRoutes = [
-  { name: "MatchEditor", component: MatchEditorScreen, path: "esport/edit/match" },
-  { name: "ResultEditor", component: ResultEditorScreen, path: "matches/:matchId/result" },
-  { name: "TeamEditor", component: TeamEditorScreen, path: "esport/edit/team" },
-  { name: "PlayerEditor", component: PlayerEditorScreen, path: "esport/edit/player" },
-  { name: "TransferEditor", component: TransferEditorScreen, path: "esport/edit/transfer" },
-  { name: "GameMapEditor", component: GameMapEditorScreen, path: "esport/edit/map" },
-  { name: "RankingEditor", component: RankingEditorScreen, path: "esport/edit/ranking" },
-];
-
 export const esportRoutes = [
   { name: "EsportHub", component: EsportHubScreen, path: "esport", tab: "HomeTab" },
   { name: "Predictions", component: PredictionsScreen, path: "predictions", tab: "HomeTab" },
@@ -37,5 +26,47 @@ export const esportRoutes = [
   { name: "Match", component: MatchScreen, path: "matches/:matchId" },
   { name: "EsportAdmin", component: EsportAdminScreen, path: "esport/edit" },
   { name: "LiveScore", component: LiveScoreScreen, path: "matches/:matchId/live-score" },
-  ...editorRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
+  // Without its record's ID as a parameter, an editor creates a record.
+  {
+    name: "MatchEditor",
+    component: MatchEditorScreen,
+    path: "esport/edit/match",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "ResultEditor",
+    component: ResultEditorScreen,
+    path: "matches/:matchId/result",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "TeamEditor",
+    component: TeamEditorScreen,
+    path: "esport/edit/team",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "PlayerEditor",
+    component: PlayerEditorScreen,
+    path: "esport/edit/player",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "TransferEditor",
+    component: TransferEditorScreen,
+    path: "esport/edit/transfer",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "GameMapEditor",
+    component: GameMapEditorScreen,
+    path: "esport/edit/map",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "RankingEditor",
+    component: RankingEditorScreen,
+    path: "esport/edit/ranking",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

@@ -18,32 +18,86 @@ import { TagPickerScreen } from "./screens/TagPickerScreen";
 import { TagSuggestionsScreen } from "./screens/TagSuggestionsScreen";
 import { VideoEditorScreen } from "./screens/VideoEditorScreen";
 
-const tab = "HomeTab";
-const options = SLIDE_UP_OPTIONS;
-const parse = { year: Number };
-
 export const galleryRoutes = [
-  { name: "GalleryList", component: GalleryListScreen, path: "galleries", tab },
-  { name: "Gallery", component: GalleryScreen, path: "galleries/:galleryId", tab },
+  { name: "GalleryList", component: GalleryListScreen, path: "galleries", tab: "HomeTab" },
+  { name: "Gallery", component: GalleryScreen, path: "galleries/:galleryId", tab: "HomeTab" },
   { name: "Photo", component: PhotoScreen, path: "photos/:photoId" },
-  { name: "PictureSchedule", component: PictureScheduleScreen, path: "picture-schedule", tab },
-  { name: "Memories", component: MemoriesScreen, path: "memories", tab, parse },
-  { name: "MemoryPhotos", component: MemoryPhotosScreen, path: "memories/photos", tab, parse },
-  { name: "DemoList", component: DemoListScreen, path: "demos", tab, parse },
+  {
+    name: "PictureSchedule",
+    component: PictureScheduleScreen,
+    path: "picture-schedule",
+    tab: "HomeTab",
+  },
+  {
+    name: "Memories",
+    component: MemoriesScreen,
+    path: "memories",
+    tab: "HomeTab",
+    parse: { year: Number },
+  },
+  {
+    name: "MemoryPhotos",
+    component: MemoryPhotosScreen,
+    path: "memories/photos",
+    tab: "HomeTab",
+    parse: { year: Number },
+  },
+  {
+    name: "DemoList",
+    component: DemoListScreen,
+    path: "demos",
+    tab: "HomeTab",
+    parse: { year: Number },
+  },
   { name: "Demo", component: DemoScreen, path: "demos/:demoId" },
-  { name: "MemorialList", component: MemorialListScreen, path: "memorials", tab },
+  { name: "MemorialList", component: MemorialListScreen, path: "memorials", tab: "HomeTab" },
   { name: "Memorial", component: MemorialScreen, path: "memorials/:galleryId" },
-  { name: "TagSuggestions", component: TagSuggestionsScreen, path: "tag-suggestions", tab },
-  { name: "TagPicker", component: TagPickerScreen, path: "tag/:targetType/:targetId", options },
-  { name: "GalleryEditor", component: GalleryEditorScreen, path: "galleries/edit", options },
-  { name: "PhotoUpload", component: PhotoUploadScreen, path: "galleries/:galleryId/add", options },
-  { name: "PhotoEditor", component: PhotoEditorScreen, path: "photos/:photoId/edit", options },
+  {
+    name: "TagSuggestions",
+    component: TagSuggestionsScreen,
+    path: "tag-suggestions",
+    tab: "HomeTab",
+  },
+  {
+    name: "TagPicker",
+    component: TagPickerScreen,
+    path: "tag/:targetType/:targetId",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "GalleryEditor",
+    component: GalleryEditorScreen,
+    path: "galleries/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "PhotoUpload",
+    component: PhotoUploadScreen,
+    path: "galleries/:galleryId/add",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "PhotoEditor",
+    component: PhotoEditorScreen,
+    path: "photos/:photoId/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
   {
     name: "PictureDayEditor",
     component: PictureDayEditorScreen,
     path: "photos/:photoId/schedule",
-    options,
+    options: SLIDE_UP_OPTIONS,
   },
-  { name: "VideoEditor", component: VideoEditorScreen, path: "memories/edit-video", options },
-  { name: "DemoEditor", component: DemoEditorScreen, path: "demos/edit", options },
+  {
+    name: "VideoEditor",
+    component: VideoEditorScreen,
+    path: "memories/edit-video",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "DemoEditor",
+    component: DemoEditorScreen,
+    path: "demos/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

@@ -1,5 +1,5 @@
 import { SLIDE_UP_OPTIONS } from "@shared/navigation";
-import { LateLeaveListScreen } from "./screens/LateLeaveListScreen";
+import { LobbyLateLeaveListScreen } from "./screens/LobbyLateLeaveListScreen";
 import { LobbyEditorScreen } from "./screens/LobbyEditorScreen";
 import { LobbyHubScreen } from "./screens/LobbyHubScreen";
 import { LobbyPostEditorScreen } from "./screens/LobbyPostEditorScreen";
@@ -7,17 +7,28 @@ import { LobbyPostScreen } from "./screens/LobbyPostScreen";
 import { LobbyResultScreen } from "./screens/LobbyResultScreen";
 import { LobbyScreen } from "./screens/LobbyScreen";
 
-// An editor takes its record's ID, or the `kind` of a new record.
-const formRoutes = [
-  { name: "LobbyEditor", component: LobbyEditorScreen, path: "lobby-editor" },
-  { name: "LobbyPostEditor", component: LobbyPostEditorScreen, path: "lobby-post-editor" },
-  { name: "LobbyResult", component: LobbyResultScreen, path: "lobbies/:lobbyId/result" },
-];
-
 export const lobbyRoutes = [
   { name: "LobbyHub", component: LobbyHubScreen, path: "lobbies", tab: "HomeTab" },
   { name: "Lobby", component: LobbyScreen, path: "lobbies/:lobbyId" },
   { name: "LobbyPost", component: LobbyPostScreen, path: "lobby-posts/:postId" },
-  { name: "LobbyLateLeaveList", component: LateLeaveListScreen, path: "lobby-late-leaves" },
-  ...formRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
+  { name: "LobbyLateLeaveList", component: LobbyLateLeaveListScreen, path: "lobby-late-leaves" },
+  // An editor takes its record's ID, or the `kind` of a new record.
+  {
+    name: "LobbyEditor",
+    component: LobbyEditorScreen,
+    path: "lobby-editor",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "LobbyPostEditor",
+    component: LobbyPostEditorScreen,
+    path: "lobby-post-editor",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "LobbyResult",
+    component: LobbyResultScreen,
+    path: "lobbies/:lobbyId/result",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

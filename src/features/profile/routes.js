@@ -11,24 +11,46 @@ import { UserDetailScreen } from "./screens/UserDetailScreen";
 import { UserMedalsScreen } from "./screens/UserMedalsScreen";
 import { UserStoryScreen } from "./screens/UserStoryScreen";
 
-const tab = "ProfileTab";
-const options = SLIDE_UP_OPTIONS;
-
 export const profileRoutes = [
-  { name: "OwnProfile", component: OwnProfileScreen, path: "profile", tab },
-  { name: "UserDetail", component: UserDetailScreen, path: "users/:userId", tab },
-  { name: "UserByName", component: UserByNameScreen, path: "user", tab },
-  { name: "UserStory", component: UserStoryScreen, path: "users/:userId/story", tab },
-  { name: "SharedHistory", component: SharedHistoryScreen, path: "users/:userId/history", tab },
-  { name: "UserMedals", component: UserMedalsScreen, path: "users/:userId/medals", tab },
-  { name: "MedalList", component: MedalListScreen, path: "medals", tab },
-  { name: "ProfileEditor", component: ProfileEditorScreen, path: "profile/edit", options },
+  { name: "OwnProfile", component: OwnProfileScreen, path: "profile", tab: "ProfileTab" },
+  { name: "UserDetail", component: UserDetailScreen, path: "users/:userId", tab: "ProfileTab" },
+  { name: "UserByName", component: UserByNameScreen, path: "user", tab: "ProfileTab" },
+  { name: "UserStory", component: UserStoryScreen, path: "users/:userId/story", tab: "ProfileTab" },
+  {
+    name: "SharedHistory",
+    component: SharedHistoryScreen,
+    path: "users/:userId/history",
+    tab: "ProfileTab",
+  },
+  {
+    name: "UserMedals",
+    component: UserMedalsScreen,
+    path: "users/:userId/medals",
+    tab: "ProfileTab",
+  },
+  { name: "MedalList", component: MedalListScreen, path: "medals", tab: "ProfileTab" },
+  {
+    name: "ProfileEditor",
+    component: ProfileEditorScreen,
+    path: "profile/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
   {
     name: "GuestbookEditor",
     component: GuestbookEditorScreen,
     path: "users/:userId/sign",
-    options,
+    options: SLIDE_UP_OPTIONS,
   },
-  { name: "MedalAward", component: MedalAwardScreen, path: "users/:userId/award-medal", options },
-  { name: "MedalEditor", component: MedalEditorScreen, path: "medals/edit", options },
+  {
+    name: "MedalAward",
+    component: MedalAwardScreen,
+    path: "users/:userId/award-medal",
+    options: SLIDE_UP_OPTIONS,
+  },
+  {
+    name: "MedalEditor",
+    component: MedalEditorScreen,
+    path: "medals/edit",
+    options: SLIDE_UP_OPTIONS,
+  },
 ];

@@ -5,22 +5,25 @@ import { TournamentRulesScreen } from "./screens/TournamentRulesScreen";
 import { TournamentScreen } from "./screens/TournamentScreen";
 import { TournamentSeedsScreen } from "./screens/TournamentSeedsScreen";
 
-const editorRoutes = [
-  { name: "TournamentEditor", component: TournamentEditorScreen, path: "esport/edit/tournament" },
+export const tournamentRoutes = [
+  { name: "TournamentList", component: TournamentListScreen, path: "tournaments", tab: "HomeTab" },
+  { name: "Tournament", component: TournamentScreen, path: "tournaments/:tournamentId" },
+  {
+    name: "TournamentEditor",
+    component: TournamentEditorScreen,
+    path: "esport/edit/tournament",
+    options: SLIDE_UP_OPTIONS,
+  },
   {
     name: "TournamentRules",
     component: TournamentRulesScreen,
     path: "tournaments/:tournamentId/rules",
+    options: SLIDE_UP_OPTIONS,
   },
   {
     name: "TournamentSeeds",
     component: TournamentSeedsScreen,
     path: "tournaments/:tournamentId/seeds",
+    options: SLIDE_UP_OPTIONS,
   },
-];
-
-export const tournamentRoutes = [
-  { name: "TournamentList", component: TournamentListScreen, path: "tournaments", tab: "HomeTab" },
-  { name: "Tournament", component: TournamentScreen, path: "tournaments/:tournamentId" },
-  ...editorRoutes.map((route) => ({ ...route, options: SLIDE_UP_OPTIONS })),
 ];

@@ -1,7 +1,4 @@
-const { executeSql } = require("../../realServer/client");
-
-const findRowId = (tableName, title) =>
-  executeSql(`SELECT id FROM ${tableName} WHERE title = '${title}'`);
+const { buildPath } = require("../scenePaths");
 
 const staffScenes = [
   { name: "download-editor", routeName: "DownloadEditor", path: "downloads/edit" },
@@ -9,7 +6,7 @@ const staffScenes = [
   {
     name: "chapter-editor",
     routeName: "ChapterEditor",
-    path: () => `book/edit?chapterId=${findRowId("book_entries", "The Sugar Mill")}`,
+    path: buildPath("book/edit?chapterId=:id", "book_entries WHERE title = 'The Sugar Mill'"),
   },
 ].map((scene) => ({ ...scene, username: "nadequeen" }));
 
@@ -18,19 +15,19 @@ module.exports = [
   {
     name: "download",
     routeName: "Download",
-    path: () => `downloads/${findRowId("downloads", "CS 1.6 match config")}`,
+    path: buildPath("downloads/:id", "downloads WHERE title = 'CS 1.6 match config'"),
   },
   { name: "servers", routeName: "GameServerList", path: "servers" },
   {
     name: "server",
     routeName: "GameServer",
-    path: () => `servers/${findRowId("game_servers", "Public 1.6")}`,
+    path: buildPath("servers/:id", "game_servers WHERE title = 'Public 1.6'"),
   },
   { name: "book", routeName: "Book", path: "book" },
   {
     name: "chapter",
     routeName: "Chapter",
-    path: () => `book/${findRowId("book_entries", "A server in a cupboard")}`,
+    path: buildPath("book/:id", "book_entries WHERE title = 'A server in a cupboard'"),
   },
   ...staffScenes,
 ];

@@ -28,7 +28,7 @@ const captainScenes = [
   { name: "dispute", routeName: "ClanDispute", path: buildChallengePath("reported", "/dispute") },
 ];
 
-const moderatorScenes = [
+const staffScenes = [
   { name: "disputes", routeName: "ClanDisputeList", path: "clan-disputes" },
   { name: "challenge-disputed", routeName: "ClanChallenge", path: buildChallengePath("disputed") },
   { name: "ruling", routeName: "ClanRuling", path: buildChallengePath("disputed", "/ruling") },
@@ -38,5 +38,5 @@ module.exports = [
   { name: "list", routeName: "ClanList", path: "clans" },
   { name: "clan-invited", routeName: "Clan", path: buildPath("clans/:id", OTHER_CLAN) },
   ...captainScenes.map((scene) => ({ ...scene, username: "Brokkr" })),
-  ...moderatorScenes.map((scene) => ({ ...scene, username: "nadequeen" })),
+  ...staffScenes.map((scene) => ({ ...scene, username: "nadequeen" })),
 ];

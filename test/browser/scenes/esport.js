@@ -1,13 +1,11 @@
 const { buildPath, buildTabScenes } = require("../scenePaths");
 
-const MODERATOR = "nadequeen";
-
 const LIVE_MATCH = "matches WHERE status = 'live' AND best_of = 3";
 const TEAM = "teams WHERE name = 'Northpack'";
 const PLAYER = "players WHERE nickname = 'brisk'";
 const GAME_MAP = "game_maps WHERE name = 'Archway'";
 
-const moderatorScenes = [
+const staffScenes = [
   { name: "admin", routeName: "EsportAdmin", path: "esport/edit" },
   {
     name: "live-score",
@@ -71,5 +69,5 @@ module.exports = [
   { name: "map", routeName: "GameMap", path: buildPath("maps/:id", GAME_MAP) },
   { name: "picks", routeName: "Predictions", path: "predictions" },
   { name: "leaderboard", routeName: "Predictions", path: "predictions?tab=leaderboard" },
-  ...moderatorScenes.map((scene) => ({ ...scene, username: MODERATOR })),
+  ...staffScenes.map((scene) => ({ ...scene, username: "nadequeen" })),
 ];

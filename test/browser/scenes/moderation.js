@@ -1,16 +1,16 @@
-const { executeSql } = require("../../realServer/client");
+const { buildPath } = require("../scenePaths");
 
-const getUserId = () => executeSql("SELECT id FROM users WHERE username = 'smokey'");
+const USER = "users WHERE username = 'smokey'";
 
 module.exports = [
-  { name: "report", routeName: "Report", path: () => `report/user/${getUserId()}` },
+  { name: "report", routeName: "Report", path: buildPath("report/user/:id", USER) },
   { name: "staff", routeName: "Staff", path: "staff" },
   { name: "queue", routeName: "ModerationQueue", path: "staff/reports" },
   { name: "bans", routeName: "BanList", path: "staff/bans" },
   {
     name: "ban-editor",
     routeName: "BanEditor",
-    path: () => `staff/bans/${getUserId()}?username=smokey`,
+    path: buildPath("staff/bans/:id?username=smokey", USER),
   },
   { name: "blocked-terms", routeName: "BlockedTerms", path: "staff/blocked-terms" },
   { name: "audit-log", routeName: "AuditLog", path: "staff/audit-log" },
@@ -19,6 +19,6 @@ module.exports = [
   {
     name: "topic-settings",
     routeName: "TopicSettings",
-    path: () => `topics/${executeSql("SELECT id FROM topics WHERE locked LIMIT 1")}/settings`,
+    path: buildPath("topics/:id/settings", "topics WHERE locked"),
   },
 ].map((scene) => ({ ...scene, username: "nadequeen" }));

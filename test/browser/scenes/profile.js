@@ -1,24 +1,24 @@
-const { executeSql } = require("../../realServer/client");
+const { buildPath, buildTabScenes } = require("../scenePaths");
 
-const buildUserPath =
-  (suffix = "") =>
-  () =>
-    `users/${executeSql("SELECT id FROM users WHERE username = 'Brokkr'")}${suffix}`;
+const USER = "users WHERE username = 'Brokkr'";
+const TABS = ["gear", "story", "guestbook", "friends", "demos", "photos", "lobbies", "posts"];
 
-const tabScenes = ["Story", "Guestbook", "Friends", "Demos", "Photos", "5v5", "Posts"].map(
-  (name) => ({
-    name: `${name.toLowerCase()}-tab`,
-    routeName: "UserDetail",
-    path: buildUserPath(),
-    interact: (page) => page.getByRole("tab", { name }).last().click(),
-  }),
-);
+const scrollToTabs = (page) =>
+  page
+    .getByRole("tab", { name: "Gear" })
+    .last()
+    .evaluate((tab) => tab.closest("[role=tablist]").scrollIntoView());
+
+const tabScenes = buildTabScenes("UserDetail", "users/:id", USER, TABS).map((scene) => ({
+  ...scene,
+  interact: scrollToTabs,
+}));
 
 const staffScenes = [
   {
     name: "medal-award",
     routeName: "MedalAward",
-    path: buildUserPath("/award-medal?username=Brokkr"),
+    path: buildPath("users/:id/award-medal?username=Brokkr", USER),
   },
   { name: "medal-list", routeName: "MedalList", path: "medals" },
   { name: "medal-editor", routeName: "MedalEditor", path: "medals/edit" },
@@ -26,17 +26,17 @@ const staffScenes = [
 
 module.exports = [
   { name: "own", routeName: "OwnProfile", path: "profile" },
-  { name: "user", routeName: "UserDetail", path: buildUserPath() },
+  { name: "user", routeName: "UserDetail", path: buildPath("users/:id", USER) },
   { name: "by-name", routeName: "UserByName", path: "user?username=rusher" },
-  { name: "story", routeName: "UserStory", path: buildUserPath("/story") },
+  { name: "story", routeName: "UserStory", path: buildPath("users/:id/story", USER) },
   {
     name: "story-2004",
     routeName: "UserStory",
-    path: buildUserPath("/story"),
+    path: buildPath("users/:id/story", USER),
     interact: (page) => page.getByRole("button", { name: "2004", exact: true }).click(),
   },
-  { name: "history", routeName: "SharedHistory", path: buildUserPath("/history") },
-  { name: "medals", routeName: "UserMedals", path: buildUserPath("/medals") },
+  { name: "history", routeName: "SharedHistory", path: buildPath("users/:id/history", USER) },
+  { name: "medals", routeName: "UserMedals", path: buildPath("users/:id/medals", USER) },
   { name: "editor", routeName: "ProfileEditor", path: "profile/edit" },
   {
     name: "editor-favourites",
@@ -47,7 +47,7 @@ module.exports = [
   {
     name: "guestbook-editor",
     routeName: "GuestbookEditor",
-    path: buildUserPath("/sign?username=Brokkr"),
+    path: buildPath("users/:id/sign?username=Brokkr", USER),
   },
   ...tabScenes,
   ...staffScenes,

@@ -1,7 +1,4 @@
-const { executeSql } = require("../../realServer/client");
-
-const getItemId = () => executeSql("SELECT id FROM shop_items WHERE name = 'Wizard'");
-const getUserId = () => executeSql("SELECT id FROM users WHERE username = 'Brokkr'");
+const { buildPath } = require("../scenePaths");
 
 module.exports = [
   { name: "shop", routeName: "Shop", path: "shop" },
@@ -15,13 +12,13 @@ module.exports = [
   {
     name: "item-editor",
     routeName: "ShopItemEditor",
-    path: () => `shop/edit-item?itemId=${getItemId()}`,
+    path: buildPath("shop/edit-item?itemId=:id", "shop_items WHERE name = 'Wizard'"),
     username: "nadequeen",
   },
   {
     name: "grant",
     routeName: "PointGrant",
-    path: () => `users/${getUserId()}/grant-points?username=Brokkr`,
+    path: buildPath("users/:id/grant-points?username=Brokkr", "users WHERE username = 'Brokkr'"),
     username: "nadequeen",
   },
 ];

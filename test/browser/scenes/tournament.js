@@ -36,7 +36,7 @@ async function showLargeBracket(page) {
   await page.getByRole("button", { name: "Round of 32" }).click();
 }
 
-const moderatorScenes = [
+const staffScenes = [
   {
     name: "edit",
     routeName: "TournamentEditor",
@@ -81,5 +81,5 @@ module.exports = [
     "teams",
     "statistics",
   ]),
-  ...moderatorScenes.map((scene) => ({ ...scene, username: "nadequeen" })),
+  ...staffScenes.map((scene) => ({ ...scene, username: "nadequeen" })),
 ];

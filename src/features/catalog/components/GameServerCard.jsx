@@ -1,30 +1,13 @@
 import Copy from "lucide-react-native/icons/copy";
 import Server from "lucide-react-native/icons/server";
 import { View } from "react-native";
-import {
-  Card,
-  CoverImage,
-  Icon,
-  PressableArea,
-  ProgressBar,
-  StatusBadge,
-  Typography,
-} from "@shared/components";
+import { Card, CoverImage, Icon, PressableArea, ProgressBar, Typography } from "@shared/components";
 import { copyText } from "@shared/feedback";
 import { formatDateTime, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { GameServerBadge } from "./GameServerBadge";
 /** @import * as Api from "@shared/http/schema" */
-
-const STATUS_BADGES = {
-  online: { label: "Online", variant: "accent" },
-  offline: { label: "Offline", variant: "danger" },
-  unknown: { label: "Checking", variant: "neutral" },
-};
-
-export function GameServerBadge({ status }) {
-  return <StatusBadge {...STATUS_BADGES[status]} />;
-}
 
 /** @param {{ gameServer: Api.GameServer }} props */
 export function GameServerCard({ gameServer }) {

@@ -45,7 +45,7 @@ test("reopens at the same fraction of a chapter that has become taller", async (
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 800, animated: false });
 });
 
-test("the Book continues at the chapter opened last", async () => {
+test("continues the Book at the chapter opened last", async () => {
   await openChapter(1800);
   await renderScreen(BookScreen);
 
@@ -54,7 +54,7 @@ test("the Book continues at the chapter opened last", async () => {
   expect(await waitForNavigation("Chapter")).toEqual({ chapterId: CHAPTER.id });
 });
 
-test("another user of the device starts at the beginning", async () => {
+test("starts at the beginning for another user of the device", async () => {
   await openChapter(1800);
 
   await renderScreen(BookScreen, { user: null });

@@ -17,7 +17,7 @@ import { formatDateTime } from "@shared/format";
 import { ResourceMenu } from "@shared/forms";
 import { openScreen } from "@shared/navigation";
 import { useResourceRow } from "@shared/query";
-import { GameServerBadge } from "../components/GameServerCard";
+import { GameServerBadge } from "../components/GameServerBadge";
 import { useStatusPolling } from "../hooks/useStatusPolling";
 import { GAME_SERVERS } from "../services/catalogResources";
 /** @import * as Api from "@shared/http/schema" */

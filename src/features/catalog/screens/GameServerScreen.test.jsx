@@ -14,7 +14,7 @@ async function renderGameServer(user) {
   await renderScreen(GameServerScreen, { params: { gameServerId: "server-1" }, user });
 }
 
-test("a guest copies the address", async () => {
+test("copies the address for a guest", async () => {
   await renderGameServer(null);
 
   await pressButton("Copy address 127.0.0.1:27015");

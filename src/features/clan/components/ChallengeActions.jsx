@@ -1,8 +1,7 @@
-import { invalidateEsportQueries } from "@features/esport";
+import { useEsportAction } from "@features/esport";
 import { ActionButton, TileGrid } from "@shared/components";
 import { useNow } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useRequestAction } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { acceptChallenge, cancelChallenge, confirmResult } from "../services/challengeRequests";
 
@@ -69,7 +68,7 @@ function listCaptainActions(challenge, hasStarted, runAction) {
 }
 
 export function ChallengeActions({ challenge }) {
-  const { runAction, isPending } = useRequestAction(invalidateEsportQueries);
+  const { runAction, isPending } = useEsportAction();
   const hasStarted = useNow(CLOCK_INTERVAL_MS) >= Date.parse(challenge.startsAt);
   const canSettle = useIsModerator() && ["disputed", "unanswered"].includes(challenge.status);
   const actions = challenge.captainSide ? listCaptainActions(challenge, hasStarted, runAction) : [];

@@ -1,9 +1,7 @@
 import { View } from "react-native";
-import { Scoreboard } from "@features/esport";
-import { Card, CardSkeleton, HeadedList, StatusBadge, Typography } from "@shared/components";
-import { formatDay } from "@shared/format";
+import { Card, CardSkeleton, HeadedList } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { formatHeadline, STATUS_BADGES } from "../services/challengeText";
+import { ChallengeScoreboard } from "./ChallengeScoreboard";
 
 export function ChallengeList({ header, ...listProps }) {
   return (
@@ -24,17 +22,5 @@ function ChallengeCard({ challenge }) {
     >
       <ChallengeScoreboard challenge={challenge} crestSize={40} />
     </Card>
-  );
-}
-
-export function ChallengeScoreboard({ challenge, ...scoreboardProps }) {
-  return (
-    <Scoreboard match={challenge} {...scoreboardProps}>
-      <StatusBadge {...STATUS_BADGES[challenge.status]} />
-      <Typography variant="display">{formatHeadline(challenge)}</Typography>
-      <Typography variant="metadata" tone="textSecondary" className="text-center">
-        {`${formatDay(challenge.startsAt)}\nBest of ${challenge.bestOf}`}
-      </Typography>
-    </Scoreboard>
   );
 }

@@ -1,13 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
 import { isUserCaptain, TeamHeading } from "@features/esport";
 import { ActionButton, StatusBadge, TileGrid, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
+import { useCreateClanForum } from "../hooks/useClanMutations";
 import { useCaptainedTeams } from "../hooks/useClanQueries";
-import { invalidateRosterQueries } from "../hooks/useClanMutations";
-import { ensureClanForum } from "../services/clanRequests";
 import { InvitationAnswer } from "./InvitationAnswer";
 
 export function ClanHero({ clan, members, forumSectionId }) {
@@ -41,13 +39,8 @@ export function ClanHero({ clan, members, forumSectionId }) {
 }
 
 function ForumButton({ teamId, sectionId }) {
-  const { mutate: createForum, isPending } = useMutation({
-    mutationFn: ensureClanForum,
-    async onSuccess(forum) {
-      await invalidateRosterQueries();
-      openScreen("TopicList", { sectionId: forum.sectionId });
-    },
-  });
+  const { mutate: createForum, isPending } = useCreateClanForum();
+  const openForum = (forum) => openScreen("TopicList", { sectionId: forum.sectionId });
   return (
     <ActionButton
       variant="secondary"
@@ -55,7 +48,9 @@ function ForumButton({ teamId, sectionId }) {
       label="Team forum"
       isWrite={!sectionId}
       isLoading={isPending}
-      onPress={() => (sectionId ? openScreen("TopicList", { sectionId }) : createForum(teamId))}
+      onPress={() =>
+        sectionId ? openForum({ sectionId }) : createForum(teamId, { onSuccess: openForum })
+      }
     />
   );
 }

@@ -1,11 +1,9 @@
+import { useMutation } from "@tanstack/react-query";
 import { invalidateEsportQueries } from "@features/esport";
 import { showToast } from "@shared/feedback";
-import { queryClient, useIdempotentMutation, useRequestAction } from "@shared/query";
-
-/** A roster decides forum access and the label beside a nickname, so it concerns every feature's queries. */
-export function invalidateRosterQueries() {
-  return queryClient.invalidateQueries();
-}
+import { useIdempotentMutation, useRequestAction } from "@shared/query";
+import { invalidateRosterQueries } from "../services/clanCache";
+import { ensureClanForum } from "../services/clanRequests";
 
 export function useRosterAction() {
   return useRequestAction(invalidateRosterQueries);
@@ -21,4 +19,8 @@ export function useClanFormSubmit(sendRequest, successMessage) {
     },
     meta: { isErrorShownInline: true },
   }).mutateAsync;
+}
+
+export function useCreateClanForum() {
+  return useMutation({ mutationFn: ensureClanForum, onSuccess: invalidateRosterQueries });
 }

@@ -1,14 +1,17 @@
 import { z } from "zod";
 import { buildTeamValues, RecordEditor, TeamFields, teamSchema } from "@features/esport";
 import { FormTextField } from "@shared/forms";
-import { invalidateRosterQueries } from "../hooks/useClanMutations";
+import { invalidateRosterQueries } from "../services/clanCache";
 
 const CLAN_TYPE = {
   noun: "clan",
   collectionPath: "/clans",
   selectRecord: ({ clan }) => ({ ...clan.team, description: clan.description }),
   schema: teamSchema.extend({ description: z.string() }),
-  buildValues: (record) => ({ ...buildTeamValues(record), description: record.description ?? "" }),
+  buildDefaultValues: (record) => ({
+    ...buildTeamValues(record),
+    description: record.description ?? "",
+  }),
 };
 
 export function ClanEditorScreen({ navigation, route }) {

@@ -1,15 +1,12 @@
-import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
-import { View } from "react-native";
 import { PaginatedList, QueryBoundary, SearchField } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useSearchQuery } from "@shared/hooks";
-import { useRecordSearch, useTransferList } from "../hooks/useEsportQueries";
+import { useRecordSearch } from "../hooks/useEsportQueries";
 import { PlayerRow, TeamRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
-import { TournamentCard } from "./TournamentSummary";
-import { TransferCard } from "./TransferCard";
+import { TournamentCard } from "./TournamentCard";
 
 /** @param {{ collectionName: "teams" | "players" | "tournaments" }} props */
 function SearchableList({ collectionName, renderRecord }) {
@@ -74,27 +71,5 @@ export function TournamentsTab() {
       collectionName="tournaments"
       renderRecord={(tournament) => <TournamentCard tournament={tournament} />}
     />
-  );
-}
-
-export function TransfersTab() {
-  const transfersQuery = useTransferList();
-  return (
-    <QueryBoundary query={transfersQuery}>
-      <PaginatedList
-        query={transfersQuery}
-        emptyState={{
-          icon: ArrowLeftRight,
-          title: "No transfers yet",
-          message: "Signings and departures appear here.",
-        }}
-        ListHeaderComponent={<View className="h-3.5" />}
-        renderItem={({ item }) => (
-          <View className="px-4 pb-2.5">
-            <TransferCard transfer={item} />
-          </View>
-        )}
-      />
-    </QueryBoundary>
   );
 }

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { Card, StatusBadge, Typography } from "@shared/components";
 import { describeCurrentMap, formatEventName, summarizeMatch } from "../services/matchText";
-import { LargeScore, Scoreboard } from "./Scoreboard";
+import { LargeScore } from "./LargeScore";
+import { Scoreboard } from "./Scoreboard";
 import { TeamGlows } from "./TeamGlows";
 
 export function LiveMatchCard({ match, isSelected, onOpen }) {

@@ -7,8 +7,8 @@ import { openScreen } from "@shared/navigation";
 import { useRealtimeEvent } from "@shared/realtime";
 import { mergeMatchUpdate } from "../services/esportCache";
 import { describeCurrentMap, summarizeMatch } from "../services/matchText";
+import { getTeamColor } from "../services/teams";
 import { TeamCrest } from "./TeamCrest";
-import { getTeamColor } from "./TeamGlows";
 
 function describeTile(match) {
   const { caption } = summarizeMatch(match);

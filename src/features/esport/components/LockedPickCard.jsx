@@ -4,13 +4,11 @@ import { View } from "react-native";
 import { Card, Icon, Typography } from "@shared/components";
 import { formatCount } from "@shared/format";
 import { refreshCurrentUser } from "@shared/session";
-import { colors } from "@shared/theme/tokens";
 import { usePredictionSplit } from "../hooks/usePredictions";
-import { formatAward, formatScore } from "../services/matchText";
-import { getOutcomeLabels, getPickedWinner } from "../services/picks";
+import { formatScore } from "../services/matchText";
+import { formatAward, getOutcomeLabels, getPickedWinner } from "../services/picks";
 import { formatPercent } from "../services/recordText";
-import { ShareBar } from "./ShareBar";
-import { getTeamColor } from "./TeamGlows";
+import { OutcomeBar } from "./OutcomeBar";
 
 /** The read-only form of a pick, with the community's split. */
 export function LockedPickCard({ match }) {
@@ -75,13 +73,7 @@ function CommunitySplit({ match }) {
   }
   return (
     <>
-      <ShareBar
-        shares={[
-          { count: countA, color: getTeamColor(match.teamA) },
-          { count: drawCount, color: colors.textMuted },
-          { count: countB, color: getTeamColor(match.teamB) },
-        ]}
-      />
+      <OutcomeBar match={match} {...split} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Typography
           variant="metadata"

@@ -4,7 +4,7 @@ import { joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useGameMapList } from "../hooks/useEsportQueries";
-import { countRounds } from "../services/matchText";
+import { countRounds } from "../services/matchState";
 import { MapArtwork } from "./MapArtwork";
 import { TeamCrest } from "./TeamCrest";
 

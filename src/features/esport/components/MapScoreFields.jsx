@@ -1,18 +1,11 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useController, useFieldArray, useFormState } from "react-hook-form";
+import { useFieldArray, useFormState } from "react-hook-form";
 import { View } from "react-native";
-import {
-  ActionButton,
-  Card,
-  ChipGroup,
-  FieldError,
-  SectionHeader,
-  Typography,
-} from "@shared/components";
-import { FormSelectField, FormTextField } from "@shared/forms";
-import { useGameMapList } from "../hooks/useEsportQueries";
-import { buildMapScoreValues } from "../services/formValues";
+import { ActionButton, Card, FieldError, SectionHeader, Typography } from "@shared/components";
+import { FormSelectField } from "@shared/forms";
+import { buildMapScoreValues } from "../services/resultForm";
 import { FormNumberInput } from "./FormNumberInput";
+import { MapNameField } from "./MapNameField";
 import { RoundFormatFields } from "./RoundFormatFields";
 import { TeamCrest } from "./TeamCrest";
 
@@ -58,23 +51,6 @@ export function MapScoreFields({ match }) {
         />
       )}
     </>
-  );
-}
-
-export function MapNameField({ name }) {
-  const { field } = useController({ name });
-  const gameMaps = useGameMapList().data ?? [];
-  return (
-    <View>
-      <FormTextField name={name} label="Map name" autoCorrect={false} />
-      <View className="-mx-4">
-        <ChipGroup
-          options={gameMaps.map((gameMap) => ({ value: gameMap.name, label: gameMap.name }))}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      </View>
-    </View>
   );
 }
 

@@ -4,7 +4,8 @@ import { formatDateTime } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { summarizeMatch } from "../services/matchText";
-import { LargeScore, Scoreboard } from "./Scoreboard";
+import { LargeScore } from "./LargeScore";
+import { Scoreboard } from "./Scoreboard";
 
 const CLOCK_INTERVAL_MS = 10_000;
 

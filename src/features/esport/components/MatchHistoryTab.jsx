@@ -1,12 +1,10 @@
 import Swords from "lucide-react-native/icons/swords";
 import { EmptyPlaceholder, GroupLabel, RowCard } from "@shared/components";
 import { formatDate } from "@shared/format";
-import { colors } from "@shared/theme/tokens";
 import { openMatch } from "../services/matchNavigation";
 import { MatchRow } from "./MatchRow";
-import { ShareBar } from "./ShareBar";
+import { OutcomeBar } from "./OutcomeBar";
 import { StatisticTiles } from "./StatisticTiles";
-import { getTeamColor } from "./TeamGlows";
 
 export function MatchHistoryTab({ match, headToHead }) {
   const { winCountA, winCountB, drawCount, recentMatches } = headToHead;
@@ -29,13 +27,7 @@ export function MatchHistoryTab({ match, headToHead }) {
           [`${match.teamB.tag} wins`, winCountB],
         ]}
       />
-      <ShareBar
-        shares={[
-          { count: winCountA, color: getTeamColor(match.teamA) },
-          { count: drawCount, color: colors.textMuted },
-          { count: winCountB, color: getTeamColor(match.teamB) },
-        ]}
-      />
+      <OutcomeBar match={match} countA={winCountA} drawCount={drawCount} countB={winCountB} />
       <GroupLabel title="Earlier meetings" className="-my-2" />
       <RowCard>
         {recentMatches.map((meeting) => (

@@ -7,6 +7,7 @@ import { formatDay, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { useMatchList } from "../hooks/useMatchQueries";
 import { openMatch } from "../services/matchNavigation";
+import { isMatchOver } from "../services/matchState";
 import { formatEventName } from "../services/matchText";
 import { LiveMatchCard } from "./LiveMatchCard";
 import { MatchRow } from "./MatchRow";
@@ -85,7 +86,7 @@ export function MatchList({
 
 function MatchGroupCard({ matches, now, selectedMatchId, onOpen }) {
   const [firstMatch] = matches;
-  const isOver = ["finished", "cancelled"].includes(firstMatch.status);
+  const isOver = isMatchOver(firstMatch);
   return (
     <RowCard>
       <View className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-3 py-1.5">

@@ -2,7 +2,8 @@ import MapIcon from "lucide-react-native/icons/map";
 import { View } from "react-native";
 import { Card, EmptyPlaceholder, Typography } from "@shared/components";
 import { useNow } from "@shared/hooks";
-import { isPickOpen } from "../services/matchText";
+import { isMatchOver } from "../services/matchState";
+import { isPickOpen } from "../services/picks";
 import { LockedPickCard } from "./LockedPickCard";
 import { MapScoreCard } from "./MapScoreCard";
 import { PickForm } from "./PickForm";
@@ -27,11 +28,7 @@ export function MatchMapsTab({ match }) {
         <EmptyPlaceholder
           isCompact
           icon={MapIcon}
-          title={
-            ["finished", "cancelled"].includes(match.status)
-              ? "No maps were played"
-              : "Maps to be announced"
-          }
+          title={isMatchOver(match) ? "No maps were played" : "Maps to be announced"}
         />
       )}
     </>

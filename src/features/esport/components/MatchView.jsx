@@ -1,26 +1,16 @@
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import Pencil from "lucide-react-native/icons/pencil";
-import Radio from "lucide-react-native/icons/radio";
-import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import {
-  ActionSheet,
   CardSkeleton,
-  IconButton,
   QueryBoundary,
   RefreshablePage,
   Screen,
   ScreenHeader,
   SegmentTabs,
-  StaffButton,
 } from "@shared/components";
-import { joinDetails } from "@shared/format";
-import { useDisclosure } from "@shared/hooks";
-import { useShareLink } from "@shared/links";
-import { openScreen } from "@shared/navigation";
 import { useMatch } from "../hooks/useMatchQueries";
+import { MatchHeader } from "./MatchHeader";
 import { MatchHero } from "./MatchHero";
 import { MatchHistoryTab } from "./MatchHistoryTab";
 import { MatchLineupsTab } from "./MatchLineupsTab";
@@ -76,43 +66,5 @@ export function MatchView({ matchId, initialTab }) {
         {renderDetail}
       </QueryBoundary>
     </Screen>
-  );
-}
-
-function MatchHeader({ match }) {
-  const shareLink = useShareLink();
-  const editSheet = useDisclosure();
-  const params = { matchId: match.id };
-  const editActions = [
-    { icon: Radio, label: "Live score", onPress: () => openScreen("LiveScore", params) },
-    {
-      icon: ClipboardList,
-      label: "Status, maps and scores",
-      onPress: () => openScreen("ResultEditor", params),
-    },
-    {
-      icon: Pencil,
-      label: "Teams, time and format",
-      onPress: () => openScreen("MatchEditor", params),
-    },
-  ];
-  return (
-    <ScreenHeader
-      title={match.tournament?.name ?? (match.isClanMatch ? "Clan match" : "Match")}
-      subtitle={joinDetails(match.stage, `Best of ${match.bestOf}`)}
-    >
-      <StaffButton icon={Pencil} label="Edit match" onPress={editSheet.onOpen} />
-      <IconButton
-        icon={Share}
-        label="Share match"
-        onPress={() =>
-          shareLink({
-            title: `${match.teamA.name} vs ${match.teamB.name}`,
-            path: `matches/${match.id}`,
-          })
-        }
-      />
-      <ActionSheet {...editSheet} title="Edit match" actions={editActions} />
-    </ScreenHeader>
   );
 }

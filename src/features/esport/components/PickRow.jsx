@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { PressableArea, StatusBadge, Typography } from "@shared/components";
-import { formatAward, isPickOpen } from "../services/matchText";
+import { formatAward, isPickOpen } from "../services/picks";
 import { PickForm } from "./PickForm";
 
 /** What a list shows of the user's pick, under a MatchRow. */

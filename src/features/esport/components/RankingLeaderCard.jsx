@@ -3,7 +3,7 @@ import { Card, PressableArea, Typography } from "@shared/components";
 import { formatNumber, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { RatingChart } from "./Charts";
+import { RatingChart } from "./RatingChart";
 import { PlayerAvatar } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
 

@@ -5,7 +5,7 @@ import { Icon, PressableArea, RowCard, Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { FormDots } from "./Charts";
+import { FormDots } from "./FormDots";
 import { TeamCrest } from "./TeamCrest";
 
 export function RankingTable({ entries }) {

@@ -1,13 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { confirmAction, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
-import { showToast } from "@shared/feedback";
-import { FormScreen, useSchemaForm } from "@shared/forms";
-import { fetchJson, getErrorBody } from "@shared/http";
-import { useIdempotentMutation } from "@shared/query";
-import { invalidateEsportQueries } from "../services/esportCache";
-import { buildEditedRecordKey } from "../services/esportQueryKeys";
-import { createRecord, sendEdit } from "../services/esportRequests";
+import { confirmAction } from "@shared/components";
+import { FormQueryBoundary, FormScreen, useSchemaForm } from "@shared/forms";
+import { getErrorBody } from "@shared/http";
+import { useEditedRecord, useSaveRecord } from "../hooks/useRecordEditing";
 
 /**
  * @typedef {object} RecordType
@@ -16,7 +11,7 @@ import { createRecord, sendEdit } from "../services/esportRequests";
  * @property {string} [editPathSuffix] Follows the record's path in the PUT request.
  * @property {(response: object) => object} [selectRecord] For a GET response that is not the record itself.
  * @property {import("zod").ZodType} schema Converts the form's values to the API's input.
- * @property {(record: object) => object} buildValues Returns the form's values.
+ * @property {(record: object) => object} buildDefaultValues Returns the form's values.
  */
 
 /**
@@ -26,82 +21,48 @@ import { createRecord, sendEdit } from "../services/esportRequests";
  *
  * @param {{ type: RecordType, recordId?: string, initialRecord?: object, isCopy?: boolean }} props
  */
-export function RecordEditor({
-  type,
-  recordId,
-  initialRecord = {},
-  isCopy = false,
-  onSuccess,
-  children,
-}) {
+export function RecordEditor({ recordId, initialRecord = {}, isCopy = false, ...otherProps }) {
   const isNew = !recordId || isCopy;
-  const title = `${isNew ? "New" : "Edit"} ${type.noun}`;
-  const recordPath = `${type.collectionPath}/${recordId}`;
-
-  async function fetchRecord() {
-    const response = await fetchJson(recordPath);
-    return type.selectRecord ? type.selectRecord(response) : response;
-  }
-
-  const recordQuery = useQuery({
-    queryKey: buildEditedRecordKey(recordPath),
-    queryFn: fetchRecord,
-    enabled: Boolean(recordId),
-    gcTime: 0,
-    meta: { isPersisted: false },
-  });
-  // The form keeps the revision that it was filled from, so that a refetch cannot hide a conflict.
-  const [record, setRecord] = useState(recordId ? undefined : initialRecord);
-  if (!record && recordQuery.data) {
-    setRecord(recordQuery.data);
-  }
-
-  if (!record) {
-    return (
-      <Screen glow="violet" header={<ScreenHeader isCompact title={title} leading="close" />}>
-        <QueryBoundary query={recordQuery} />
-      </Screen>
-    );
-  }
-  return (
-    <RecordForm
-      key={record.revision}
-      type={type}
-      title={title}
-      record={record}
-      isNew={isNew}
-      onSuccess={onSuccess}
-      onReload={async () => setRecord(await fetchRecord())}
-    >
-      {typeof children === "function" ? children(record) : children}
-    </RecordForm>
+  const formProps = {
+    ...otherProps,
+    isNew,
+    title: `${isNew ? "New" : "Edit"} ${otherProps.type.noun}`,
+  };
+  return recordId ? (
+    <StoredRecordForm recordId={recordId} {...formProps} />
+  ) : (
+    <RecordForm record={initialRecord} {...formProps} />
   );
 }
 
-function RecordForm({ type, title, record, isNew, onSuccess, onReload, children }) {
-  const { collectionPath, editPathSuffix = "", schema, buildValues } = type;
-  const [initialValues] = useState(() => buildValues(record));
-  const form = useSchemaForm(schema, initialValues);
-  const { mutateAsync: sendInput } = useIdempotentMutation({
-    mutationFn: (input, idempotencyKey) =>
-      isNew
-        ? createRecord(collectionPath, input, idempotencyKey)
-        : sendEdit(
-            "PUT",
-            `${collectionPath}/${record.id}${editPathSuffix}`,
-            record.revision,
-            input,
-          ),
-    onSuccess() {
-      invalidateEsportQueries();
-      showToast("Saved");
-    },
-    meta: { isErrorShownInline: true },
-  });
+function StoredRecordForm({ recordId, ...formProps }) {
+  const recordQuery = useEditedRecord(formProps.type, recordId);
+  const [reloadCount, setReloadCount] = useState(0);
 
-  async function saveRecord(input) {
+  async function reloadRecord() {
+    await recordQuery.refetch({ throwOnError: true });
+    setReloadCount(reloadCount + 1);
+  }
+
+  return (
+    <FormQueryBoundary query={recordQuery} title={formProps.title} glow="violet">
+      {(record) => (
+        <RecordForm key={reloadCount} record={record} onReload={reloadRecord} {...formProps} />
+      )}
+    </FormQueryBoundary>
+  );
+}
+
+function RecordForm({ type, record: loadedRecord, isNew, onReload, children, ...screenProps }) {
+  // The form keeps the revision that it was filled from, so that a refetch cannot hide a conflict.
+  const [record] = useState(loadedRecord);
+  const [defaultValues] = useState(() => type.buildDefaultValues(record));
+  const form = useSchemaForm(type.schema, defaultValues);
+  const { mutateAsync: saveRecord } = useSaveRecord(type, isNew ? undefined : record);
+
+  async function submitInput(input) {
     try {
-      return await sendInput(input);
+      return await saveRecord(input);
     } catch (error) {
       if (getErrorBody(error)?.code === "edit_conflict" && (await confirmReload())) {
         await onReload();
@@ -111,8 +72,8 @@ function RecordForm({ type, title, record, isNew, onSuccess, onReload, children 
   }
 
   return (
-    <FormScreen form={form} title={title} glow="violet" onSubmit={saveRecord} onSuccess={onSuccess}>
-      {children}
+    <FormScreen form={form} glow="violet" onSubmit={submitInput} {...screenProps}>
+      {typeof children === "function" ? children(record) : children}
     </FormScreen>
   );
 }

@@ -1,11 +1,8 @@
 import { View } from "react-native";
-import Animated, { FadeInDown, LayoutAnimationConfig } from "react-native-reanimated";
 import { PressableArea, Typography } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { TeamCrest } from "./TeamCrest";
-
-const SCORE_ENTRANCE = FadeInDown.duration(240);
 
 /** Two teams on either side of children. With large text, the teams are above and below them. */
 export function Scoreboard({ match, captions = [], isLinked = false, crestSize = 64, children }) {
@@ -37,31 +34,6 @@ export function Scoreboard({ match, captions = [], isLinked = false, crestSize =
       {teamA}
       <View className="min-w-24 items-center">{children}</View>
       {teamB}
-    </View>
-  );
-}
-
-/** A number that slides up when it changes. */
-export function AnimatedScore({ value, tone }) {
-  return (
-    <LayoutAnimationConfig skipEntering>
-      <Animated.View key={value} entering={SCORE_ENTRANCE}>
-        <Typography variant="scoreLarge" tone={tone}>
-          {value}
-        </Typography>
-      </Animated.View>
-    </LayoutAnimationConfig>
-  );
-}
-
-export function LargeScore({ scoreA, scoreB }) {
-  return (
-    <View accessible aria-label={`Score ${scoreA} to ${scoreB}`} className="flex-row gap-1.5">
-      <AnimatedScore value={scoreA} tone={scoreA < scoreB ? "textMuted" : "text"} />
-      <Typography variant="scoreLarge" tone="textMuted">
-        :
-      </Typography>
-      <AnimatedScore value={scoreB} tone={scoreB < scoreA ? "textMuted" : "text"} />
     </View>
   );
 }

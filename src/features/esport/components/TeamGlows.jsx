@@ -1,9 +1,5 @@
 import { Glow } from "@shared/components";
-import { teamGradients } from "@shared/theme/tokens";
-
-export function getTeamColor(team) {
-  return teamGradients[team.color][0];
-}
+import { getTeamColor } from "../services/teams";
 
 /** The colours of a match's two teams, glowing from either side of the parent. */
 export function TeamGlows({ match, y, radius }) {
@@ -13,4 +9,8 @@ export function TeamGlows({ match, y, radius }) {
       <Glow color={getTeamColor(match.teamB)} x="95%" y={y} radius={radius} opacity={0.42} />
     </>
   );
+}
+
+export function TeamBackdrop({ team }) {
+  return <Glow color={getTeamColor(team)} x="15%" y={120} radius={320} opacity={0.42} />;
 }

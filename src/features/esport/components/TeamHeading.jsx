@@ -1,12 +1,7 @@
 import { View } from "react-native";
-import { Glow, Typography } from "@shared/components";
+import { Typography } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { TeamCrest } from "./TeamCrest";
-import { getTeamColor } from "./TeamGlows";
-
-export function TeamBackdrop({ team }) {
-  return <Glow color={getTeamColor(team)} x="15%" y={120} radius={320} opacity={0.42} />;
-}
 
 export function TeamHeading({ team, detail, children }) {
   return (

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { EmptyPlaceholder, ListRow, RowCard, SectionHeader } from "@shared/components";
 import { formatMonth, formatNumber, joinDetails } from "@shared/format";
 import { formatPercent } from "../services/recordText";
-import { RatingChart } from "./Charts";
-import { RatioRow } from "./ShareBar";
+import { RatingChart } from "./RatingChart";
+import { RatioRow } from "./RatioRow";
 
 export function TeamStatisticsTab({ mapRecords, rankingHistory }) {
   if (mapRecords.length === 0 && rankingHistory.length === 0) {

@@ -1,24 +1,12 @@
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
-import { Card, CoverImage, StatusBadge, Typography } from "@shared/components";
+import { CoverImage, StatusBadge, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { openScreen } from "@shared/navigation";
 import { BRACKET_FORMAT_LABELS, TOURNAMENT_STATUS_LABELS } from "../services/options";
 import { formatTeamCount } from "../services/recordText";
 
 const BADGE_VARIANTS = { upcoming: "accent", live: "live", finished: "neutral" };
-
-export function TournamentCard({ tournament }) {
-  return (
-    <Card
-      className="mx-4 my-1"
-      onPress={() => openScreen("Tournament", { tournamentId: tournament.id })}
-    >
-      <TournamentSummary tournament={tournament} titleVariant="score" className="p-2.5" />
-    </Card>
-  );
-}
 
 export function TournamentSummary({ tournament, titleVariant, className }) {
   const { name, game, status, format, location, startsAt, coverUrl, rules } = tournament;

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { playHaptic } from "@shared/feedback";
+import { useRequestAction } from "@shared/query";
 import { invalidateEsportQueries, updateCachedMatch } from "../services/esportCache";
 import { deleteTransfer, setMemberRole } from "../services/esportRequests";
 
@@ -24,4 +25,8 @@ export function useSetMemberRole() {
 
 export function useDeleteTransfer() {
   return useMutation({ mutationFn: deleteTransfer, onSuccess: invalidateEsportQueries });
+}
+
+export function useEsportAction() {
+  return useRequestAction(invalidateEsportQueries);
 }

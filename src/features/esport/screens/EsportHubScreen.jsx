@@ -16,10 +16,11 @@ import {
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
-import { PlayersTab, TeamsTab, TournamentsTab, TransfersTab } from "../components/DirectoryTabs";
+import { PlayersTab, TeamsTab, TournamentsTab } from "../components/DirectoryTabs";
 import { MatchList } from "../components/MatchList";
 import { MatchView } from "../components/MatchView";
 import { RankingsTab } from "../components/RankingsTab";
+import { TransfersTab } from "../components/TransfersTab";
 
 const TABS = [
   { value: "live", label: "Live", Content: LiveTab },

@@ -10,7 +10,7 @@ const GAME_MAP_TYPE = {
     name: z.string().trim().min(1, "Enter the map’s name"),
     artworkId: imageIdSchema,
   }),
-  buildValues: ({ name = "", artworkId, artworkUrl }) => ({
+  buildDefaultValues: ({ name = "", artworkId, artworkUrl }) => ({
     name,
     artworkId: buildImageFieldValue(artworkId, artworkUrl),
   }),

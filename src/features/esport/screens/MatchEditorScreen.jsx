@@ -11,8 +11,8 @@ import {
 import { FormRecordField } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
 import { RoundFormatFields } from "../components/RoundFormatFields";
-import { buildRoundFormatValues, roundFormatShape } from "../services/formValues";
 import { buildBestOfOptions } from "../services/options";
+import { buildRoundFormatValues, roundFormatShape } from "../services/resultForm";
 
 const BEST_OF_OPTIONS = buildBestOfOptions([1, 2, 3, 5]);
 
@@ -32,7 +32,7 @@ const MATCH_TYPE = {
     allowsAllRounds: z.boolean(),
     isClanMatch: z.boolean(),
   }),
-  buildValues: (match) => ({
+  buildDefaultValues: (match) => ({
     teamAId: match.teamA ?? null,
     teamBId: match.teamB ?? null,
     tournamentId: match.tournament ?? null,

@@ -11,7 +11,7 @@ const PLAYER_TYPE = {
     country: z.string(),
     username: z.string(),
   }),
-  buildValues: ({ nickname = "", country = "", user }) => ({
+  buildDefaultValues: ({ nickname = "", country = "", user }) => ({
     nickname,
     country,
     username: user?.username ?? "",

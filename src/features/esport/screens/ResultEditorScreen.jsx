@@ -1,7 +1,7 @@
 import { buildOptions } from "@shared/options";
 import { MatchResultFields } from "../components/MatchResultFields";
 import { RecordEditor } from "../components/RecordEditor";
-import { buildResultInput, buildResultValues, resultSchema } from "../services/formValues";
+import { buildResultInput, buildResultValues, resultSchema } from "../services/resultForm";
 
 const STATUS_OPTIONS = buildOptions({
   scheduled: "Scheduled",
@@ -17,7 +17,7 @@ const RESULT_TYPE = {
   editPathSuffix: "/result",
   selectRecord: ({ match }) => match,
   schema: resultSchema.transform(buildResultInput),
-  buildValues: buildResultValues,
+  buildDefaultValues: buildResultValues,
 };
 
 export function ResultEditorScreen({ route }) {

@@ -1,13 +1,13 @@
 import { RecordEditor } from "../components/RecordEditor";
 import { TeamFields } from "../components/TeamFields";
-import { buildTeamValues, teamSchema } from "../services/formValues";
+import { buildTeamValues, teamSchema } from "../services/teamForm";
 
 const TEAM_TYPE = {
   noun: "team",
   collectionPath: "/teams",
   selectRecord: ({ team }) => team,
   schema: teamSchema,
-  buildValues: buildTeamValues,
+  buildDefaultValues: buildTeamValues,
 };
 
 export function TeamEditorScreen({ route }) {

@@ -14,13 +14,14 @@ import {
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { FormDots } from "../components/Charts";
+import { FormDots } from "../components/FormDots";
 import { MatchList } from "../components/MatchList";
-import { TeamBackdrop, TeamHeading } from "../components/TeamHeading";
+import { TeamBackdrop } from "../components/TeamGlows";
+import { TeamHeading } from "../components/TeamHeading";
 import { TeamRosterTab } from "../components/TeamRosterTab";
 import { TeamStatisticsTab } from "../components/TeamStatisticsTab";
 import { useTeam } from "../hooks/useEsportQueries";
-import { isUserCaptain } from "../services/rosters";
+import { isUserCaptain } from "../services/teams";
 
 const TABS = [
   { value: "roster", label: "Roster", Content: TeamRosterTab },

@@ -26,7 +26,13 @@ const TRANSFER_TYPE = {
     role: z.string(),
     date: daySchema,
   }),
-  buildValues: ({ player = null, fromTeam = null, toTeam = null, role = "player", date }) => ({
+  buildDefaultValues: ({
+    player = null,
+    fromTeam = null,
+    toTeam = null,
+    role = "player",
+    date,
+  }) => ({
     playerId: player,
     fromTeamId: fromTeam,
     toTeamId: toTeam,

@@ -1,8 +1,8 @@
 import { queryClient } from "@shared/query";
-import { buildMatchKey, ESPORT_ROOT_KEY } from "./esportQueryKeys";
+import { buildMatchKey, ESPORT_KEY } from "./esportQueryKeys";
 
 export function invalidateEsportQueries() {
-  return queryClient.invalidateQueries({ queryKey: ESPORT_ROOT_KEY });
+  return queryClient.invalidateQueries({ queryKey: ESPORT_KEY });
 }
 
 /** Returns match with the fields of update, when that is a later revision of the same match. */

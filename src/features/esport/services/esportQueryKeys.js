@@ -1,8 +1,8 @@
-export const ESPORT_ROOT_KEY = ["esport"];
+export const ESPORT_KEY = ["esport"];
 
 /** path and params are those of the GET request. */
 export function buildEsportKey(path, params = {}) {
-  return [...ESPORT_ROOT_KEY, path, params];
+  return [...ESPORT_KEY, path, params];
 }
 
 export function buildMatchKey(matchId) {
@@ -10,5 +10,5 @@ export function buildMatchKey(matchId) {
 }
 
 export function buildEditedRecordKey(path) {
-  return [...ESPORT_ROOT_KEY, "editedRecord", path];
+  return [...ESPORT_KEY, "editedRecord", path];
 }

@@ -1,17 +1,13 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { formatCount, formatDay, formatTime, joinDetails } from "@shared/format";
-/** @import { Match, MatchMap, Prediction } from "@shared/http/schema" */
+import { formatDay, formatTime, joinDetails } from "@shared/format";
+import { countRounds } from "./matchState";
+/** @import { Match } from "@shared/http/schema" */
 
 const MINUTES_PER_HOUR = 60;
 
 /** Thin spaces keep the colon clear of condensed digits. */
 export function formatScore(scoreA, scoreB) {
   return `${scoreA}\u2009:\u2009${scoreB}`;
-}
-
-/** @param {MatchMap} map */
-export function countRounds(map) {
-  return [map.h1A + map.h2A + map.overtimeA, map.h1B + map.h2B + map.overtimeB];
 }
 
 /**
@@ -71,20 +67,4 @@ export function summarizeMatch(match, now) {
     default:
       return { headline: "vs", caption: match.status === "postponed" ? "Postponed" : "Cancelled" };
   }
-}
-
-/** @param {Match} match */
-export function isPickOpen(match, now) {
-  return match.acceptsPicks && now < Date.parse(match.startsAt);
-}
-
-/**
- * Returns undefined while the pick awaits its result.
- *
- * @param {Prediction} prediction
- */
-export function formatAward({ isVoid, pointsAwarded }) {
-  if (isVoid) return "Void";
-  if (pointsAwarded === null) return undefined;
-  return pointsAwarded > 0 ? `+${formatCount(pointsAwarded, "point")}` : "No points";
 }

@@ -1,3 +1,6 @@
+import { formatCount } from "@shared/format";
+/** @import * as Api from "@shared/http/schema" */
+
 /** Returns the final scores of a series, from team A's clearest win to team B's. */
 export function listSeriesScores(bestOf) {
   const requiredWins = Math.floor(bestOf / 2) + 1;
@@ -33,4 +36,20 @@ export function getPickedWinner({ pickA, pickB }) {
 
 export function getOutcomeLabels(match) {
   return { a: match.teamA.name, draw: "Draw", b: match.teamB.name };
+}
+
+/** @param {Api.Match} match */
+export function isPickOpen(match, now) {
+  return match.acceptsPicks && now < Date.parse(match.startsAt);
+}
+
+/**
+ * Returns undefined while the pick awaits its result.
+ *
+ * @param {Api.Prediction} prediction
+ */
+export function formatAward({ isVoid, pointsAwarded }) {
+  if (isVoid) return "Void";
+  if (pointsAwarded === null) return undefined;
+  return pointsAwarded > 0 ? `+${formatCount(pointsAwarded, "point")}` : "No points";
 }

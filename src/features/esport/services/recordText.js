@@ -17,3 +17,8 @@ export function formatMembershipDates({ fromDate, toDate }) {
     ? `${formatDate(fromDate)} – ${formatDate(toDate)}`
     : `Since ${formatDate(fromDate)}`;
 }
+
+/** Returns the name of a team, clan, player or tournament. */
+export function getRecordName(record) {
+  return record.name ?? record.nickname ?? record.team.name;
+}

@@ -14,8 +14,8 @@ import {
 import { formatNumber } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useResourceList } from "@shared/query";
-import { refreshGalleries } from "../hooks/useGalleryMutations";
 import { useDemoList, useMemoryCounts } from "../hooks/useGalleryQueries";
+import { invalidateGalleryQueries } from "../services/galleryCache";
 import { MEMORY_PHOTOS, VIDEOS } from "../services/galleryResources";
 import { DEFAULT_DEMO_ORDER, DemoRow, DemoTableHeader } from "./DemoTable";
 import { PhotoStrip } from "./PhotoStrip";
@@ -31,7 +31,7 @@ export function MemoriesOverview({ year, emptyAction }) {
   const videosQuery = useResourceList(VIDEOS, { year });
   const photosQuery = useResourceList(MEMORY_PHOTOS, { year });
   const demosQuery = useDemoList(year, order);
-  const refreshControl = useRefreshControl(refreshGalleries);
+  const refreshControl = useRefreshControl(invalidateGalleryQueries);
 
   const listQueries = [videosQuery, photosQuery, demosQuery];
   const pendingQuery = [countsQuery, videosQuery, photosQuery].find(
@@ -40,7 +40,7 @@ export function MemoriesOverview({ year, emptyAction }) {
   if (pendingQuery) {
     return (
       <QueryBoundary
-        query={{ ...pendingQuery, refetch: refreshGalleries }}
+        query={{ ...pendingQuery, refetch: invalidateGalleryQueries }}
         skeleton={<OverviewSkeleton />}
       />
     );

@@ -12,7 +12,8 @@ import {
 import { useIsTablet } from "@shared/hooks";
 import { ImageViewer } from "@shared/images";
 import { openScreen } from "@shared/navigation";
-import { describePhoto, PhotoTile } from "./PhotoTile";
+import { describePhoto } from "../services/galleryText";
+import { PhotoTile } from "./PhotoTile";
 
 const SKELETON_TILE_COUNT = 12;
 

@@ -3,7 +3,7 @@ import { PressableArea, RemoteImage, Typography } from "@shared/components";
 import { formatCount, formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { describePhoto } from "./PhotoTile";
+import { describePhoto } from "../services/galleryText";
 
 /**
  * One row of photos, each of which opens its screen. When `photoCount` exceeds the row,

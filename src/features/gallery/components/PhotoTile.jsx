@@ -1,11 +1,6 @@
 import { PressableArea, RemoteImage } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-/** @import * as Api from "@shared/http/schema" */
-
-/** @param {Api.Photo} photo */
-export function describePhoto(photo) {
-  return photo.caption || `Photo from ${photo.year}`;
-}
+import { describePhoto } from "../services/galleryText";
 
 /** A square cell of a grid. Without `onPress` it opens the photo's screen. */
 export function PhotoTile({

@@ -1,14 +1,8 @@
-import Check from "lucide-react-native/icons/check";
-import ShieldX from "lucide-react-native/icons/shield-x";
-import UserRound from "lucide-react-native/icons/user-round";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { View } from "react-native";
 import {
   ActionButton,
-  ActionSheet,
-  confirmAction,
   Nickname,
   PressableArea,
   SectionHeader,
@@ -17,12 +11,10 @@ import {
 } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useDeleteResourceRow, useResourceList } from "@shared/query";
+import { useResourceList } from "@shared/query";
 import { useCurrentUser, useIsModerator } from "@shared/session";
-import { useConfirmTag, useRemoveWrongTag } from "../hooks/useGalleryMutations";
 import { USER_TAGS } from "../services/galleryResources";
-
-const openProfile = (tag) => openScreen("UserDetail", { userId: tag.user.id });
+import { TagMenu } from "./TagMenu";
 
 /** The users in a photo or a demo, and the button that suggests another. */
 export function TagSection({ targetType, targetId }) {
@@ -35,7 +27,7 @@ export function TagSection({ targetType, targetId }) {
   function selectTag(tag) {
     const hasActions = isModerator || !tag.isConfirmed || tag.user.id === currentUserId;
     if (!hasActions) {
-      return openProfile(tag);
+      return openScreen("UserDetail", { userId: tag.user.id });
     }
     setSelectedTag(tag);
     menu.onOpen();
@@ -100,47 +92,5 @@ function TagChip({ tag, onPress }) {
         )}
       </View>
     </PressableArea>
-  );
-}
-
-/** Another user's open tag is visible to its suggester only, and a confirmed one opens this menu for moderators only. */
-function TagMenu({ tag, isOwnTag, ...sheetProps }) {
-  const { mutate: confirmTag } = useConfirmTag();
-  const { mutate: deleteTag } = useDeleteResourceRow(USER_TAGS);
-  const { mutate: removeWrongTag } = useRemoveWrongTag();
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
-      title: "Remove this tag?",
-      message: `Nobody will be able to tag ${tag.user.username} here again.`,
-      confirmLabel: "Remove",
-    });
-    if (isConfirmed) removeWrongTag(tag.id);
-  }
-
-  const removeAction =
-    isOwnTag || !tag.isConfirmed
-      ? {
-          icon: X,
-          label: isOwnTag ? "Remove my tag" : "Withdraw suggestion",
-          onPress: () => deleteTag(tag.id),
-        }
-      : { icon: ShieldX, label: "Remove wrong tag", onPress: confirmRemoval };
-  return (
-    <ActionSheet
-      title={tag.user.username}
-      actions={[
-        isOwnTag &&
-          !tag.isConfirmed && {
-            icon: Check,
-            label: "That’s me",
-            isWrite: true,
-            onPress: () => confirmTag(tag.id),
-          },
-        { icon: UserRound, label: "View profile", onPress: () => openProfile(tag) },
-        { ...removeAction, tone: "danger", isWrite: true },
-      ]}
-      {...sheetProps}
-    />
   );
 }

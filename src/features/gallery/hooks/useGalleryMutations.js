@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { playHaptic, showToast } from "@shared/feedback";
 import { queryClient, useIdempotentMutation } from "@shared/query";
-import { GALLERY_KEY, TAGS_KEY } from "../services/galleryQueryKeys";
+import { invalidateGalleryQueries } from "../services/galleryCache";
+import { TAGS_KEY } from "../services/galleryQueryKeys";
 import {
   confirmTag,
   createTag,
@@ -11,11 +12,7 @@ import {
 
 const CONFIRMED_MESSAGE = "Added to your profile and story";
 
-export function refreshGalleries() {
-  return queryClient.invalidateQueries({ queryKey: GALLERY_KEY });
-}
-
-function reportTagChange(message) {
+function announceTagChange(message) {
   playHaptic("success");
   showToast(message);
   return queryClient.invalidateQueries({ queryKey: TAGS_KEY });
@@ -24,7 +21,7 @@ function reportTagChange(message) {
 export function useSchedulePicture() {
   return useMutation({
     mutationFn: schedulePicture,
-    onSuccess: refreshGalleries,
+    onSuccess: invalidateGalleryQueries,
     meta: { isErrorShownInline: true },
   });
 }
@@ -33,7 +30,7 @@ export function useCreateTag() {
   return useIdempotentMutation({
     mutationFn: createTag,
     onSuccess: (tag) =>
-      reportTagChange(
+      announceTagChange(
         tag.isConfirmed ? CONFIRMED_MESSAGE : `We’ll ask ${tag.user.username} to confirm`,
       ),
   });
@@ -42,13 +39,13 @@ export function useCreateTag() {
 export function useConfirmTag() {
   return useMutation({
     mutationFn: confirmTag,
-    onSuccess: () => reportTagChange(CONFIRMED_MESSAGE),
+    onSuccess: () => announceTagChange(CONFIRMED_MESSAGE),
   });
 }
 
 export function useRemoveWrongTag() {
   return useMutation({
     mutationFn: removeWrongTag,
-    onSuccess: () => reportTagChange("Tag removed"),
+    onSuccess: () => announceTagChange("Tag removed"),
   });
 }

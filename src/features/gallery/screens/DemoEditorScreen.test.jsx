@@ -34,7 +34,7 @@ test("cannot be saved during an upload", async () => {
   expect(await screen.findByRole("button", { name: "Save", disabled: true })).toBeOnTheScreen();
 });
 
-test("an edit keeps the stored file and day", async () => {
+test("keeps the stored file and day in an edit", async () => {
   const demo = buildDemo({ playedOn: "2003-01-01" });
   fakeServer.setResponse(`GET /demos/${demo.id}`, demo);
   fakeServer.setResponse(`PUT /demos/${demo.id}`, demo);

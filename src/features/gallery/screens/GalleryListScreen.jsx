@@ -4,7 +4,7 @@ import { openScreen } from "@shared/navigation";
 import { useResourceList } from "@shared/query";
 import { GalleryCard } from "../components/GalleryCard";
 import { PictureOfDayCard } from "../components/PictureOfDayCard";
-import { refreshGalleries } from "../hooks/useGalleryMutations";
+import { invalidateGalleryQueries } from "../services/galleryCache";
 import { GALLERIES } from "../services/galleryResources";
 
 export function GalleryListScreen({ route }) {
@@ -14,7 +14,7 @@ export function GalleryListScreen({ route }) {
     <StaffListScreen
       title={isMemories ? "Memory albums" : "Galleries"}
       glow="ember"
-      query={{ ...useResourceList(GALLERIES, { kind }), refetch: refreshGalleries }}
+      query={{ ...useResourceList(GALLERIES, { kind }), refetch: invalidateGalleryQueries }}
       emptyState={{
         icon: Images,
         title: "No albums yet",

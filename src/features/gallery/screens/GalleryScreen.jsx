@@ -7,7 +7,7 @@ import { useResourceList, useResourceRow } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { buildAddPhotosAction, GalleryMenu } from "../components/GalleryMenu";
 import { PhotoGrid } from "../components/PhotoGrid";
-import { refreshGalleries } from "../hooks/useGalleryMutations";
+import { invalidateGalleryQueries } from "../services/galleryCache";
 import { buildGalleryPhotosResource, GALLERIES } from "../services/galleryResources";
 
 export function GalleryScreen({ route }) {
@@ -28,7 +28,7 @@ export function GalleryScreen({ route }) {
   return (
     <Screen glow="ember" header={header}>
       <PhotoGrid
-        query={{ ...photosQuery, refetch: refreshGalleries }}
+        query={{ ...photosQuery, refetch: invalidateGalleryQueries }}
         emptyState={{
           icon: Images,
           title: "No photos yet",

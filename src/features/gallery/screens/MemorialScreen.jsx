@@ -8,7 +8,7 @@ import { GalleryMenu } from "../components/GalleryMenu";
 import { PageSkeleton } from "../components/PageSkeleton";
 import { PhotoStrip } from "../components/PhotoStrip";
 import { Portrait } from "../components/Portrait";
-import { refreshGalleries } from "../hooks/useGalleryMutations";
+import { invalidateGalleryQueries } from "../services/galleryCache";
 import { buildGalleryPhotosResource, GALLERIES } from "../services/galleryResources";
 
 export function MemorialScreen({ route }) {
@@ -27,7 +27,7 @@ export function MemorialScreen({ route }) {
             targetType="gallery"
             targetId={galleryId}
             header={<MemorialContent memorial={memorial} />}
-            onRefresh={refreshGalleries}
+            onRefresh={invalidateGalleryQueries}
           />
         )}
       </QueryBoundary>

@@ -23,7 +23,7 @@ test("plays a video in place of its poster", async () => {
   );
 });
 
-test("a second press on a column reverses the server's order", async () => {
+test("reverses the order on a second press of a column", async () => {
   await renderMemories();
 
   await pressButton("Sort by map");
@@ -35,7 +35,7 @@ test("a second press on a column reverses the server's order", async () => {
   });
 });
 
-test("a year filters videos, photos and demos", async () => {
+test("filters videos, photos and demos by year", async () => {
   await renderMemories();
   await screen.findByText("All 164");
 

@@ -21,10 +21,10 @@ import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
 import { useResourceRow } from "@shared/query";
 import { PageSkeleton } from "../components/PageSkeleton";
-import { describePhoto } from "../components/PhotoTile";
 import { TagSection } from "../components/TagSection";
-import { refreshGalleries } from "../hooks/useGalleryMutations";
+import { invalidateGalleryQueries } from "../services/galleryCache";
 import { PHOTOS } from "../services/galleryResources";
+import { describePhoto } from "../services/galleryText";
 /** @import * as Api from "@shared/http/schema" */
 
 const MIN_ASPECT_RATIO = 0.8;
@@ -79,7 +79,7 @@ export function PhotoScreen({ navigation, route }) {
                 onSelect={(id) => navigation.setParams({ photoId: id })}
               />
             }
-            onRefresh={refreshGalleries}
+            onRefresh={invalidateGalleryQueries}
           />
         )}
       </QueryBoundary>

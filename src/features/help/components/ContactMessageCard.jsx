@@ -3,17 +3,11 @@ import Reply from "lucide-react-native/icons/reply";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import {
-  ActionButton,
-  Card,
-  confirmAction,
-  IconButton,
-  Typography,
-  UserIdentity,
-} from "@shared/components";
+import { ActionButton, Card, IconButton, Typography, UserIdentity } from "@shared/components";
 import { formatDateTime } from "@shared/format";
 import { openExternalLink } from "@shared/links";
-import { useDeleteContactMessage, useSetContactMessageStatus } from "../hooks/useContactMessages";
+import { useInboxAction } from "../hooks/useContactMessages";
+import { deleteContactMessage, setContactMessageStatus } from "../services/helpRequests";
 
 const GUEST = { username: "Guest" };
 
@@ -31,20 +25,17 @@ function buildReplyUrl({ email, subject }) {
 export function ContactMessageCard({ contactMessage }) {
   const { id, sender, email, subject, message, status, createdAt } = contactMessage;
   const { nextStatus, ...statusButtonProps } = STATUS_ACTIONS[status];
-  const { mutate: setStatus, isPending } = useSetContactMessageStatus();
-  const { mutate: deleteMessage } = useDeleteContactMessage();
+  const { runAction, isPending } = useInboxAction();
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  const confirmDeletion = () =>
+    runAction(() => deleteContactMessage(id), {
       title: "Delete this message?",
       message: "It is removed for all moderators, with its email address.",
       confirmLabel: "Delete",
     });
-    if (isConfirmed) deleteMessage(id);
-  }
 
   return (
-    <Card className="mx-4 mb-2.5 gap-2 px-4 pb-2 pt-4">
+    <Card className="mx-4 my-1 gap-2 px-4 pb-2 pt-4">
       <View className="flex-row items-center justify-between">
         <UserIdentity
           user={sender ?? GUEST}
@@ -82,8 +73,8 @@ export function ContactMessageCard({ contactMessage }) {
           isCompact
           isWrite
           variant="outline"
-          isLoading={isPending}
-          onPress={() => setStatus({ id, status: nextStatus })}
+          disabled={isPending}
+          onPress={() => runAction(() => setContactMessageStatus(id, nextStatus))}
           {...statusButtonProps}
         />
       </View>

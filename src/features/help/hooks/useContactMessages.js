@@ -1,15 +1,12 @@
-import { useMutation } from "@tanstack/react-query";
 import { playHaptic, showToast } from "@shared/feedback";
-import { queryClient, useIdempotentMutation, usePaginatedQuery } from "@shared/query";
-import { buildInboxKey, INBOX_KEY } from "../services/helpQueryKeys";
 import {
-  deleteContactMessage,
-  fetchContactMessagePage,
-  sendContactMessage,
-  setContactMessageStatus,
-} from "../services/helpRequests";
-
-const invalidateInbox = () => queryClient.invalidateQueries({ queryKey: INBOX_KEY });
+  queryClient,
+  useIdempotentMutation,
+  usePaginatedQuery,
+  useRequestAction,
+} from "@shared/query";
+import { buildInboxKey, INBOX_KEY } from "../services/helpQueryKeys";
+import { fetchContactMessagePage, sendContactMessage } from "../services/helpRequests";
 
 export function useSendContactMessage() {
   return useIdempotentMutation({
@@ -31,10 +28,6 @@ export function useContactInbox(status) {
   });
 }
 
-export function useSetContactMessageStatus() {
-  return useMutation({ mutationFn: setContactMessageStatus, onSuccess: invalidateInbox });
-}
-
-export function useDeleteContactMessage() {
-  return useMutation({ mutationFn: deleteContactMessage, onSuccess: invalidateInbox });
+export function useInboxAction() {
+  return useRequestAction(() => queryClient.invalidateQueries({ queryKey: INBOX_KEY }));
 }

@@ -1,13 +1,11 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import { useState } from "react";
 import { ChipGroup, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import { buildOptions } from "@shared/options";
 import { ContactMessageCard } from "../components/ContactMessageCard";
 import { useContactInbox } from "../hooks/useContactMessages";
 
-const STATUS_OPTIONS = [
-  { value: "open", label: "Open" },
-  { value: "resolved", label: "Resolved" },
-];
+const STATUS_OPTIONS = buildOptions({ open: "Open", resolved: "Resolved" });
 
 const EMPTY_STATES = {
   open: {
@@ -22,23 +20,19 @@ const EMPTY_STATES = {
   },
 };
 
-const CONTENT_STYLE = { paddingTop: 6 };
-
-const renderCard = ({ item }) => <ContactMessageCard key={item.id} contactMessage={item} />;
-
 export function ContactInboxScreen() {
   const [status, setStatus] = useState("open");
-  const query = useContactInbox(status);
+  const messagesQuery = useContactInbox(status);
   return (
     <Screen glow="blue" header={<ScreenHeader title="Contact inbox" />}>
       <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-      <QueryBoundary query={query}>
+      <QueryBoundary query={messagesQuery}>
         <PaginatedList
           key={status}
-          query={query}
-          contentContainerStyle={CONTENT_STYLE}
+          query={messagesQuery}
+
           emptyState={EMPTY_STATES[status]}
-          renderItem={renderCard}
+          renderItem={({ item }) => <ContactMessageCard key={item.id} contactMessage={item} />}
         />
       </QueryBoundary>
     </Screen>

@@ -11,8 +11,8 @@ export function fetchContactMessagePage(status, after) {
   return fetchJson("/contact-messages", { status, after });
 }
 
-export function setContactMessageStatus({ id, status }) {
-  return sendJson("PUT", `/contact-messages/${id}/status`, { status });
+export function setContactMessageStatus(messageId, status) {
+  return sendJson("PUT", `/contact-messages/${messageId}/status`, { status });
 }
 
 export function deleteContactMessage(messageId) {

@@ -1,9 +1,5 @@
-import { queryClient, useIdempotentMutation, useRequestAction } from "@shared/query";
-import { LOBBY_ROOT_KEY } from "../services/lobbyQueryKeys";
-
-function invalidateLobbyQueries() {
-  return queryClient.invalidateQueries({ queryKey: LOBBY_ROOT_KEY });
-}
+import { useIdempotentMutation, useRequestAction } from "@shared/query";
+import { invalidateLobbyQueries } from "../services/lobbyCache";
 
 export function useLobbyAction() {
   return useRequestAction(invalidateLobbyQueries);

@@ -5,9 +5,9 @@ import { useRealtimeEvent } from "@shared/realtime";
 import {
   buildLobbyKey,
   buildLobbyListKey,
-  buildPostGamesKey,
-  buildPostKey,
-  buildPostListKey,
+  buildLobbyPostGamesKey,
+  buildLobbyPostKey,
+  buildLobbyPostListKey,
   LATE_LEAVES_KEY,
   LOBBY_LISTS_KEY,
 } from "../services/lobbyQueryKeys";
@@ -15,9 +15,9 @@ import {
   fetchLateLeavePage,
   fetchLobby,
   fetchLobbyPage,
-  fetchPost,
-  fetchPostGames,
-  fetchPostPage,
+  fetchLobbyPost,
+  fetchLobbyPostGames,
+  fetchLobbyPostPage,
 } from "../services/lobbyRequests";
 
 export function useLobbyList(filter) {
@@ -41,17 +41,20 @@ export function useLateLeaveList() {
   return usePaginatedQuery({ queryKey: LATE_LEAVES_KEY, fetchPage: fetchLateLeavePage });
 }
 
-export function usePostList(filters) {
+export function useLobbyPostList(filters) {
   return usePaginatedQuery({
-    queryKey: buildPostListKey(filters),
-    fetchPage: (after) => fetchPostPage(filters, after),
+    queryKey: buildLobbyPostListKey(filters),
+    fetchPage: (after) => fetchLobbyPostPage(filters, after),
   });
 }
 
-export function usePostGames(kind) {
-  return useQuery({ queryKey: buildPostGamesKey(kind), queryFn: () => fetchPostGames(kind) });
+export function useLobbyPostGames(kind) {
+  return useQuery({
+    queryKey: buildLobbyPostGamesKey(kind),
+    queryFn: () => fetchLobbyPostGames(kind),
+  });
 }
 
-export function usePost(postId) {
-  return useQuery({ queryKey: buildPostKey(postId), queryFn: () => fetchPost(postId) });
+export function useLobbyPost(postId) {
+  return useQuery({ queryKey: buildLobbyPostKey(postId), queryFn: () => fetchLobbyPost(postId) });
 }

@@ -4,7 +4,7 @@ import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { LobbyList } from "../components/LobbyList";
-import { PostList } from "../components/PostList";
+import { LobbyPostList } from "../components/LobbyPostList";
 
 const buildLobbyTab = (kind) => ({
   value: kind,
@@ -14,7 +14,7 @@ const buildLobbyTab = (kind) => ({
 });
 const buildPostTab = (kind) => ({
   value: kind,
-  List: PostList,
+  List: LobbyPostList,
   createLabel: "New post",
   onCreate: () => openScreen("LobbyPostEditor", { kind }),
 });

@@ -10,9 +10,9 @@ import {
   useSchemaForm,
 } from "@shared/forms";
 import { useLobbyFormSubmit } from "../hooks/useLobbyMutations";
-import { usePost } from "../hooks/useLobbyQueries";
-import { savePost } from "../services/lobbyRequests";
-import { POST_KINDS } from "../services/postKinds";
+import { useLobbyPost } from "../hooks/useLobbyQueries";
+import { LOBBY_POST_KINDS } from "../services/lobbyPostKinds";
+import { saveLobbyPost } from "../services/lobbyRequests";
 
 const postSchema = z.object({
   kind: z.string(),
@@ -22,8 +22,8 @@ const postSchema = z.object({
   expiresAt: z.date(),
 });
 
-function buildPostValues({ kind, title = "", game = "", body = "", expiresAt, isExpired }) {
-  const defaultExpiry = addDays(new Date(), POST_KINDS[kind].defaultLifetimeDays);
+function buildDefaultValues({ kind, title = "", game = "", body = "", expiresAt, isExpired }) {
+  const defaultExpiry = addDays(new Date(), LOBBY_POST_KINDS[kind].defaultLifetimeDays);
   return {
     kind,
     title,
@@ -36,10 +36,10 @@ function buildPostValues({ kind, title = "", game = "", body = "", expiresAt, is
 export function LobbyPostEditorScreen({ navigation, route }) {
   const { postId, kind } = route.params ?? {};
   if (postId) {
-    return <StoredPostForm postId={postId} />;
+    return <StoredLobbyPostForm postId={postId} />;
   }
   return (
-    <PostForm
+    <LobbyPostForm
       title="New post"
       submitLabel="Post"
       post={{ kind: kind === "free_game" ? kind : "looking_for_team" }}
@@ -48,19 +48,19 @@ export function LobbyPostEditorScreen({ navigation, route }) {
   );
 }
 
-function StoredPostForm({ postId }) {
+function StoredLobbyPostForm({ postId }) {
   return (
-    <FormQueryBoundary query={usePost(postId)} title="Edit post" glow="violet">
-      {(post) => <PostForm title="Edit post" post={post} />}
+    <FormQueryBoundary query={useLobbyPost(postId)} title="Edit post" glow="violet">
+      {(post) => <LobbyPostForm title="Edit post" post={post} />}
     </FormQueryBoundary>
   );
 }
 
-function PostForm({ post, ...screenProps }) {
-  const { label, bodyPlaceholder } = POST_KINDS[post.kind];
-  const [initialValues] = useState(() => buildPostValues(post));
+function LobbyPostForm({ post, ...screenProps }) {
+  const { label, bodyPlaceholder } = LOBBY_POST_KINDS[post.kind];
+  const [initialValues] = useState(() => buildDefaultValues(post));
   const form = useSchemaForm(postSchema, initialValues);
-  const submitPost = useLobbyFormSubmit(savePost, post.id);
+  const submitPost = useLobbyFormSubmit(saveLobbyPost, post.id);
   return (
     <FormScreen form={form} subtitle={label} glow="violet" onSubmit={submitPost} {...screenProps}>
       <FormTextField name="title" label="Title" />

@@ -10,18 +10,18 @@ import {
 } from "@shared/components";
 import { formatDateTime } from "@shared/format";
 import { MarkupBody } from "@shared/markup";
-import { PostLabels } from "../components/PostList";
-import { PostMenu } from "../components/PostMenu";
-import { usePost } from "../hooks/useLobbyQueries";
-import { POST_KINDS } from "../services/postKinds";
+import { LobbyPostLabels } from "../components/LobbyPostLabels";
+import { LobbyPostMenu } from "../components/LobbyPostMenu";
+import { useLobbyPost } from "../hooks/useLobbyQueries";
+import { LOBBY_POST_KINDS } from "../services/lobbyPostKinds";
 
 export function LobbyPostScreen({ route }) {
   const { postId } = route.params;
-  const postQuery = usePost(postId);
+  const postQuery = useLobbyPost(postId);
   const post = postQuery.data;
   const header = (
-    <ScreenHeader isCompact title={post ? POST_KINDS[post.kind].label : "Post"}>
-      {post && <PostMenu post={post} />}
+    <ScreenHeader isCompact title={post ? LOBBY_POST_KINDS[post.kind].label : "Post"}>
+      {post && <LobbyPostMenu post={post} />}
     </ScreenHeader>
   );
   return (
@@ -30,7 +30,7 @@ export function LobbyPostScreen({ route }) {
         <CommentList
           targetType="lobby_post"
           targetId={postId}
-          header={<PostContent post={post} />}
+          header={<LobbyPostContent post={post} />}
           onRefresh={postQuery.refetch}
         />
       </QueryBoundary>
@@ -38,10 +38,10 @@ export function LobbyPostScreen({ route }) {
   );
 }
 
-function PostContent({ post }) {
+function LobbyPostContent({ post }) {
   return (
     <View className="gap-2.5 px-4 pt-2">
-      <PostLabels post={post} />
+      <LobbyPostLabels post={post} />
       <Typography role="heading" variant="display">
         {post.title}
       </Typography>

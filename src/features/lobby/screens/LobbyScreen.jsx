@@ -11,7 +11,7 @@ import { LobbyFooter } from "../components/LobbyFooter";
 import { LobbyHero } from "../components/LobbyHero";
 import { LobbyMenu } from "../components/LobbyMenu";
 import { LobbySide } from "../components/LobbySide";
-import { ServerCard } from "../components/ServerCard";
+import { LobbyServerCard } from "../components/LobbyServerCard";
 import { SlotMeter } from "../components/SlotMeter";
 import { useLobby } from "../hooks/useLobbyQueries";
 
@@ -44,7 +44,7 @@ function LobbyDetails({ lobby, onRefresh }) {
     <>
       <RefreshablePage onRefresh={onRefresh}>
         <LobbyHero lobby={lobby} now={now} />
-        {lobby.server && <ServerCard server={lobby.server} />}
+        {lobby.server && <LobbyServerCard server={lobby.server} />}
         {lobby.status === "open" && <SlotMeter lobby={lobby} />}
         <TileGrid columnCount={2}>
           <LobbySide lobby={lobby} side="a" />

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildUserSummary, fakeServer, pressButton, renderScreen, waitForNavigation } from "@test";
-import { buildLobby } from "@test/builders/competition";
+import { buildLobby } from "@test/builders/lobby";
 import { LobbyScreen } from "./LobbyScreen";
 
 async function renderLobby(fields, options) {
@@ -10,7 +10,7 @@ async function renderLobby(fields, options) {
   return `/lobbies/${lobby.id}/slot`;
 }
 
-test("a full lobby offers no slot", async () => {
+test("offers no slot in a full lobby", async () => {
   await renderLobby({
     players: Array.from("aaaaabbbbb", (side) => ({ side, user: buildUserSummary() })),
   });
@@ -31,7 +31,7 @@ test("asks before a leave that would be logged", async () => {
   expect(fakeServer.getRequests(`DELETE ${slotPath}`)).toEqual([]);
 });
 
-test("a guest's join opens Sign-in", async () => {
+test("opens Sign-in instead of joining for a guest", async () => {
   const slotPath = await renderLobby({}, { user: null });
 
   await pressButton("Join Team B");

@@ -46,27 +46,27 @@ export function fetchLateLeavePage(after) {
 }
 
 /** @returns {Promise<Api.LobbyPostPage>} */
-export function fetchPostPage(filters, after) {
+export function fetchLobbyPostPage(filters, after) {
   return fetchJson("/lobby-posts", { ...filters, after });
 }
 
 /** @returns {Promise<Api.LobbyPostGameList>} */
-export function fetchPostGames(kind) {
+export function fetchLobbyPostGames(kind) {
   return fetchJson("/lobby-post-games", { kind });
 }
 
 /** @returns {Promise<Api.LobbyPost>} */
-export function fetchPost(postId) {
+export function fetchLobbyPost(postId) {
   return fetchJson(`/lobby-posts/${postId}`);
 }
 
 /** Creates a post when postId is undefined. */
-export function savePost(postId, input, idempotencyKey) {
+export function saveLobbyPost(postId, input, idempotencyKey) {
   return postId
     ? sendJson("PUT", `/lobby-posts/${postId}`, input)
     : sendJson("POST", "/lobby-posts", input, idempotencyKey);
 }
 
-export function deletePost(postId) {
+export function deleteLobbyPost(postId) {
   return sendJson("DELETE", `/lobby-posts/${postId}`);
 }

@@ -10,7 +10,6 @@ import {
   updateBlockedTerms,
 } from "../services/moderationRequests";
 
-const INLINE_ERROR = { isErrorShownInline: true };
 const DECISION_MESSAGES = {
   hide: "Hidden from everyone",
   restore: "Visible again",
@@ -18,7 +17,7 @@ const DECISION_MESSAGES = {
   reject: "Reports rejected",
 };
 
-function confirmChange(message) {
+function announceChange(message) {
   showToast(message);
   queryClient.invalidateQueries({ queryKey: MODERATION_KEY });
 }
@@ -27,7 +26,7 @@ export function useCreateReport() {
   return useIdempotentMutation({
     mutationFn: createReport,
     onSuccess: () => showToast("Thanks. A moderator will take a look"),
-    meta: INLINE_ERROR,
+    meta: { isErrorShownInline: true },
   });
 }
 
@@ -45,19 +44,19 @@ export function useModerateContent() {
 export function useBanUser(userId) {
   return useMutation({
     mutationFn: (input) => banUser(userId, input),
-    onSuccess: () => confirmChange("Member banned"),
-    meta: INLINE_ERROR,
+    onSuccess: () => announceChange("Member banned"),
+    meta: { isErrorShownInline: true },
   });
 }
 
 export function useLiftBan() {
-  return useMutation({ mutationFn: liftBan, onSuccess: () => confirmChange("Ban lifted") });
+  return useMutation({ mutationFn: liftBan, onSuccess: () => announceChange("Ban lifted") });
 }
 
 export function useUpdateBlockedTerms() {
   return useMutation({
     mutationFn: updateBlockedTerms,
-    onSuccess: () => confirmChange("Blocked terms saved"),
-    meta: INLINE_ERROR,
+    onSuccess: () => announceChange("Blocked terms saved"),
+    meta: { isErrorShownInline: true },
   });
 }

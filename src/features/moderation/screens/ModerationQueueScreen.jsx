@@ -1,14 +1,11 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { ChipGroup, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import { buildOptions } from "@shared/options";
 import { CaseCard } from "../components/CaseCard";
 import { useModerationCases } from "../hooks/useModerationQueries";
 
-const FILTERS = [
-  { value: "open", label: "Open" },
-  { value: "hidden", label: "Hidden" },
-  { value: "closed", label: "Closed" },
-];
+const FILTER_OPTIONS = buildOptions({ open: "Open", hidden: "Hidden", closed: "Closed" });
 
 const EMPTY_STATES = {
   open: { title: "No open reports", message: "The site is behaving itself." },
@@ -24,7 +21,7 @@ export function ModerationQueueScreen() {
   const casesQuery = useModerationCases(filter);
   return (
     <Screen glow="red" header={<ScreenHeader title="Reports" />}>
-      <ChipGroup options={FILTERS} value={filter} onChange={setFilter} />
+      <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       <QueryBoundary query={casesQuery}>
         <PaginatedList
           key={filter}

@@ -35,44 +35,44 @@ import {
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 
-const defineTool = (icon, label, routeName, params) => ({
+const buildTool = (icon, label, routeName, params) => ({
   icon,
   label,
   onPress: () => openScreen(routeName, params),
 });
 
 const QUEUES = [
-  { ...defineTool(Flag, "Reports", "ModerationQueue"), detail: "Review and hide", glow: "red" },
-  { ...defineTool(Scale, "Disputes", "ClanDisputeList"), detail: "Clan results", glow: "gold" },
-  { ...defineTool(Inbox, "Inbox", "ContactInbox"), detail: "Contact form", glow: "blue" },
-  { ...defineTool(ScrollText, "Audit log", "AuditLog"), detail: "Who did what", glow: "green" },
+  { ...buildTool(Flag, "Reports", "ModerationQueue"), detail: "Review and hide", glow: "red" },
+  { ...buildTool(Scale, "Disputes", "ClanDisputeList"), detail: "Clan results", glow: "gold" },
+  { ...buildTool(Inbox, "Inbox", "ContactInbox"), detail: "Contact form", glow: "blue" },
+  { ...buildTool(ScrollText, "Audit log", "AuditLog"), detail: "Who did what", glow: "green" },
 ];
 
 const TOOLS_BY_GROUP = {
   Community: [
-    defineTool(Ban, "Bans", "BanList"),
-    defineTool(MessageSquareOff, "Blocked terms", "BlockedTerms"),
-    defineTool(MessagesSquare, "Forum sections", "SectionAdmin"),
-    defineTool(Medal, "Medals", "MedalList"),
-    defineTool(ShoppingBag, "Shop items", "Shop"),
+    buildTool(Ban, "Bans", "BanList"),
+    buildTool(MessageSquareOff, "Blocked terms", "BlockedTerms"),
+    buildTool(MessagesSquare, "Forum sections", "SectionAdmin"),
+    buildTool(Medal, "Medals", "MedalList"),
+    buildTool(ShoppingBag, "Shop items", "Shop"),
   ],
   Competition: [
-    defineTool(Radio, "Matches, teams and rankings", "EsportAdmin"),
-    defineTool(Trophy, "Tournaments", "TournamentList"),
-    defineTool(LogOut, "Late lobby leaves", "LobbyLateLeaveList"),
+    buildTool(Radio, "Matches, teams and rankings", "EsportAdmin"),
+    buildTool(Trophy, "Tournaments", "TournamentList"),
+    buildTool(LogOut, "Late lobby leaves", "LobbyLateLeaveList"),
   ],
   Publishing: [
-    defineTool(Newspaper, "News", "ArticleList", { kind: "news" }),
-    defineTool(Gamepad2, "Reviews", "ArticleList", { kind: "review" }),
-    defineTool(Compass, "Guides", "ArticleList", { kind: "guide" }),
-    defineTool(BookOpen, "Book", "Book"),
-    defineTool(Images, "Galleries", "GalleryList"),
-    defineTool(CalendarDays, "Picture of the day", "PictureSchedule"),
-    defineTool(Film, "Memories and demos", "Memories"),
-    defineTool(Flame, "In memoriam", "MemorialList"),
-    defineTool(Download, "Downloads", "DownloadList"),
-    defineTool(Server, "Servers", "GameServerList"),
-    defineTool(LifeBuoy, "Help questions", "Help"),
+    buildTool(Newspaper, "News", "ArticleList", { kind: "news" }),
+    buildTool(Gamepad2, "Reviews", "ArticleList", { kind: "review" }),
+    buildTool(Compass, "Guides", "ArticleList", { kind: "guide" }),
+    buildTool(BookOpen, "Book", "Book"),
+    buildTool(Images, "Galleries", "GalleryList"),
+    buildTool(CalendarDays, "Picture of the day", "PictureSchedule"),
+    buildTool(Film, "Memories and demos", "Memories"),
+    buildTool(Flame, "In memoriam", "MemorialList"),
+    buildTool(Download, "Downloads", "DownloadList"),
+    buildTool(Server, "Servers", "GameServerList"),
+    buildTool(LifeBuoy, "Help questions", "Help"),
   ],
 };
 

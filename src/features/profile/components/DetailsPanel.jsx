@@ -46,12 +46,12 @@ export function DetailsPanel({ user }) {
 function DetailGrid({ items }) {
   return (
     <TileGrid columnCount={2}>
-      {items.map(({ label, name, icon, imageUrl, refId, open }, index) => (
+      {items.map(({ label, name, icon, imageUrl, refId, onOpen }, index) => (
         <Card
           key={index}
           accessible
           className="min-h-14 grow flex-row items-center gap-2 px-2.5 py-2"
-          onPress={open && (() => open(refId))}
+          onPress={onOpen && (() => onOpen(refId))}
         >
           <Thumbnail uri={imageUrl} icon={icon} />
           <View className="flex-1">

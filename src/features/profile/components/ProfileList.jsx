@@ -1,7 +1,7 @@
 import { HeadedList, ListSkeleton, SegmentTabs, useRefreshControl } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { useUserList } from "../hooks/useProfileQueries";
-import { refreshProfiles } from "../services/profileCache";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { ProfileSummary } from "./ProfileSummary";
 import { PROFILE_TABS } from "./profileTabs";
 
@@ -10,7 +10,7 @@ export function ProfileList({ profile, onScroll }) {
   const { selectedTab, tabProps } = useRouteTabs(PROFILE_TABS);
   const { Panel, listName, Row, columnCount = 1, emptyState } = selectedTab;
   const rowsQuery = useUserList(profile.user.id, listName);
-  const refreshControl = useRefreshControl(refreshProfiles);
+  const refreshControl = useRefreshControl(invalidateProfileQueries);
 
   const header = (
     <>

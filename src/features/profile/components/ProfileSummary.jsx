@@ -10,9 +10,9 @@ import {
 import { formatDate, formatNumber, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { MedalIcon } from "./MedalIcon";
 import { ProfileActions } from "./ProfileActions";
 import { SharedHistoryLink } from "./SharedHistoryLink";
-import { MedalIcon } from "./Thumbnail";
 /** @import * as Api from "@shared/http/schema" */
 
 const STATISTICS = [
@@ -33,7 +33,7 @@ export function ProfileSummary({ profile }) {
       <View>
         <Statistics profile={profile} />
         <SharedHistoryLink user={profile.user} />
-        {profile.medals.length > 0 && <MedalShelf profile={profile} />}
+        {profile.medals.length > 0 && <MedalGrid profile={profile} />}
       </View>
     </View>
   );
@@ -76,7 +76,7 @@ function Statistics({ profile }) {
   );
 }
 
-function MedalShelf({ profile: { user, medals, medalCount } }) {
+function MedalGrid({ profile: { user, medals, medalCount } }) {
   const columnWidth = useIsLargeText() ? "w-1/2" : "w-1/4";
   return (
     <>

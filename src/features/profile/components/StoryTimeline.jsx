@@ -2,14 +2,14 @@ import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { ChipGroup, useRefreshControl } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
-import { refreshProfiles } from "../services/profileCache";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { PostChart } from "./PostChart";
 import { StoryYearRow } from "./StoryYearRow";
 
 /** The chart and year chips stay above the timeline, except with large text, where they would fill the screen. */
 export function StoryTimeline({ years }) {
   const isLargeText = useIsLargeText();
-  const refreshControl = useRefreshControl(refreshProfiles);
+  const refreshControl = useRefreshControl(invalidateProfileQueries);
   const scrollViewRef = useRef(null);
   const offsetsByYearRef = useRef(new Map());
   const [selectedYear, setSelectedYear] = useState(years[0]?.year);

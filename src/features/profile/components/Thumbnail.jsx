@@ -1,4 +1,3 @@
-import Medal from "lucide-react-native/icons/medal";
 import { Icon, RemoteImage } from "@shared/components";
 
 /** A square image, or `icon` when there is none. */
@@ -11,11 +10,5 @@ export function Thumbnail({ uri, icon, size = 28, iconSize = 20, tone = "textAcc
     >
       {!uri && <Icon icon={icon} size={iconSize} tone={tone} />}
     </RemoteImage>
-  );
-}
-
-export function MedalIcon({ medal, size }) {
-  return (
-    <Thumbnail uri={medal.iconUrl} icon={Medal} size={size} iconSize={0.7 * size} tone="gold" />
   );
 }

@@ -3,12 +3,11 @@ import { showToast } from "@shared/feedback";
 import { FORM_QUERY_OPTIONS } from "@shared/forms";
 import { useIdempotentMutation } from "@shared/query";
 import {
-  deleteGuestbookEntry,
   fetchGuestbookEntry,
   saveGuestbookEntry,
   setGuestbookEntryHidden,
 } from "../services/guestbookRequests";
-import { refreshProfiles } from "../services/profileCache";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { buildGuestbookEntryKey } from "../services/profileQueryKeys";
 
 export function useEditedGuestbookEntry(entryId) {
@@ -22,26 +21,22 @@ export function useEditedGuestbookEntry(entryId) {
 export function useSaveGuestbookEntry() {
   return useIdempotentMutation({
     mutationFn: saveGuestbookEntry,
-    onSuccess: refreshProfiles,
+    onSuccess: invalidateProfileQueries,
     meta: { isErrorShownInline: true },
   });
-}
-
-export function useDeleteGuestbookEntry() {
-  return useMutation({ mutationFn: deleteGuestbookEntry, onSuccess: refreshProfiles });
 }
 
 /** Returns a function that hides an entry of the viewer's own guestbook and offers Undo. */
 export function useHideGuestbookEntry() {
   const { mutate: restoreEntry } = useMutation({
     mutationFn: (entryId) => setGuestbookEntryHidden({ entryId, isHidden: false }),
-    onSuccess: refreshProfiles,
+    onSuccess: invalidateProfileQueries,
   });
   return useMutation({
     mutationFn: (entryId) => setGuestbookEntryHidden({ entryId, isHidden: true }),
     onSuccess: (result, entryId) => {
       showToast("Entry hidden", { label: "Undo", onPress: () => restoreEntry(entryId) });
-      return refreshProfiles();
+      return invalidateProfileQueries();
     },
   }).mutate;
 }

@@ -1,13 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useIdempotentMutation } from "@shared/query";
-import {
-  awardMedal,
-  deleteMedal,
-  fetchMedals,
-  revokeMedal,
-  saveMedal,
-} from "../services/medalRequests";
-import { refreshProfiles } from "../services/profileCache";
+import { awardMedal, fetchMedals, saveMedal } from "../services/medalRequests";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { MEDALS_KEY } from "../services/profileQueryKeys";
 
 export function useMedals() {
@@ -17,23 +11,15 @@ export function useMedals() {
 export function useSaveMedal(medalId) {
   return useIdempotentMutation({
     mutationFn: (input, idempotencyKey) => saveMedal(medalId, input, idempotencyKey),
-    onSuccess: refreshProfiles,
+    onSuccess: invalidateProfileQueries,
     meta: { isErrorShownInline: true },
   });
-}
-
-export function useDeleteMedal() {
-  return useMutation({ mutationFn: deleteMedal, onSuccess: refreshProfiles });
 }
 
 export function useAwardMedal() {
   return useMutation({
     mutationFn: awardMedal,
-    onSuccess: refreshProfiles,
+    onSuccess: invalidateProfileQueries,
     meta: { isErrorShownInline: true },
   });
-}
-
-export function useRevokeMedal() {
-  return useMutation({ mutationFn: revokeMedal, onSuccess: refreshProfiles });
 }

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { playHaptic, showToast } from "@shared/feedback";
-import { queryClient, useIdempotentMutation } from "@shared/query";
-import { refreshProfiles } from "../services/profileCache";
+import { queryClient, useIdempotentMutation, useRequestAction } from "@shared/query";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { buyBeer, updateProfile } from "../services/profileRequests";
 
 export function useUpdateProfile() {
@@ -21,7 +21,11 @@ export function useBuyBeer() {
     onSuccess: (result, user) => {
       playHaptic("success");
       showToast(`Cheers! You bought ${user.username} a beer`);
-      return refreshProfiles();
+      return invalidateProfileQueries();
     },
   });
+}
+
+export function useProfileAction() {
+  return useRequestAction(invalidateProfileQueries);
 }

@@ -7,7 +7,7 @@ const entrySchema = z.object({ body: z.string() });
 export function GuestbookEditorScreen({ route }) {
   const { userId, username, entryId } = route.params;
   return entryId ? (
-    <EntryEditor entryId={entryId} />
+    <StoredEntryForm entryId={entryId} />
   ) : (
     <EntryForm
       title="Sign the guestbook"
@@ -18,7 +18,7 @@ export function GuestbookEditorScreen({ route }) {
   );
 }
 
-function EntryEditor({ entryId }) {
+function StoredEntryForm({ entryId }) {
   return (
     <FormQueryBoundary query={useEditedGuestbookEntry(entryId)} title="Edit entry">
       {(entry) => <EntryForm title="Edit entry" entry={entry} />}

@@ -8,7 +8,7 @@ import {
   useSchemaForm,
 } from "@shared/forms";
 import { openScreen } from "@shared/navigation";
-import { MedalIcon } from "../components/Thumbnail";
+import { MedalIcon } from "../components/MedalIcon";
 import { useAwardMedal, useMedals } from "../hooks/useMedals";
 
 const TITLE = "Award a medal";

@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { buildPage, fakeServer, pressButton, renderScreen, typeText } from "@test";
-import { refreshProfiles } from "../services/profileCache";
+import { invalidateProfileQueries } from "../services/profileCache";
 import { MedalEditorScreen } from "./MedalEditorScreen";
 
 test("saves a name that was typed before the medals were refetched", async () => {
@@ -9,7 +9,7 @@ test("saves a name that was typed before the medals were refetched", async () =>
   await renderScreen(MedalEditorScreen, { params: { medalId: "medal-1" } });
   await typeText("Name", "Winner");
 
-  await act(refreshProfiles);
+  await act(invalidateProfileQueries);
   await pressButton("Save");
 
   const { body } = await fakeServer.waitForRequest("PUT /medals/medal-1");

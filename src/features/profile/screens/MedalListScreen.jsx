@@ -1,10 +1,12 @@
 import Medal from "lucide-react-native/icons/medal";
 import Pencil from "lucide-react-native/icons/pencil";
-import { IconButton, StaffListScreen } from "@shared/components";
+import Trash from "lucide-react-native/icons/trash";
+import { StaffButton, StaffListScreen } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 import { MedalRow } from "../components/MedalRow";
-import { useDeleteMedal, useMedals } from "../hooks/useMedals";
+import { useMedals } from "../hooks/useMedals";
+import { useProfileAction } from "../hooks/useProfileMutations";
+import { deleteMedal } from "../services/medalRequests";
 
 const EMPTY_STATE = {
   icon: Medal,
@@ -13,7 +15,6 @@ const EMPTY_STATE = {
 };
 
 export function MedalListScreen() {
-  const Row = useIsModerator() ? EditableMedalRow : MedalRow;
   return (
     <StaffListScreen
       title="All medals"
@@ -22,28 +23,35 @@ export function MedalListScreen() {
       emptyState={EMPTY_STATE}
       skeletonClassName="h-16"
       addLabel="New medal"
-      renderItem={({ item }) => <Row medal={item} />}
+      renderItem={({ item }) => <EditableMedalRow medal={item} />}
       onAdd={() => openScreen("MedalEditor")}
     />
   );
 }
 
 function EditableMedalRow({ medal }) {
-  const deleteMutation = useDeleteMedal();
-  const removal = {
-    title: `Delete ${medal.name}?`,
-    message: "Only a medal that nobody holds can be deleted.",
-    confirmLabel: "Delete",
-    onConfirm: () => deleteMutation.mutate(medal.id),
-  };
+  const { runAction } = useProfileAction();
+  const confirmDeletion = () =>
+    runAction(() => deleteMedal(medal.id), {
+      title: `Delete ${medal.name}?`,
+      message: "Only a medal that nobody holds can be deleted.",
+      confirmLabel: "Delete",
+    });
+
   return (
-    <MedalRow medal={medal} removal={removal}>
-      <IconButton
-        isWrite
+    <MedalRow medal={medal}>
+      <StaffButton
         icon={Pencil}
         label={`Edit ${medal.name}`}
         size={20}
         onPress={() => openScreen("MedalEditor", { medalId: medal.id })}
+      />
+      <StaffButton
+        icon={Trash}
+        label={`Delete ${medal.name}`}
+        size={20}
+        tone="textMuted"
+        onPress={confirmDeletion}
       />
     </MedalRow>
   );

@@ -28,7 +28,7 @@ const profileSchema = z.object({
   ),
 });
 
-function buildFormValues({ user, avatarId, bio, gear, favourites }) {
+function buildDefaultValues({ user, avatarId, bio, gear, favourites }) {
   const gearEntries = GEAR_KINDS.map(({ kind }) => [
     kind,
     gear.find((item) => item.kind === kind)?.name ?? "",
@@ -58,7 +58,7 @@ function buildInput({ avatarId, bio, gearNames, favourites }) {
 export function ProfileEditorScreen() {
   const user = useCurrentUser();
   if (user) {
-    return <ProfileLoader userId={user.id} />;
+    return <StoredProfileForm userId={user.id} />;
   }
   return (
     <Screen header={<ScreenHeader isCompact title={TITLE} leading="close" />}>
@@ -67,7 +67,7 @@ export function ProfileEditorScreen() {
   );
 }
 
-function ProfileLoader({ userId }) {
+function StoredProfileForm({ userId }) {
   return (
     <FormQueryBoundary query={useEditedProfile(userId)} title={TITLE}>
       {(profile) => <ProfileForm profile={profile} />}
@@ -76,7 +76,7 @@ function ProfileLoader({ userId }) {
 }
 
 function ProfileForm({ profile }) {
-  const form = useSchemaForm(profileSchema, buildFormValues(profile));
+  const form = useSchemaForm(profileSchema, buildDefaultValues(profile));
   const { mutateAsync: saveProfile } = useUpdateProfile();
   return (
     <FormScreen form={form} title={TITLE} onSubmit={(values) => saveProfile(buildInput(values))}>

@@ -17,7 +17,7 @@ import {
   useSharedHistory,
   useUserList,
 } from "../hooks/useProfileQueries";
-import { refreshProfiles } from "../services/profileCache";
+import { invalidateProfileQueries } from "../services/profileCache";
 
 export function SharedHistoryScreen({ route }) {
   const currentUser = useCurrentUser();
@@ -43,7 +43,7 @@ function SharedHistory({ currentUser, userId }) {
     <QueryBoundary query={useSharedHistory(userId)}>
       {(history) => (
         <PaginatedList
-          query={{ ...photosQuery, refetch: refreshProfiles }}
+          query={{ ...photosQuery, refetch: invalidateProfileQueries }}
           numColumns={3}
           ListHeaderComponent={
             <>

@@ -1,5 +1,6 @@
 import Medal from "lucide-react-native/icons/medal";
 import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
 import {
   PaginatedList,
   QueryBoundary,
@@ -8,10 +9,10 @@ import {
   StaffButton,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
 import { MedalRow } from "../components/MedalRow";
-import { useRevokeMedal } from "../hooks/useMedals";
+import { useProfileAction } from "../hooks/useProfileMutations";
 import { useProfile, useUserList } from "../hooks/useProfileQueries";
+import { revokeMedal } from "../services/medalRequests";
 
 const EMPTY_STATE = {
   icon: Medal,
@@ -23,15 +24,6 @@ export function UserMedalsScreen({ route }) {
   const { userId } = route.params;
   const username = useProfile(userId).data?.user.username;
   const medalsQuery = useUserList(userId, "medals");
-  const isModerator = useIsModerator();
-  const revokeMutation = useRevokeMedal();
-
-  const buildRemoval = (medal) => ({
-    title: `Take back ${medal.name}?`,
-    message: "It leaves this member’s profile and story.",
-    confirmLabel: "Take back",
-    onConfirm: () => revokeMutation.mutate({ userId, medalId: medal.id }),
-  });
 
   const header = (
     <ScreenHeader isCompact title="Medals" subtitle={username}>
@@ -48,11 +40,31 @@ export function UserMedalsScreen({ route }) {
         <PaginatedList
           query={medalsQuery}
           emptyState={EMPTY_STATE}
-          renderItem={({ item }) => (
-            <MedalRow medal={item} removal={isModerator && buildRemoval(item)} />
-          )}
+          renderItem={({ item }) => <AwardedMedalRow userId={userId} medal={item} />}
         />
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function AwardedMedalRow({ userId, medal }) {
+  const { runAction } = useProfileAction();
+  const confirmRevocation = () =>
+    runAction(() => revokeMedal({ userId, medalId: medal.id }), {
+      title: `Take back ${medal.name}?`,
+      message: "It leaves this member’s profile and story.",
+      confirmLabel: "Take back",
+    });
+
+  return (
+    <MedalRow medal={medal}>
+      <StaffButton
+        icon={Trash}
+        label={`Take back ${medal.name}`}
+        size={20}
+        tone="textMuted"
+        onPress={confirmRevocation}
+      />
+    </MedalRow>
   );
 }

@@ -22,16 +22,21 @@ export const GEAR_KINDS = [
   { kind: "computer", label: "Computer", icon: Cpu },
 ];
 
-/** The API's FavouriteKind values, in display order. `open` receives a favourite's refId. */
+/** The API's FavouriteKind values, in display order. `onOpen` receives a favourite's refId. */
 export const FAVOURITE_KINDS = [
-  { kind: "team", label: "Team", icon: Shield, open: (teamId) => openScreen("Team", { teamId }) },
+  { kind: "team", label: "Team", icon: Shield, onOpen: (teamId) => openScreen("Team", { teamId }) },
   {
     kind: "player",
     label: "Player",
     icon: UserRound,
-    open: (playerId) => openScreen("Player", { playerId }),
+    onOpen: (playerId) => openScreen("Player", { playerId }),
   },
-  { kind: "map", label: "Map", icon: MapPinned, open: (mapId) => openScreen("GameMap", { mapId }) },
+  {
+    kind: "map",
+    label: "Map",
+    icon: MapPinned,
+    onOpen: (mapId) => openScreen("GameMap", { mapId }),
+  },
   { kind: "game", label: "Game", icon: Gamepad2 },
 ];
 

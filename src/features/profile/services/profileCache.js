@@ -1,6 +1,6 @@
 import { queryClient } from "@shared/query";
 import { PROFILE_KEY } from "./profileQueryKeys";
 
-export function refreshProfiles() {
+export function invalidateProfileQueries() {
   return queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
 }

@@ -6,8 +6,6 @@ import {
   PressableArea,
   RemoteImage,
   SectionHeader,
-  Skeleton,
-  SkeletonBlock,
   TileGrid,
   Typography,
   useRefreshControl,
@@ -53,20 +51,6 @@ export function ShopCatalog({ query, onSelect }) {
         ),
       )}
     </ScrollView>
-  );
-}
-
-export function ShopSkeleton() {
-  return (
-    <Skeleton className="px-4 pt-1">
-      <SkeletonBlock className="mb-1 h-16 rounded-card" />
-      <SectionHeader title="Hats" />
-      <TileGrid columnCount={3}>
-        {Array.from({ length: 6 }, (_, index) => (
-          <SkeletonBlock key={index} className="h-[134px] rounded-card" />
-        ))}
-      </TileGrid>
-    </Skeleton>
   );
 }
 

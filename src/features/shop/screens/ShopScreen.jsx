@@ -13,7 +13,8 @@ import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { ItemSheet } from "../components/ItemSheet";
 import { PointAmount } from "../components/PriceLabel";
-import { ShopCatalog, ShopSkeleton } from "../components/ShopCatalog";
+import { ShopCatalog } from "../components/ShopCatalog";
+import { ShopSkeleton } from "../components/ShopSkeleton";
 import { useBalance, useShopItems } from "../hooks/useShopQueries";
 
 export function ShopScreen() {

@@ -1,7 +1,7 @@
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import { invalidateEsportQueries, TeamRow } from "@features/esport";
+import { invalidateEsportQueries, TeamRow, useEsportAction } from "@features/esport";
 import {
   EmptyPlaceholder,
   IconButton,
@@ -10,7 +10,6 @@ import {
   RowCard,
   StatusBadge,
 } from "@shared/components";
-import { useRequestAction } from "@shared/query";
 import { useIsModerator } from "@shared/session";
 import { useTournamentEntries } from "../hooks/useTournamentQueries";
 import { removeTeam } from "../services/tournamentRequests";
@@ -51,7 +50,7 @@ export function EntriesTab({ tournament, header }) {
 
 function EntryRow({ tournament, entry: { team, seed, finalRank, players } }) {
   const isRemovable = useIsModerator() && tournament.status === "upcoming";
-  const { runAction } = useRequestAction(invalidateEsportQueries);
+  const { runAction } = useEsportAction();
   const confirmRemoval = () =>
     runAction(() => removeTeam(tournament.id, team.id), {
       title: `Remove ${team.name}?`,

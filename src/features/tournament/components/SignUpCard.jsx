@@ -1,12 +1,11 @@
 import { View } from "react-native";
 import { useCaptainedTeams } from "@features/clan";
-import { invalidateEsportQueries } from "@features/esport";
+import { useEsportAction } from "@features/esport";
 import { ActionButton, Card, TileGrid, Typography } from "@shared/components";
 import { showToast } from "@shared/feedback";
 import { formatCount, formatDateTime, joinDetails } from "@shared/format";
 import { useNow } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useRequestAction } from "@shared/query";
 import { signUpTeam, withdrawTeam } from "../services/tournamentRequests";
 
 const CLOCK_INTERVAL_MS = 10_000;
@@ -58,7 +57,7 @@ export function SignUpCard({ tournament, entries }) {
 }
 
 function SignUpButton({ tournament, team }) {
-  const { runAction, isPending } = useRequestAction(invalidateEsportQueries);
+  const { runAction, isPending } = useEsportAction();
   return (
     <ActionButton
       isWrite
@@ -71,7 +70,7 @@ function SignUpButton({ tournament, team }) {
 }
 
 function OwnEntry({ tournament, team, isOpen }) {
-  const { runAction, isPending } = useRequestAction(invalidateEsportQueries);
+  const { runAction, isPending } = useEsportAction();
 
   async function updateRoster() {
     await signUpTeam(tournament.id, team.id);

@@ -2,11 +2,10 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Network from "lucide-react-native/icons/network";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
-import { invalidateEsportQueries } from "@features/esport";
+import { useEsportAction } from "@features/esport";
 import { ActionSheet, StaffButton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useRequestAction } from "@shared/query";
 import { startTournament } from "../services/tournamentRequests";
 
 /** The moderators' button and its sheet. */
@@ -14,7 +13,7 @@ export function TournamentMenu({
   tournament: { id: tournamentId, name, status, rules, teamCount },
 }) {
   const menu = useDisclosure();
-  const { runAction } = useRequestAction(invalidateEsportQueries);
+  const { runAction } = useEsportAction();
   const isUpcoming = status === "upcoming";
   const isStartable = isUpcoming && teamCount >= 2;
   const confirmStart = () =>

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { renderScreen } from "@test";
-import { buildTournament } from "@test/builders/competition";
+import { buildTournament } from "@test/builders/tournament";
 import { TournamentTile } from "./TournamentTile";
 
 test("shows the signed-up teams and the capacity", async () => {

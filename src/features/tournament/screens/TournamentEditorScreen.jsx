@@ -22,7 +22,7 @@ const TOURNAMENT_TYPE = {
     startsAt: z.date("Choose the start time"),
     coverId: imageIdSchema,
   }),
-  buildValues: ({
+  buildDefaultValues: ({
     name = "",
     game = "",
     status = "upcoming",

@@ -42,7 +42,7 @@ const RULES_TYPE = {
     roundIntervalMinutes: z.number(),
     championPoints: buildIntegerSchema("Enter a number of points"),
   }),
-  buildValues: ({ rules = DEFAULT_RULES, startsAt }) => ({
+  buildDefaultValues: ({ rules = DEFAULT_RULES, startsAt }) => ({
     ...rules,
     capacity: String(rules.capacity),
     signUpEndsAt: new Date(rules.signUpEndsAt ?? startsAt),

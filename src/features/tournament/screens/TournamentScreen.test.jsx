@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { fakeServer, fakeSocket, generateId, pressButton, renderScreen } from "@test";
-import { buildBracketNode, buildTournament } from "@test/builders/competition";
 import { buildTeam } from "@test/builders/esport";
+import { buildBracketNode, buildTournament } from "@test/builders/tournament";
 import { TournamentScreen } from "./TournamentScreen";
 
 function renderTournament(tournament) {

@@ -1,16 +1,17 @@
-import { useMutation } from "@tanstack/react-query";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { z } from "zod";
-import { invalidateEsportQueries, TeamRow } from "@features/esport";
+import { TeamRow } from "@features/esport";
 import { Icon, OptionSheet, RowCard, Typography } from "@shared/components";
 import { FormQueryBoundary, FormScreen, useSchemaForm } from "@shared/forms";
 import { useDisclosure } from "@shared/hooks";
+import { useSetSeeds } from "../hooks/useTournamentMutations";
 import { useTournamentEntries } from "../hooks/useTournamentQueries";
-import { setSeeds } from "../services/tournamentRequests";
 
-const seedsSchema = z.object({ entries: z.array(z.any()) });
+const seedsSchema = z
+  .object({ entries: z.array(z.any()) })
+  .transform(({ entries }) => entries.map(({ team }) => team.id));
 
 export function TournamentSeedsScreen({ route }) {
   const { tournamentId } = route.params;
@@ -35,14 +36,7 @@ function SeedsForm({ tournamentId, entries }) {
   const { fields, move } = useFieldArray({ control: form.control, name: "entries" });
   const sheet = useDisclosure();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  // A refusal is also shown as a toast, since the refetch can restart the form.
-  const { mutateAsync: saveSeeds } = useMutation({
-    mutationFn: (values) =>
-      setSeeds({ tournamentId, teamIds: values.entries.map(({ team }) => team.id) }),
-    onSettled() {
-      invalidateEsportQueries();
-    },
-  });
+  const { mutateAsync: saveSeeds } = useSetSeeds(tournamentId);
 
   function selectEntry(index) {
     setSelectedIndex(index);

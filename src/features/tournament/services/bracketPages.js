@@ -1,3 +1,4 @@
+import { isMatchOver } from "@features/esport";
 /** @import { Bracket } from "@shared/http/schema" */
 
 const TREE_ROUND_COUNT = 3;
@@ -41,7 +42,7 @@ export function buildBracketPages({ teams, nodes }, format) {
 
 /** Returns the first page with a match to be played, or else the last page with a result. */
 export function findCurrentPage(pages) {
-  const isOpen = ({ match }) => match && !["finished", "cancelled"].includes(match.status);
+  const isOpen = ({ match }) => match && !isMatchOver(match);
   return (
     pages.find(({ nodes }) => nodes.some(isOpen)) ??
     pages.findLast(({ nodes }) => nodes.some((node) => node.match)) ??

@@ -1,4 +1,4 @@
-import { buildBracketNode } from "@test/builders/competition";
+import { buildBracketNode } from "@test/builders/tournament";
 import { buildBracketPages, findCurrentPage } from "./bracketPages";
 
 function buildPagesOf32Teams(matchesByRound = {}) {

@@ -12,7 +12,7 @@ export function removeTeam(tournamentId, teamId) {
   return sendJson("DELETE", `/tournaments/${tournamentId}/seeds/${teamId}`);
 }
 
-export function setSeeds({ tournamentId, teamIds }) {
+export function setSeeds(tournamentId, teamIds) {
   return sendJson("PUT", `/tournaments/${tournamentId}/seeds`, { teamIds });
 }
 

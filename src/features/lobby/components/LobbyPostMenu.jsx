@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { ActionMenu } from "@shared/components";
+import { useShareLink } from "@shared/links";
+import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
+import { useCurrentUser } from "@shared/session";
+import { useLobbyAction } from "../hooks/useLobbyMutations";
+import { deleteLobbyPost } from "../services/lobbyRequests";
+
+const DELETE_CONFIRMATION = {
+  title: "Delete this post?",
+  message: "Its comments are removed too.",
+  confirmLabel: "Delete",
+};
+
+export function LobbyPostMenu({ post: { id: postId, title, author, isExpired } }) {
+  const navigation = useNavigation();
+  const shareLink = useShareLink();
+  const { runAction } = useLobbyAction();
+  const isAuthor = useCurrentUser()?.id === author.id;
+
+  async function deleteAndGoBack() {
+    await deleteLobbyPost(postId);
+    navigation.goBack();
+  }
+
+  const actions = [
+    {
+      icon: Share,
+      label: "Share",
+      onPress: () => shareLink({ title, path: `lobby-posts/${postId}` }),
+    },
+    isAuthor && {
+      icon: Pencil,
+      label: isExpired ? "Edit and renew" : "Edit post",
+      isWrite: true,
+      onPress: () => openScreen("LobbyPostEditor", { postId }),
+    },
+    isAuthor && {
+      icon: Trash,
+      label: "Delete post",
+      tone: "danger",
+      isWrite: true,
+      onPress: () => runAction(deleteAndGoBack, DELETE_CONFIRMATION),
+    },
+    !isAuthor && buildReportAction("lobby_post", postId),
+  ];
+  return (
+    <ActionMenu label="Post options" title="Post" subtitle={author.username} actions={actions} />
+  );
+}
