@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { fakeServer, pressButton, renderScreen } from "@test";
+import { buildCurrentUser, fakeServer, pressButton, renderScreen } from "@test";
 import { buildMatch, buildMatchDetail, buildMatchMap } from "@test/builders/esport";
 import { LiveScoreScreen } from "./LiveScoreScreen";
 
@@ -16,7 +16,10 @@ async function renderLiveScore(editRoute, resultingRounds) {
     revision: 8,
     maps: [buildMatchMap({ h1B: resultingRounds })],
   });
-  await renderScreen(LiveScoreScreen, { params: { matchId: match.id } });
+  await renderScreen(LiveScoreScreen, {
+    params: { matchId: match.id },
+    user: buildCurrentUser({ role: "moderator" }),
+  });
 }
 
 test("adds a round with one tap", async () => {
