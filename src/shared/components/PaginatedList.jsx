@@ -1,9 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { ActivityIndicator, View } from "react-native";
-import { colors } from "../theme/tokens";
-import { ActionButton } from "./ActionButton";
 import { EmptyPlaceholder } from "./EmptyPlaceholder";
-import { Typography } from "./Typography";
+import { PageLoadIndicator } from "./PageLoadIndicator";
 import { useRefreshControl } from "./useRefreshControl";
 
 const getItemId = (item) => item.id;
@@ -16,11 +13,13 @@ const UNANCHORED_POSITION = { disabled: true };
  */
 export function PaginatedList({ query, emptyState, ...listProps }) {
   const refreshControl = useRefreshControl(query.refetch);
+  const { hasNextPage, isFetchNextPageError, isPaused, isRefetching, fetchNextPage } = query;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
+  async function loadNextPage() {
+    if (!hasNextPage) return;
+    // During a refetch this call only waits for it. Cancelling it would leave the loaded pages stale.
+    if (isRefetching) await fetchNextPage({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -33,11 +32,9 @@ export function PaginatedList({ query, emptyState, ...listProps }) {
       refreshControl={refreshControl}
       ListEmptyComponent={emptyState && <EmptyPlaceholder {...emptyState} />}
       ListFooterComponent={
-        query.hasNextPage ? (
+        hasNextPage ? (
           <PageLoadIndicator
-            isError={query.isFetchNextPageError}
-            isPaused={query.isPaused}
-            onRetry={loadNextPage}
+            query={{ isError: isFetchNextPageError, isPaused, refetch: loadNextPage }}
           />
         ) : null
       }
@@ -45,29 +42,5 @@ export function PaginatedList({ query, emptyState, ...listProps }) {
       onEndReachedThreshold={1}
       {...listProps}
     />
-  );
-}
-
-/** Marks the end of a list that has more pages. */
-export function PageLoadIndicator({ isError, isPaused, onRetry }) {
-  return (
-    <View className="min-h-16 items-center justify-center px-4">
-      {isPaused && (
-        <Typography variant="footnote" tone="textMuted" className="text-center">
-          The rest will load when you’re back online
-        </Typography>
-      )}
-      {!isPaused && isError && (
-        <ActionButton
-          isCompact
-          variant="secondary"
-          label="Couldn’t load more. Retry"
-          onPress={onRetry}
-        />
-      )}
-      {!isPaused && !isError && (
-        <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
-      )}
-    </View>
   );
 }

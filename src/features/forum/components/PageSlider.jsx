@@ -7,7 +7,7 @@ import { IconButton, Typography } from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { getPageNumber, POSTS_PER_PAGE } from "../services/threadPages";
+import { getPageNumber, ITEMS_PER_PAGE } from "@shared/query";
 
 const MIN_POST_COUNT = 6;
 const MAX_MARKED_PAGE_COUNT = 12;
@@ -84,7 +84,7 @@ function SliderTrack({ postNumber, lastPostNumber, onDrag, onJump }) {
   function stepPage({ nativeEvent }) {
     onJump(
       clampPostNumber(
-        postNumber + (nativeEvent.actionName === "increment" ? POSTS_PER_PAGE : -POSTS_PER_PAGE),
+        postNumber + (nativeEvent.actionName === "increment" ? ITEMS_PER_PAGE : -ITEMS_PER_PAGE),
       ),
     );
   }
@@ -107,7 +107,7 @@ function SliderTrack({ postNumber, lastPostNumber, onDrag, onJump }) {
             <View
               key={index}
               className="absolute inset-y-0 w-[3px] bg-screenBackground"
-              style={{ left: getOffset((index + 1) * POSTS_PER_PAGE) }}
+              style={{ left: getOffset((index + 1) * ITEMS_PER_PAGE) }}
             />
           ))}
         </View>

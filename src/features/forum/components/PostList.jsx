@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
-import { QueryBoundary, renderPageIndicator, useRefreshControl } from "@shared/components";
+import { PageLoadIndicator, QueryBoundary, useRefreshControl } from "@shared/components";
+import { useThreadPosts } from "../hooks/useForumQueries";
 import { useReadTracking } from "../hooks/useReadTracking";
-import { useThreadPosts } from "../hooks/useThreadPosts";
 import { invalidateTopic } from "../services/forumCache";
 import { PostItem } from "./PostItem";
 import { ThreadSkeleton } from "./ThreadSkeleton";
@@ -12,13 +12,13 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTi
 
 /** Mounts the list once the pages around startPostNumber are loaded. A new `key` moves it to another post. */
 export function PostList({ topic, startPostNumber, ...listProps }) {
-  const thread = useThreadPosts(topic, startPostNumber);
+  const pages = useThreadPosts(topic, startPostNumber);
   return (
-    <QueryBoundary query={thread.query} skeleton={<ThreadSkeleton />}>
+    <QueryBoundary query={pages.query} skeleton={<ThreadSkeleton />}>
       {(posts) => (
         <LoadedPostList
           topic={topic}
-          thread={thread}
+          pages={pages}
           posts={posts}
           startPostNumber={startPostNumber}
           {...listProps}
@@ -36,7 +36,7 @@ function findStartIndex(posts, startPostNumber) {
 function LoadedPostList({
   topic,
   openedTopic,
-  thread,
+  pages,
   posts,
   startPostNumber,
   onOpenMenu,
@@ -80,11 +80,11 @@ function LoadedPostList({
       refreshControl={refreshControl}
       renderItem={renderPost}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      ListHeaderComponent={renderPageIndicator(thread.previousPage)}
-      ListFooterComponent={renderPageIndicator(thread.nextPage)}
-      onStartReached={thread.loadPreviousPage}
+      ListHeaderComponent={pages.previousPage && <PageLoadIndicator query={pages.previousPage} />}
+      ListFooterComponent={pages.nextPage && <PageLoadIndicator query={pages.nextPage} />}
+      onStartReached={pages.loadPreviousPage}
       onStartReachedThreshold={1}
-      onEndReached={thread.loadNextPage}
+      onEndReached={pages.loadNextPage}
       onEndReachedThreshold={1}
       onViewableItemsChanged={handleViewableItemsChanged}
     />

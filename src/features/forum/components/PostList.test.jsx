@@ -37,3 +37,16 @@ test("opening a long thread requests only the pages around the first unread post
     fakeServer.getRequests(`GET /topics/${topic.id}/posts`).map(({ params }) => params.after),
   ).toEqual([80, 100]);
 });
+
+test("a refresh shows a new post that starts a page", async () => {
+  const lastPost = buildPost({ postNumber: 20 });
+  const topic = serveThread([lastPost]);
+  await renderScreen(ThreadScreen, { params: { topicId: topic.id, postNumber: 20 } });
+  await screen.findByText("Post 20");
+  serveThread([lastPost, buildPost({ postNumber: 21 })], { id: topic.id });
+
+  await pressButton("Topic options");
+  await pressButton("Check for new posts");
+
+  expect(await screen.findByText("Post 21")).toBeOnTheScreen();
+});

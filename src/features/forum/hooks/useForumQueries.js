@@ -1,7 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { usePaginatedQuery } from "@shared/query";
+import { usePageRange, usePaginatedQuery } from "@shared/query";
 import {
   buildPostKey,
+  buildPostPageKey,
   buildReactionListKey,
   buildTopicKey,
   buildTopicListKey,
@@ -9,11 +10,14 @@ import {
 } from "../services/forumQueryKeys";
 import {
   fetchPost,
+  fetchPostPage,
   fetchReactionPage,
   fetchSections,
   fetchTopic,
   fetchTopicPage,
 } from "../services/forumRequests";
+
+const MAX_POSTS_ON_SCREEN = 8;
 
 const selectItems = (list) => list.items;
 
@@ -33,6 +37,17 @@ export function useTopicList(sectionId, filter) {
 
 export function useTopic(topicId) {
   return useQuery({ queryKey: buildTopicKey(topicId), queryFn: () => fetchTopic(topicId) });
+}
+
+export function useThreadPosts(topic, startPostNumber) {
+  return usePageRange({
+    buildPageKey: (pageNumber) => buildPostPageKey(topic.id, pageNumber),
+    fetchPage: (after) => fetchPostPage(topic.id, after),
+    getItemNumber: (post) => post.postNumber,
+    startNumber: startPostNumber,
+    lastNumber: topic.lastPostNumber,
+    screenItemCount: MAX_POSTS_ON_SCREEN,
+  });
 }
 
 export function usePost(postId) {

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { deleteDraft, getDraft } from "@shared/drafts";
 import { playHaptic } from "@shared/feedback";
-import { queryClient } from "@shared/query";
+import { getPageNumber, queryClient } from "@shared/query";
 import {
   invalidateTopic,
   seedTopic,
@@ -9,8 +9,8 @@ import {
   updateCachedTopic,
 } from "../services/forumCache";
 import { buildDraftKey, getComposerMode } from "../services/forumDrafts";
+import { buildPostPageKey } from "../services/forumQueryKeys";
 import { createPost, createTopic, updatePost } from "../services/forumRequests";
-import { buildPostPageQuery, getPageNumber } from "../services/threadPages";
 import { useSentReplyStore } from "../store/useSentReplyStore";
 
 async function sendTopic(target, { sectionId, title, body, imageIds }, idempotencyKey) {
@@ -22,9 +22,8 @@ async function sendTopic(target, { sectionId, title, body, imageIds }, idempoten
 
 async function sendReply({ topicId }, { body, imageIds }, idempotencyKey) {
   const post = await createPost({ topicId, body, imageIds }, idempotencyKey);
-  const { queryKey: pageKey } = buildPostPageQuery(topicId, getPageNumber(post.postNumber));
   queryClient.setQueryData(
-    pageKey,
+    buildPostPageKey(topicId, getPageNumber(post.postNumber)),
     (posts) => posts && [...posts.filter(({ postNumber }) => postNumber < post.postNumber), post],
   );
   updateCachedTopic(topicId, { lastPostNumber: post.postNumber });

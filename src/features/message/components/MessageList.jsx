@@ -2,8 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useMemo, useState } from "react";
 import { ScrollView } from "react-native";
-import { EmptyPlaceholder, QueryBoundary, renderPageIndicator } from "@shared/components";
-import { useConversationMessages } from "../hooks/useConversationMessages";
+import { EmptyPlaceholder, PageLoadIndicator, QueryBoundary } from "@shared/components";
+import { useConversationMessages } from "../hooks/useMessageQueries";
 import { useMessageReadTracking } from "../hooks/useMessageReadTracking";
 import { usePendingMessages } from "../hooks/usePendingMessages";
 import { buildMessageRows } from "../services/messageRows";
@@ -88,11 +88,11 @@ function LoadedMessageList({ listRef, conversation, targetMessage, messages, pag
       }}
       renderItem={renderRow}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      ListHeaderComponent={renderPageIndicator(pages.olderPage)}
-      ListFooterComponent={renderPageIndicator(pages.newerPage)}
-      onStartReached={pages.loadOlderPage}
+      ListHeaderComponent={pages.previousPage && <PageLoadIndicator query={pages.previousPage} />}
+      ListFooterComponent={pages.nextPage && <PageLoadIndicator query={pages.nextPage} />}
+      onStartReached={pages.loadPreviousPage}
       onStartReachedThreshold={0.5}
-      onEndReached={pages.loadNewerPage}
+      onEndReached={pages.loadNextPage}
       onEndReachedThreshold={0.5}
       onViewableItemsChanged={handleViewableItemsChanged}
     />

@@ -1,10 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { usePaginatedQuery } from "@shared/query";
+import { usePageRange, usePaginatedQuery } from "@shared/query";
 import { useCurrentUser } from "@shared/session";
 import {
   buildConversationKey,
   buildConversationListKey,
   buildMessageKey,
+  buildMessagePageKey,
   buildSearchKey,
   UNREAD_COUNT_KEY,
 } from "../services/messageQueryKeys";
@@ -13,8 +14,11 @@ import {
   fetchConversationPage,
   fetchMessage,
   fetchMessageMatchPage,
+  fetchMessagePage,
   fetchUnreadMessageCount,
 } from "../services/messageRequests";
+
+const MAX_MESSAGES_ON_SCREEN = 20;
 
 export function useConversations(filter) {
   return usePaginatedQuery({
@@ -37,6 +41,18 @@ export function useConversation(userId) {
   return useQuery({
     queryKey: buildConversationKey(userId),
     queryFn: () => fetchConversation(userId),
+    meta: { isRealtime: true },
+  });
+}
+
+export function useConversationMessages({ user, lastMessageNumber }, startMessageNumber) {
+  return usePageRange({
+    buildPageKey: (pageNumber) => buildMessagePageKey(user.id, pageNumber),
+    fetchPage: (after) => fetchMessagePage(user.id, after),
+    getItemNumber: (message) => message.messageNumber,
+    startNumber: startMessageNumber,
+    lastNumber: lastMessageNumber,
+    screenItemCount: MAX_MESSAGES_ON_SCREEN,
     meta: { isRealtime: true },
   });
 }

@@ -1,5 +1,4 @@
-import { queryClient, restartQueries } from "@shared/query";
-import { getPageNumber } from "./messagePages";
+import { getPageNumber, queryClient, restartQueries } from "@shared/query";
 import {
   buildConversationKey,
   buildMessagePageKey,
