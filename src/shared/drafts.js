@@ -62,6 +62,13 @@ export function deleteDraft(draftKey) {
   updateOwnDrafts(({ [draftKey]: deletedDraft, ...otherDrafts }) => otherDrafts);
 }
 
+/** Keeps the draft when it was edited during the request that sent it with idempotencyKey. */
+export function deleteSentDraft(draftKey, idempotencyKey) {
+  if (getDraft(draftKey)?.idempotencyKey === idempotencyKey) {
+    deleteDraft(draftKey);
+  }
+}
+
 export function deleteUserDrafts(userId) {
   useDraftStore.setState(({ draftsByUserId: { [userId]: deletedDrafts, ...otherDrafts } }) => ({
     draftsByUserId: otherDrafts,

@@ -7,9 +7,13 @@ import { ListRow } from "./ListRow";
 
 /** Rows that call onClose and then act. `actions` holds ListRow props; its falsy entries are skipped. */
 export function ActionList({ actions, onClose }) {
+  const shownActions = actions.filter(Boolean);
+  if (shownActions.length === 0) {
+    return null;
+  }
   return (
     <RowCard>
-      {actions.filter(Boolean).map(({ isWrite, onPress, ...rowProps }, index) => (
+      {shownActions.map(({ isWrite, onPress, ...rowProps }, index) => (
         <ListRow
           key={index}
           {...rowProps}

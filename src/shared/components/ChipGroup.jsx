@@ -44,8 +44,12 @@ export function ChipRow({ children }) {
   );
 }
 
-/** @param {{ options: { value: unknown, label: string }[], value: unknown, onChange(value: unknown): void }} props */
-export function ChipGroup({ options, value, onChange }) {
+/**
+ * A single choice. Children are further chips at its end.
+ *
+ * @param {{ options: { value: unknown, label: string }[], value: unknown, onChange(value: unknown): void }} props
+ */
+export function ChipGroup({ options, value, onChange, children }) {
   function selectOption(option) {
     playHaptic("selection");
     onChange(option.value);
@@ -61,12 +65,16 @@ export function ChipGroup({ options, value, onChange }) {
           onPress={() => selectOption(option)}
         />
       ))}
+      {children}
     </ChipRow>
   );
 }
 
-/** A chip that shows the selected option, or `title` without one, and opens a sheet of all options. */
-export function SelectChip({ title, options, value, onChange }) {
+/**
+ * A chip that shows the selected option, or `title` without one, and opens a sheet of all options.
+ * With `anyLabel` it is a filter: that option removes the value, and a value highlights the chip.
+ */
+export function SelectChip({ title, anyLabel, options, value, onChange }) {
   const sheet = useDisclosure();
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
@@ -74,10 +82,17 @@ export function SelectChip({ title, options, value, onChange }) {
       <Chip
         label={selectedLabel ?? title}
         aria-label={selectedLabel && `${title}: ${selectedLabel}`}
+        isSelected={anyLabel !== undefined && value !== undefined}
         trailingIcon={ChevronDown}
         onPress={sheet.onOpen}
       />
-      <OptionSheet {...sheet} title={title} options={options} value={value} onChange={onChange} />
+      <OptionSheet
+        {...sheet}
+        title={title}
+        options={anyLabel ? [{ value: undefined, label: anyLabel }, ...options] : options}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { Text } from "react-native";
 import { Typography } from "./Typography";
 /** @import { SnippetPart } from "../http/schema" */
 
@@ -10,15 +11,20 @@ export function SearchSnippet({ parts, prefix }) {
   return (
     <Typography variant="footnote" tone="textSecondary" numberOfLines={3}>
       {prefix}
-      {parts.map(({ text, isMatch }, index) =>
-        isMatch ? (
-          <Typography key={index} variant="label" tone="textAccent" className="bg-accentTint">
-            {text}
-          </Typography>
-        ) : (
-          text
-        ),
-      )}
+      <HighlightedParts parts={parts} />
     </Typography>
+  );
+}
+
+/** @param {{ parts: SnippetPart[] }} props Nested text, which takes its size from the enclosing Typography. */
+export function HighlightedParts({ parts }) {
+  return parts.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Text key={index} className="bg-accentTint font-strong text-textAccent">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
   );
 }

@@ -29,7 +29,7 @@ export { RefreshablePage } from "./RefreshablePage";
 export { RemoteImage } from "./RemoteImage";
 export { Screen } from "./Screen";
 export { ScreenHeader } from "./ScreenHeader";
-export { SearchSnippet } from "./SearchSnippet";
+export { HighlightedParts, SearchSnippet } from "./SearchSnippet";
 export { SectionHeader, GroupLabel } from "./SectionHeader";
 export { SegmentTabs } from "./SegmentTabs";
 export { SendField } from "./SendField";
@@ -43,6 +43,7 @@ export { PlainTextInput, FieldError, TextField, SearchField } from "./TextField"
 export { TileGrid } from "./TileGrid";
 export { ToastHost } from "./ToastHost";
 export { Typography } from "./Typography";
+export { UnreadDivider } from "./UnreadDivider";
 export { UserAvatar } from "./UserAvatar";
 export { Nickname, UserIdentity } from "./UserIdentity";
 export { UserSearch } from "./UserSearch";

@@ -1,8 +1,8 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
-import { ActionSheet, confirmAction, IconButton } from "../components";
+import { ActionSheet, IconButton } from "../components";
 import { useDisclosure } from "../hooks";
+import { buildDeleteAction } from "../menuActions";
 import { useDeleteResourceRow } from "../query/resource";
 import { useIsModerator } from "../session";
 
@@ -23,18 +23,6 @@ export function ResourceMenu({
     return null;
   }
 
-  async function confirmDeletion() {
-    if (
-      await confirmAction({
-        title: `Delete this ${noun}?`,
-        message: deleteMessage,
-        confirmLabel: "Delete",
-      })
-    ) {
-      deleteRow(rowId);
-    }
-  }
-
   return (
     <>
       <IconButton
@@ -48,13 +36,7 @@ export function ResourceMenu({
         actions={[
           ...actions,
           { icon: Pencil, label: `Edit ${noun}`, isWrite: true, onPress: onEdit },
-          {
-            icon: Trash,
-            label: `Delete ${noun}`,
-            tone: "danger",
-            isWrite: true,
-            onPress: confirmDeletion,
-          },
+          buildDeleteAction({ noun, message: deleteMessage, onConfirm: () => deleteRow(rowId) }),
         ]}
       />
     </>

@@ -2,7 +2,14 @@ import Plus from "lucide-react-native/icons/plus";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, View } from "react-native";
-import { FieldError, Icon, PressableArea, RemoteImage, Typography } from "../components";
+import {
+  FieldError,
+  Icon,
+  PressableArea,
+  ProgressBar,
+  RemoteImage,
+  Typography,
+} from "../components";
 
 /** @param {{ attachments: ReturnType<typeof import("./useImageAttachments").useImageAttachments> }} props */
 export function AttachmentStrip({ attachments, addLabel = "Add images" }) {
@@ -81,18 +88,9 @@ function UploadStatus({ upload, onRetry }) {
       </PressableArea>
     );
   }
-  const percentage = Math.round(upload.progress * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Uploading"
-      aria-valuenow={percentage}
-      className="flex-1 justify-end bg-scrim p-2"
-    >
-      <View className="h-1 overflow-hidden rounded-full bg-borderStrong">
-        <View className="h-full bg-textAccent" style={{ width: `${percentage}%` }} />
-      </View>
+    <View className="flex-1 justify-end bg-scrim p-2">
+      <ProgressBar label="Uploading" fraction={upload.progress} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
-import { ActionSheet, confirmAction, IconButton } from "@shared/components";
+import { ActionSheet, IconButton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
+import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { useDeleteArticle, useSetPublished } from "../hooks/useArticleMutations";
 import { ARTICLE_KINDS } from "../services/articleKinds";
@@ -14,15 +14,6 @@ export function ArticleMenu({ article, onDeleted }) {
   const { mutate: setPublished } = useSetPublished(article);
   const { mutate: deleteArticle } = useDeleteArticle();
   const { noun } = ARTICLE_KINDS[article.kind];
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: `Delete this ${noun}?`,
-      message: "Its comments go with it. This can’t be undone.",
-      confirmLabel: "Delete",
-    });
-    if (isConfirmed) deleteArticle(article.id, { onSuccess: onDeleted });
-  }
 
   const actions = [
     {
@@ -37,13 +28,11 @@ export function ArticleMenu({ article, onDeleted }) {
       isWrite: true,
       onPress: () => setPublished(false),
     },
-    {
-      icon: Trash,
-      label: `Delete ${noun}`,
-      tone: "danger",
-      isWrite: true,
-      onPress: confirmDeletion,
-    },
+    buildDeleteAction({
+      noun,
+      message: "Its comments go with it. This can’t be undone.",
+      onConfirm: () => deleteArticle(article.id, { onSuccess: onDeleted }),
+    }),
   ];
   return (
     <>

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { deleteDraft, getDraft, saveDraft, useDraft } from "@shared/drafts";
+import { deleteDraft, deleteSentDraft, getDraft, saveDraft, useDraft } from "@shared/drafts";
 import { playHaptic } from "@shared/feedback";
 import { queryClient } from "@shared/query";
 import { buildCommentListKey } from "../services/commentQueryKeys";
@@ -13,10 +13,7 @@ export function useCommentDraft(target, onSent) {
   const { mutate, error, isPending, reset } = useMutation({
     mutationFn: (draft) => createComment({ ...target, body: draft.body }, draft.idempotencyKey),
     async onSuccess(comment, sentDraft) {
-      // A different key means that the user kept typing during the request.
-      if (getDraft(draftKey)?.idempotencyKey === sentDraft.idempotencyKey) {
-        deleteDraft(draftKey);
-      }
+      deleteSentDraft(draftKey, sentDraft.idempotencyKey);
       playHaptic("success");
       await queryClient.invalidateQueries({ queryKey: buildCommentListKey(target) });
       onSent();

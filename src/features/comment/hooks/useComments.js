@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { FORM_QUERY_OPTIONS } from "@shared/forms";
 import { mapPageItems, queryClient, usePaginatedQuery } from "@shared/query";
 import { buildCommentKey, buildCommentListKey } from "../services/commentQueryKeys";
 import {
@@ -15,13 +16,11 @@ export function useCommentList(target) {
   });
 }
 
-/** The comment is not cached, so that an edit starts from its current body. */
 export function useEditedComment(commentId) {
   return useQuery({
     queryKey: buildCommentKey(commentId),
     queryFn: () => fetchComment(commentId),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...FORM_QUERY_OPTIONS,
   });
 }
 

@@ -1,9 +1,9 @@
-const ROOT_KEY = "comment";
+const COMMENT_KEY = ["comment"];
 
-export function buildCommentListKey({ targetType, targetId }) {
-  return [ROOT_KEY, "list", targetType, targetId];
-}
-
-export function buildCommentKey(commentId) {
-  return [ROOT_KEY, "detail", commentId];
-}
+export const buildCommentListKey = ({ targetType, targetId }) => [
+  ...COMMENT_KEY,
+  "list",
+  targetType,
+  targetId,
+];
+export const buildCommentKey = (commentId) => [...COMMENT_KEY, "detail", commentId];

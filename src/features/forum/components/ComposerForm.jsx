@@ -10,11 +10,9 @@ import { setRequestErrors } from "@shared/forms";
 import { useImageAttachments } from "@shared/images";
 import { useComposerForm } from "../hooks/useComposerForm";
 import { useSendDraft } from "../hooks/useSendDraft";
-import { buildDraftKey, getComposerMode } from "../services/forumDrafts";
+import { buildDraftKey, COMPOSER_TITLES, getComposerMode } from "../services/forumDrafts";
 import { BodyEditor, MAX_IMAGE_COUNT } from "./BodyEditor";
 import { TopicFields } from "./TopicFields";
-
-export const COMPOSER_TITLES = { topic: "New topic", reply: "Reply", edit: "Edit post" };
 
 export function ComposerForm({ target, editedPost }) {
   const navigation = useNavigation();

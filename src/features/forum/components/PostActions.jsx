@@ -1,21 +1,18 @@
-import Copy from "lucide-react-native/icons/copy";
-import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Quote from "lucide-react-native/icons/quote";
 import Reply from "lucide-react-native/icons/reply";
 import Share from "lucide-react-native/icons/share";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
-import Trash from "lucide-react-native/icons/trash";
 import UsersRound from "lucide-react-native/icons/users-round";
-import { ActionList, Card, confirmAction, Icon, TileGrid, Typography } from "@shared/components";
-import { copyText } from "@shared/feedback";
+import { ActionList, Card, Icon, TileGrid, Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { useShareLink } from "@shared/links";
+import { buildCopyAction, buildDeleteAction, buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { requireWriteAccess, useCurrentUser } from "@shared/session";
 import { useIsTopicWritable } from "../hooks/useIsTopicWritable";
 import { useDeletePost } from "../hooks/usePostMutations";
-import { openQuoteComposer, openReplyComposer } from "../services/replies";
+import { openQuoteComposer, openReplyComposer } from "../services/composerNavigation";
 
 export function PostActions({ topic, post, onQuotePart, onClose }) {
   const isOwnPost = useCurrentUser()?.id === post.author.id;
@@ -24,15 +21,6 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
   const { mutate: deletePost } = useDeletePost();
   const reactionCount = post.reactions.reduce((sum, { count }) => sum + count, 0);
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this post?",
-      message: "Its text and images are removed for everyone.",
-      confirmLabel: "Delete",
-    });
-    if (isConfirmed) deletePost(post);
-  }
-
   const actions = [
     reactionCount > 0 && {
       icon: UsersRound,
@@ -40,11 +28,7 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
       detail: formatNumber(reactionCount),
       onPress: () => openScreen("ReactionList", { postId: post.id }),
     },
-    post.plainText !== "" && {
-      icon: Copy,
-      label: "Copy text",
-      onPress: () => copyText(post.plainText),
-    },
+    buildCopyAction(post.plainText),
     {
       icon: Share,
       label: "Share post",
@@ -56,20 +40,13 @@ export function PostActions({ topic, post, onQuotePart, onClose }) {
         label: "Edit post",
         onPress: () => openScreen("Composer", { postId: post.id, topicTitle: topic.title }),
       },
-    isOwnPost && {
-      icon: Trash,
-      label: "Delete post",
-      tone: "danger",
-      isWrite: true,
-      onPress: confirmDeletion,
-    },
-    !isOwnPost && {
-      icon: Flag,
-      label: "Report post",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "post", targetId: post.id }),
-    },
+    isOwnPost &&
+      buildDeleteAction({
+        noun: "post",
+        message: "Its text and images are removed for everyone.",
+        onConfirm: () => deletePost(post),
+      }),
+    !isOwnPost && buildReportAction("post", post.id, "Report post"),
   ];
   return (
     <>

@@ -6,8 +6,8 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 import { IconButton, PressableArea, Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { useSetReaction } from "../hooks/usePostMutations";
+import { openReplyComposer } from "../services/composerNavigation";
 import { REACTIONS } from "../services/reactions";
-import { openReplyComposer } from "../services/replies";
 import { ReactionSymbol } from "./ReactionSymbol";
 
 const SELECTION_ANIMATION = {

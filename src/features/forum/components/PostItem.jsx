@@ -1,7 +1,6 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { memo } from "react";
 import { Keyboard, Pressable, View } from "react-native";
-import { formatUnreadCount, Icon, Typography } from "@shared/components";
+import { formatUnreadCount, Typography, UnreadDivider } from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { ImageGrid } from "@shared/images";
 import { MarkupBody } from "@shared/markup";
@@ -27,7 +26,12 @@ export const PostItem = memo(function PostItem({ post, topicTitle, unreadCount, 
   }
   return (
     <View className="border-b border-borderSubtle">
-      {unreadCount > 0 && <UnreadDivider unreadCount={unreadCount} />}
+      {unreadCount > 0 && (
+        <UnreadDivider
+          label={`${formatUnreadCount(unreadCount)} unread ${unreadCount === 1 ? "post" : "posts"}`}
+          className="mt-2 px-4"
+        />
+      )}
       {/* Screen readers reach the menu through the footer's button, so the links inside stay focusable. */}
       <Pressable
         accessible={false}
@@ -44,16 +48,3 @@ export const PostItem = memo(function PostItem({ post, topicTitle, unreadCount, 
     </View>
   );
 });
-
-function UnreadDivider({ unreadCount }) {
-  return (
-    <View className="mt-2 min-h-6 flex-row items-center gap-1.5 px-4">
-      <View className="h-px flex-1 bg-textSelection" />
-      <Icon icon={ArrowDown} size={12} tone="textAccent" />
-      <Typography variant="overline" tone="textAccent" className="shrink">
-        {formatUnreadCount(unreadCount)} unread {unreadCount === 1 ? "post" : "posts"}
-      </Typography>
-      <View className="h-px flex-1 bg-textSelection" />
-    </View>
-  );
-}

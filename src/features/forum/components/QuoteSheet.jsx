@@ -4,7 +4,7 @@ import { Platform, View } from "react-native";
 import { ActionButton, BottomSheet, Card, PlainTextInput, Typography } from "@shared/components";
 import { countCharacters, formatCount } from "@shared/format";
 import { QuoteBlock } from "@shared/markup";
-import { openQuoteComposer } from "../services/replies";
+import { openQuoteComposer } from "../services/composerNavigation";
 import { PostHeader } from "./PostHeader";
 
 export function QuoteSheet({ topic, post, isOpen, onClose }) {

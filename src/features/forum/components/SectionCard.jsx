@@ -1,21 +1,10 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Gamepad2 from "lucide-react-native/icons/gamepad-2";
-import KeyRound from "lucide-react-native/icons/key-round";
-import MessagesSquare from "lucide-react-native/icons/messages-square";
-import Shield from "lucide-react-native/icons/shield";
 import { View } from "react-native";
 import { Card, Glow, Icon, PressableArea, Typography } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { glowColors } from "@shared/theme/tokens";
+import { SECTION_KINDS } from "../services/sectionKinds";
 import { CompactTopicRow } from "./CompactTopicRow";
-
-/** By SectionKind, in display order. */
-export const SECTION_KINDS = {
-  team: { title: "Team forums", icon: Shield, tone: "danger", glow: "red" },
-  game: { title: "Games", icon: Gamepad2, tone: "sideCt", glow: "blue" },
-  general: { title: "Community", icon: MessagesSquare, tone: "textAccent", glow: "green" },
-  keys: { title: "Game keys", icon: KeyRound, tone: "gold", glow: "gold" },
-};
 
 export function SectionCard({ section }) {
   const { icon, tone, glow } = SECTION_KINDS[section.kind];

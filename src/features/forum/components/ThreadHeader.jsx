@@ -1,5 +1,4 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Share from "lucide-react-native/icons/share";
@@ -8,6 +7,7 @@ import { ActionSheet, IconButton, ScreenHeader } from "@shared/components";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
+import { buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser, useIsModerator } from "@shared/session";
 import { invalidateTopic } from "../services/forumCache";
@@ -39,13 +39,7 @@ export function ThreadHeader({ topic }) {
       label: "Rename, move, pin or lock",
       onPress: () => openScreen("TopicSettings", { topicId: topic.id }),
     },
-    topic.author.id !== userId && {
-      icon: Flag,
-      label: "Report topic",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "topic", targetId: topic.id }),
-    },
+    topic.author.id !== userId && buildReportAction("topic", topic.id, "Report topic"),
   ];
   return (
     <ScreenHeader

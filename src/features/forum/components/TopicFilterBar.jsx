@@ -1,17 +1,21 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { Chip, ChipRow, confirmAction } from "@shared/components";
-import { playHaptic } from "@shared/feedback";
+import { Chip, ChipGroup, confirmAction } from "@shared/components";
+import { buildOptions } from "@shared/options";
 import { requireSession } from "@shared/session";
 import { useMarkAllRead } from "../hooks/useTopicMutations";
 
-const FILTER_LABELS = { all: "All", unread: "Unread", following: "Following", mine: "My topics" };
+const FILTER_OPTIONS = buildOptions({
+  all: "All",
+  unread: "Unread",
+  following: "Following",
+  mine: "My topics",
+});
 
 export function TopicFilterBar({ sectionId, filter, onChange }) {
   const { mutate: markAllRead } = useMarkAllRead(sectionId);
 
   function selectFilter(value) {
     if (value === "all" || requireSession()) {
-      playHaptic("selection");
       onChange(value);
     }
   }
@@ -28,16 +32,8 @@ export function TopicFilterBar({ sectionId, filter, onChange }) {
   }
 
   return (
-    <ChipRow>
-      {Object.entries(FILTER_LABELS).map(([value, label]) => (
-        <Chip
-          key={value}
-          label={label}
-          isSelected={value === filter}
-          onPress={() => selectFilter(value)}
-        />
-      ))}
+    <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={selectFilter}>
       <Chip isWrite label="Mark all read" trailingIcon={CheckCheck} onPress={confirmMarkAllRead} />
-    </ChipRow>
+    </ChipGroup>
   );
 }

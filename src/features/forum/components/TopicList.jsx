@@ -1,8 +1,8 @@
 import Pin from "lucide-react-native/icons/pin";
 import { Icon, ListRow, PaginatedList, QueryBoundary, RowCard } from "@shared/components";
 import { useTopicList } from "../hooks/useForumQueries";
+import { openTopicComposer } from "../services/composerNavigation";
 import { CompactTopicRow } from "./CompactTopicRow";
-import { openTopicComposer } from "./NewTopicButton";
 import { TopicRow } from "./TopicRow";
 
 const EMPTY_STATES = {

@@ -1,6 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
+import { FORM_QUERY_OPTIONS } from "@shared/forms";
 import { usePageRange, usePaginatedQuery } from "@shared/query";
 import {
+  buildEditedPostKey,
   buildPostKey,
   buildPostPageKey,
   buildReactionListKey,
@@ -54,14 +56,11 @@ export function usePost(postId) {
   return useQuery({ queryKey: buildPostKey(postId), queryFn: () => fetchPost(postId) });
 }
 
-/** Never serves a cached body, which an edit would then write back over a newer one. */
-export function useEditablePost(postId) {
+export function useEditedPost(postId) {
   return useQuery({
-    queryKey: [...buildPostKey(postId), "editable"],
+    queryKey: buildEditedPostKey(postId),
     queryFn: () => fetchPost(postId),
-    gcTime: 0,
-    staleTime: Infinity,
-    meta: { isPersisted: false },
+    ...FORM_QUERY_OPTIONS,
   });
 }
 

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { deleteDraft, getDraft } from "@shared/drafts";
+import { deleteSentDraft, getDraft } from "@shared/drafts";
 import { playHaptic } from "@shared/feedback";
 import { getPageNumber, queryClient } from "@shared/query";
 import {
@@ -52,10 +52,7 @@ export function useSendDraft(target) {
       { ...values, imageIds: images.map(({ id }) => id) },
       idempotencyKey,
     );
-    // A different key means that the user kept typing during the request.
-    if (getDraft(draftKey)?.idempotencyKey === idempotencyKey) {
-      deleteDraft(draftKey);
-    }
+    deleteSentDraft(draftKey, idempotencyKey);
     playHaptic("success");
     return result;
   }

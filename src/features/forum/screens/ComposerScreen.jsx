@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { QueryBoundary, Screen, ScreenHeader, SignInPlaceholder } from "@shared/components";
+import { Screen, ScreenHeader, SignInPlaceholder } from "@shared/components";
 import { getDraft } from "@shared/drafts";
+import { FormQueryBoundary } from "@shared/forms";
 import { useCurrentUser } from "@shared/session";
-import { COMPOSER_TITLES, ComposerForm } from "../components/ComposerForm";
-import { ThreadSkeleton } from "../components/ThreadSkeleton";
-import { useEditablePost } from "../hooks/useForumQueries";
-import { buildDraftKey, getComposerMode } from "../services/forumDrafts";
+import { ComposerForm } from "../components/ComposerForm";
+import { useEditedPost } from "../hooks/useForumQueries";
+import { buildDraftKey, COMPOSER_TITLES, getComposerMode } from "../services/forumDrafts";
 
 const NEW_TOPIC_TARGET = {};
 
@@ -14,30 +14,21 @@ export function ComposerScreen({ route }) {
   const mode = getComposerMode(target);
   // A draft opens without the post, which may be unreachable or gone.
   const [isPostNeeded] = useState(() => mode === "edit" && !getDraft(buildDraftKey(target)));
-  const header = <ScreenHeader isCompact title={COMPOSER_TITLES[mode]} leading="close" />;
 
   if (!useCurrentUser()) {
     return (
-      <Screen header={header}>
+      <Screen header={<ScreenHeader isCompact title={COMPOSER_TITLES[mode]} leading="close" />}>
         <SignInPlaceholder title="Join the conversation" message="Sign in to write on the forum." />
       </Screen>
     );
   }
-  return isPostNeeded ? (
-    <EditedPostLoader target={target} header={header} />
-  ) : (
-    <ComposerForm target={target} />
-  );
+  return isPostNeeded ? <ExistingPostForm target={target} /> : <ComposerForm target={target} />;
 }
 
-function EditedPostLoader({ target, header }) {
-  const postQuery = useEditablePost(target.postId);
-  if (postQuery.data) {
-    return <ComposerForm target={target} editedPost={postQuery.data} />;
-  }
+function ExistingPostForm({ target }) {
   return (
-    <Screen header={header}>
-      <QueryBoundary query={postQuery} skeleton={<ThreadSkeleton postCount={1} />} />
-    </Screen>
+    <FormQueryBoundary query={useEditedPost(target.postId)} title={COMPOSER_TITLES.edit}>
+      {(post) => <ComposerForm target={target} editedPost={post} />}
+    </FormQueryBoundary>
   );
 }

@@ -167,7 +167,7 @@ describe("images", () => {
 
     await pressButton("Add images");
 
-    await screen.findByLabelText("Uploading");
+    await screen.findByLabelText("Uploading: 0%");
     expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
   });
 

@@ -14,9 +14,8 @@ import {
 import { deleteDraft, useDrafts } from "@shared/drafts";
 import { formatDateTime, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
-import { COMPOSER_TITLES } from "../components/ComposerForm";
-import { openTopicComposer } from "../components/NewTopicButton";
-import { getComposerMode, listForumDrafts } from "../services/forumDrafts";
+import { openTopicComposer } from "../services/composerNavigation";
+import { COMPOSER_TITLES, getComposerMode, listForumDrafts } from "../services/forumDrafts";
 
 export function DraftListScreen() {
   const drafts = listForumDrafts(useDrafts());

@@ -1,45 +1,25 @@
-import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import {
-  Card,
-  confirmAction,
-  IconButton,
-  ListRow,
-  PaginatedList,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-} from "@shared/components";
+import { Card, confirmAction, IconButton, ListRow, StaffListScreen } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { SECTION_KINDS } from "../components/SectionCard";
 import { useSections } from "../hooks/useForumQueries";
 import { useDeleteSection } from "../hooks/useStaffMutations";
+import { SECTION_KINDS } from "../services/sectionKinds";
 
-const ADD_ACTION = { icon: Plus, label: "New section", onPress: () => openScreen("SectionEditor") };
-const EMPTY_STATE = {
-  title: "No sections yet",
-  message: "Members need one before they can post.",
-  action: ADD_ACTION,
-};
+const EMPTY_STATE = { title: "No sections yet", message: "Members need one before they can post." };
 
 export function SectionAdminScreen() {
-  const sectionsQuery = useSections();
-  const header = (
-    <ScreenHeader title="Forum sections">
-      <IconButton surface="accent" tone="onAccent" {...ADD_ACTION} />
-    </ScreenHeader>
-  );
   return (
-    <Screen glow="blue" header={header}>
-      <QueryBoundary query={sectionsQuery}>
-        <PaginatedList
-          query={sectionsQuery}
-          emptyState={EMPTY_STATE}
-          renderItem={({ item }) => <SectionRow section={item} />}
-        />
-      </QueryBoundary>
-    </Screen>
+    <StaffListScreen
+      title="Forum sections"
+      glow="blue"
+      query={useSections()}
+      emptyState={EMPTY_STATE}
+      skeletonClassName="h-14"
+      addLabel="New section"
+      renderItem={({ item }) => <SectionRow section={item} />}
+      onAdd={() => openScreen("SectionEditor")}
+    />
   );
 }
 

@@ -6,9 +6,9 @@ import {
   FormTextField,
   useSchemaForm,
 } from "@shared/forms";
-import { SECTION_KINDS } from "../components/SectionCard";
 import { useSections } from "../hooks/useForumQueries";
 import { useSaveSection } from "../hooks/useStaffMutations";
+import { SECTION_KINDS } from "../services/sectionKinds";
 
 const KIND_OPTIONS = ["general", "game", "keys"].map((kind) => ({
   value: kind,

@@ -16,9 +16,10 @@ import { openScreen } from "@shared/navigation";
 import { useRefetchOnFocus } from "@shared/query";
 import { requireSession } from "@shared/session";
 import { NewTopicButton } from "../components/NewTopicButton";
-import { SECTION_KINDS, SectionCard } from "../components/SectionCard";
+import { SectionCard } from "../components/SectionCard";
 import { useSections } from "../hooks/useForumQueries";
 import { listForumDrafts } from "../services/forumDrafts";
+import { SECTION_KINDS } from "../services/sectionKinds";
 
 export function SectionListScreen() {
   const sectionsQuery = useSections();

@@ -10,6 +10,9 @@ import { saveDraft } from "@shared/drafts";
 
 const DRAFT_KEY_PREFIX = "forum:";
 
+/** By the result of getComposerMode. */
+export const COMPOSER_TITLES = { topic: "New topic", reply: "Reply", edit: "Edit post" };
+
 /** @param {ComposerTarget} target */
 export function getComposerMode({ postId, topicId }) {
   if (postId) return "edit";

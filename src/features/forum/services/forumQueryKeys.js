@@ -10,4 +10,5 @@ export const buildPostPageKey = (topicId, pageNumber) => [
   pageNumber,
 ];
 export const buildPostKey = (postId) => [...FORUM_KEY, "post", postId];
+export const buildEditedPostKey = (postId) => [...buildPostKey(postId), "edited"];
 export const buildReactionListKey = (postId) => [...buildPostKey(postId), "reactions"];

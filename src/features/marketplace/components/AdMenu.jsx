@@ -1,11 +1,10 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
-import Trash from "lucide-react-native/icons/trash";
-import { ActionSheet, confirmAction, IconButton } from "@shared/components";
+import { ActionSheet, IconButton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
+import { buildDeleteAction, buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { useDeleteAd } from "../hooks/useAdMutations";
@@ -16,15 +15,6 @@ export function AdMenu({ ad, onDeleted }) {
   const shareLink = useShareLink();
   const isOwnAd = useCurrentUser()?.id === ad.seller.id;
   const { mutate: deleteAd } = useDeleteAd();
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this ad?",
-      message: "It is removed for everyone, with its photos.",
-      confirmLabel: "Delete",
-    });
-    if (isConfirmed) deleteAd(ad.id, { onSuccess: onDeleted });
-  }
 
   const actions = [
     {
@@ -38,20 +28,13 @@ export function AdMenu({ ad, onDeleted }) {
       isWrite: true,
       onPress: () => openScreen("AdEditor", { adId: ad.id }),
     },
-    isOwnAd && {
-      icon: Trash,
-      label: "Delete ad",
-      tone: "danger",
-      isWrite: true,
-      onPress: confirmDeletion,
-    },
-    !isOwnAd && {
-      icon: Flag,
-      label: "Report",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => openScreen("Report", { targetType: "ad", targetId: ad.id }),
-    },
+    isOwnAd &&
+      buildDeleteAction({
+        noun: "ad",
+        message: "It is removed for everyone, with its photos.",
+        onConfirm: () => deleteAd(ad.id, { onSuccess: onDeleted }),
+      }),
+    !isOwnAd && buildReportAction("ad", ad.id),
   ];
   return (
     <>

@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { getDraft, saveDraft } from "@shared/drafts";
 import { playHaptic } from "@shared/feedback";
 import { openScreen } from "@shared/navigation";
 import { queryClient, useIdempotentMutation } from "@shared/query";
@@ -11,8 +10,6 @@ import {
   setAdStatus,
   updateAd,
 } from "../services/marketplaceRequests";
-
-const DEFAULT_QUESTION = "Hi! Is this still for sale?";
 
 /** Search results, conversations and friend requests show ads too. */
 function invalidateAds() {
@@ -47,11 +44,8 @@ export function useDeleteAd() {
 export function useMessageSeller() {
   return useMutation({
     mutationFn: requestSellerFriendship,
-    onSuccess(relationship, { id, seller }) {
-      const draftKey = `message:composer:${seller.id}`;
-      saveDraft(draftKey, { adId: id, body: getDraft(draftKey)?.body || DEFAULT_QUESTION });
-      openScreen("Conversation", { userId: seller.id });
-    },
+    onSuccess: (relationship, ad) =>
+      openScreen("Conversation", { userId: ad.seller.id, adId: ad.id }),
     onSettled: invalidateAds,
   });
 }

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { Typography } from "@shared/components";
+import { Typography, UnreadDivider } from "@shared/components";
 import { formatDay, formatTime } from "@shared/format";
 import { MarkupBody } from "@shared/markup";
 import { MessageBubble } from "./MessageBubble";
@@ -22,15 +22,7 @@ export const MessageItem = memo(function MessageItem({
           {formatDay(createdAt)}
         </Typography>
       )}
-      {isFirstUnread && (
-        <View className="flex-row items-center gap-3 pb-3 pt-1">
-          <View className="h-px flex-1 bg-accent" />
-          <Typography variant="overline" tone="textAccent">
-            New messages
-          </Typography>
-          <View className="h-px flex-1 bg-accent" />
-        </View>
-      )}
+      {isFirstUnread && <UnreadDivider label="New messages" className="mb-2" />}
       <MessageBubble
         key={message.id}
         isOwn={isOwn}

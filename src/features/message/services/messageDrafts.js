@@ -12,9 +12,16 @@ import { createIdempotencyKey } from "@shared/http";
  * @property {number} savedAt
  */
 
+const DEFAULT_AD_QUESTION = "Hi! Is this still for sale?";
+
 export const buildPendingKeyPrefix = (userId) => `message:pending:${userId}:`;
-/** The marketplace writes `body` and `adId` to this draft too. */
 export const buildComposerKey = (userId) => `message:composer:${userId}`;
+
+/** Attaches an ad to the draft for userId. A draft without text also gets a question. */
+export function attachAdToDraft(userId, adId) {
+  const draftKey = buildComposerKey(userId);
+  saveDraft(draftKey, { adId, body: getDraft(draftKey)?.body || DEFAULT_AD_QUESTION });
+}
 
 /** @returns {PendingMessage} The composer's content, which this removes from the composer. */
 export function createPendingMessage(userId) {

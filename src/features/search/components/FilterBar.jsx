@@ -1,8 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import { Chip, ChipRow, OptionSheet } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { Chip, ChipRow, SelectChip } from "@shared/components";
 import { buildYearOptions } from "@shared/options";
 import { useSectionOptions } from "../hooks/useSearchQueries";
 
@@ -36,7 +35,7 @@ export function FilterBar({ filters, hasSections, onChange, onPickAuthor }) {
           <Chip label="Author" trailingIcon={ChevronDown} onPress={onPickAuthor} />
         )}
         {hasSections && (
-          <FilterChip
+          <SelectChip
             title="Section"
             anyLabel="All sections"
             options={sectionOptions}
@@ -44,7 +43,7 @@ export function FilterBar({ filters, hasSections, onChange, onPickAuthor }) {
             onChange={(value) => setFilter("sectionId", value)}
           />
         )}
-        <FilterChip
+        <SelectChip
           title="Year"
           anyLabel="Any year"
           options={listYearOptions()}
@@ -53,27 +52,5 @@ export function FilterBar({ filters, hasSections, onChange, onPickAuthor }) {
         />
       </ChipRow>
     </View>
-  );
-}
-
-/** An optional choice: the chip is selected while it has a value, and the option anyLabel removes that. */
-function FilterChip({ title, anyLabel, options, value, onChange }) {
-  const sheet = useDisclosure();
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value)?.label ?? title}
-        isSelected={value !== undefined}
-        trailingIcon={ChevronDown}
-        onPress={sheet.onOpen}
-      />
-      <OptionSheet
-        {...sheet}
-        title={title}
-        options={[{ value: undefined, label: anyLabel }, ...options]}
-        value={value}
-        onChange={onChange}
-      />
-    </>
   );
 }

@@ -1,9 +1,10 @@
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Tag from "lucide-react-native/icons/tag";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { AdPrice } from "@features/marketplace";
 import {
   CoverImage,
+  HighlightedParts,
   PressableArea,
   SearchSnippet,
   TeamBadge,
@@ -91,15 +92,7 @@ function ResultRow({ result, picture, titleTone, badge, details, onPress, childr
       <View className="shrink gap-1">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Typography variant="bodyBold" tone={titleTone} className="max-w-full">
-            {result.titleParts.map(({ text, isMatch }, index) =>
-              isMatch ? (
-                <Text key={index} className="bg-accentTint text-textAccent">
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
-            )}
+            <HighlightedParts parts={result.titleParts} />
           </Typography>
           {badge}
         </View>

@@ -1,7 +1,14 @@
 import { getDraft } from "@shared/drafts";
 import { openScreen } from "@shared/navigation";
-import { getCurrentUser } from "@shared/session";
+import { getCurrentUser, requireSession } from "@shared/session";
 import { buildDraftKey, saveForumDraft } from "./forumDrafts";
+
+/** Needs a session but no connection, since a topic can be drafted offline. */
+export function openTopicComposer(sectionId) {
+  if (requireSession()) {
+    openScreen("Composer", { sectionId });
+  }
+}
 
 /** Opens the composer on the topic's reply draft, after replacing its body with `updateBody(body)`. */
 function openReplyDraft(post, topicTitle, updateBody) {
