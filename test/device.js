@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { act, cleanupAsync, waitFor } from "@testing-library/react-native";
-import { toast } from "sonner-native";
+import { act, waitFor } from "@testing-library/react-native";
 import { queryClient } from "@shared/query";
+import { terminateApp } from "./terminateApp";
 
 /** Reports a network change to the app's latest NetInfo listener. */
 export async function setNetworkConnected(isConnected) {
@@ -22,8 +22,7 @@ export function waitForCachedText(text) {
  * It discards what a terminated app loses, and keeps what this test has put in device storage.
  */
 export async function prepareLaunch(user) {
-  await act(async () => toast.dismiss());
-  await cleanupAsync();
+  await terminateApp();
   queryClient.clear();
   const sessionState = { user: user ?? null, isGuest: user === null };
   await AsyncStorage.setItem("session", JSON.stringify({ version: 1, state: sessionState }));

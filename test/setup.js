@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
-import { cleanupAsync, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
+import { terminateApp } from "./terminateApp";
 
 // Expo replaces fetch and WebSocket with implementations that need native modules.
 Object.assign(globalThis, globalThis.nodeNetwork);
@@ -21,7 +22,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await cleanupAsync();
+  await terminateApp();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

@@ -1,5 +1,7 @@
 import "./global.css";
 import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+import { useIsAnySheetOpen } from "@shared/components";
 import { LoadingScreen } from "./LoadingScreen";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { linking } from "./navigation/linking";
@@ -20,8 +22,19 @@ export function App({ services }) {
       <StatusBar style="light" />
       <SessionEffects />
       <RenderErrorBoundary crashReporter={services.crashReporter}>
-        <AppNavigator />
+        <HiddenUnderSheets>
+          <AppNavigator />
+        </HiddenUnderSheets>
       </RenderErrorBoundary>
     </ProviderTree>
+  );
+}
+
+/** A sheet is not a native modal, so screen readers would otherwise reach the screen under it. */
+function HiddenUnderSheets({ children }) {
+  return (
+    <View aria-hidden={useIsAnySheetOpen()} collapsable={false} className="flex-1">
+      {children}
+    </View>
   );
 }

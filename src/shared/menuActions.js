@@ -1,9 +1,7 @@
 import Copy from "lucide-react-native/icons/copy";
-import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { confirmAction } from "./components";
 import { copyText } from "./feedback";
-import { openScreen } from "./navigation";
 
 /** Returns an ActionSheet action, or false when there is no text to copy. */
 export function buildCopyAction(text) {
@@ -23,16 +21,5 @@ export function buildDeleteAction({ noun, message, onConfirm }) {
     tone: "danger",
     isWrite: true,
     onPress: confirmDeletion,
-  };
-}
-
-/** Returns an ActionSheet action that opens the report form. */
-export function buildReportAction(targetType, targetId, label = "Report") {
-  return {
-    icon: Flag,
-    label,
-    tone: "danger",
-    isWrite: true,
-    onPress: () => openScreen("Report", { targetType, targetId }),
   };
 }

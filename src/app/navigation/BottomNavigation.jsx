@@ -56,8 +56,12 @@ export function BottomNavigation({ state, navigation, insets }) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-borderSubtle bg-tabBarBackground px-1"
-      style={{ paddingBottom: Math.max(insets.bottom, 4) }}
+      className="flex-row border-t border-borderSubtle bg-tabBarBackground"
+      style={{
+        paddingBottom: Math.max(insets.bottom, 4),
+        paddingLeft: insets.left + 4,
+        paddingRight: insets.right + 4,
+      }}
     >
       {tabButtons}
     </View>

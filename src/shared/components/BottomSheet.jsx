@@ -7,13 +7,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAndroidBack, useIsTablet } from "../hooks";
 import { colors } from "../theme/tokens";
 import { IconButton } from "./IconButton";
+import { useOpenSheetRegistration } from "./openSheets";
 import { Typography } from "./Typography";
 
 const DIALOG_WIDTH = 480;
 const BACKGROUND_STYLE = { backgroundColor: colors.sheetBackground, borderRadius: 28 };
 const ATTACHED_STYLE = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
 const HANDLE_STYLE = { width: 36, backgroundColor: colors.borderStrong };
-const ANIMATION_CONFIG = { duration: 260 };
+const OPEN_ANIMATION = { duration: 260 };
+const CLOSE_ANIMATION = { duration: 200 };
 
 function Backdrop(props) {
   return (
@@ -47,6 +49,7 @@ export function BottomSheet({
   const sideMargin = isDialog ? (width - DIALOG_WIDTH) / 2 : Math.max(insets.left, insets.right);
   const screenNavigation = useContext(NavigationContext);
 
+  useOpenSheetRegistration(isOpen);
   useAndroidBack(isOpen, onClose);
   // A sheet is drawn above the navigator, so it would cover a screen that a notification or a link opens.
   useEffect(
@@ -55,7 +58,7 @@ export function BottomSheet({
   );
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
+      Keyboard.dismiss(CLOSE_ANIMATION);
       modalRef.current.present();
     } else if (isPresentedRef.current) {
       modalRef.current.dismiss();
@@ -75,7 +78,7 @@ export function BottomSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      animationConfigs={ANIMATION_CONFIG}
+      animationConfigs={OPEN_ANIMATION}
       backdropComponent={Backdrop}
       backgroundStyle={[BACKGROUND_STYLE, !isDialog && ATTACHED_STYLE]}
       bottomInset={isDialog ? height / 5 : 0}
@@ -89,7 +92,6 @@ export function BottomSheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          aria-modal={isOpen}
           aria-hidden={!isOpen}
           className="gap-3 px-4"
           style={{ paddingBottom: 16 + (isDialog ? 0 : insets.bottom) }}

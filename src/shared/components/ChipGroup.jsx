@@ -5,11 +5,12 @@ import { useDisclosure } from "../hooks";
 import { OptionSheet } from "./ActionSheet";
 import { Icon } from "./Icon";
 import { PressableArea } from "./PressableArea";
+import { SelectionFill } from "./SelectionFill";
 import { Typography } from "./Typography";
 
 export function Chip({ label, trailingIcon, isSelected = false, ...pressableProps }) {
   const tone = isSelected ? "onInverse" : "textSecondary";
-  const surface = isSelected ? "border-inverse bg-inverse" : "border-borderStrong bg-transparent";
+  const border = isSelected ? "border-inverse" : "border-borderStrong";
   return (
     <PressableArea
       aria-selected={isSelected}
@@ -17,8 +18,9 @@ export function Chip({ label, trailingIcon, isSelected = false, ...pressableProp
       {...pressableProps}
     >
       <View
-        className={`min-h-[34px] flex-row items-center justify-center gap-1 rounded-full border px-3.5 ${surface}`}
+        className={`min-h-[34px] flex-row items-center justify-center gap-1 overflow-hidden rounded-full border px-3.5 ${border}`}
       >
+        <SelectionFill isSelected={isSelected} />
         <Typography variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </Typography>

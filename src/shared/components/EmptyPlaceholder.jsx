@@ -2,7 +2,8 @@ import Gamepad2 from "lucide-react-native/icons/gamepad-2";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Trophy from "lucide-react-native/icons/trophy";
 import UserRound from "lucide-react-native/icons/user-round";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { useIsLargeText } from "../hooks";
 import { useIsOffline } from "../http";
 import { glowColors } from "../theme/tokens";
 import { ActionButton } from "./ActionButton";
@@ -10,6 +11,9 @@ import { Glow } from "./GlowBackdrop";
 import { Icon } from "./Icon";
 import { LogoMark } from "./LogoMark";
 import { Typography } from "./Typography";
+
+// In a lower window, the large illustration pushes the action off the screen.
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 700;
 
 const ORBIT_ICONS = [
   { icon: UserRound, position: { left: 44, top: 34 } },
@@ -24,9 +28,13 @@ const ORBIT_ICONS = [
  */
 export function EmptyPlaceholder({ title, message, icon, action, isCompact = false }) {
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const hasLargeIllustration =
+    !isCompact && !isLargeText && height >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
-      {isCompact ? <CompactIllustration icon={icon} /> : <Illustration icon={icon} />}
+      {hasLargeIllustration ? <Illustration icon={icon} /> : <CompactIllustration icon={icon} />}
       <Typography
         role="heading"
         variant={isCompact ? "headline" : "display"}

@@ -1,40 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useIsTablet } from "../hooks";
-import { openScreen } from "../navigation";
 import { EmptyPlaceholder } from "./EmptyPlaceholder";
 import { Screen } from "./Screen";
 import { DetailPaneContext } from "./ScreenHeader";
 
 const MIN_WIDE_LIST_WINDOW_WIDTH = 1024;
-
-/**
- * `openDetail(params)` selects a row on a tablet, and pushes detailRouteName on a phone.
- * `selectedParams` is null on a phone. When the window narrows, the selection opens as a screen.
- */
-export function useDetailSelection(detailRouteName) {
-  const isTablet = useIsTablet();
-  const isFocused = useIsFocused();
-  const [selectedParams, setSelectedParams] = useState(null);
-
-  const openSelectionAsScreen = useEffectEvent(() => {
-    if (selectedParams && isFocused) {
-      openScreen(detailRouteName, selectedParams);
-    }
-  });
-  useEffect(() => {
-    if (!isTablet) {
-      openSelectionAsScreen();
-    }
-  }, [isTablet]);
-
-  const openDetail = useCallback(
-    (params) => (isTablet ? setSelectedParams(params) : openScreen(detailRouteName, params)),
-    [detailRouteName, isTablet],
-  );
-  return { selectedParams: isTablet ? selectedParams : null, openDetail };
-}
 
 /** Shows children, the list's Screen, alone on a phone, and beside `detail` or `emptyState` on a tablet. */
 export function ListDetailLayout({ detail, emptyState, children }) {

@@ -21,7 +21,7 @@ export function PageLoadIndicator({ query: { isError, isPaused, refetch } }) {
         />
       )}
       {!isPaused && !isError && (
-        <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
+        <ActivityIndicator accessibilityLabel="Loading more" color={colors.textMuted} />
       )}
     </View>
   );

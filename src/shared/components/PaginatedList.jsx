@@ -9,10 +9,11 @@ const UNANCHORED_POSITION = { disabled: true };
 
 /**
  * A FlashList over a query whose data is an array, with pull to refresh and, for usePaginatedQuery, paging.
- * `emptyState` holds EmptyPlaceholder props. Other props go to FlashList. Render it inside QueryBoundary.
+ * `emptyState` holds EmptyPlaceholder props, and `onRefresh` reloads the list's header on a pull.
+ * Other props go to FlashList. Render it inside QueryBoundary.
  */
-export function PaginatedList({ query, emptyState, ...listProps }) {
-  const refreshControl = useRefreshControl(query.refetch);
+export function PaginatedList({ query, emptyState, onRefresh, ...listProps }) {
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const { hasNextPage, isFetchNextPageError, isPaused, isRefetching, fetchNextPage } = query;
 
   async function loadNextPage() {

@@ -4,6 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useIsOffline } from "../http";
 import { requireWriteAccess } from "../session";
 
+export const LONG_PRESS_DELAY_MS = 350;
 const PRESS_DURATION_MS = 90;
 
 // NativeWind applies className only to elements that the app's own JSX creates.
@@ -55,6 +56,7 @@ export function PressableArea({
       // A `disabled` of false would override aria-disabled.
       disabled={disabled || undefined}
       aria-disabled={disabled || (isWrite && isOffline)}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       style={[animation.style, style]}
       onPress={handlePress}
       onPressIn={() => animation.animateTo(1)}

@@ -1,8 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { ScrollView, View } from "react-native";
-import { checkApiReachability, formatRequestError, isClientError } from "../http";
+import { checkApiReachability, formatRequestError, isClientError, isSignInRequired } from "../http";
 import { EmptyPlaceholder } from "./EmptyPlaceholder";
+import { SignInPlaceholder } from "./SignInPlaceholder";
 import { ListSkeleton } from "./Skeleton";
 
 /**
@@ -15,6 +16,9 @@ export function QueryBoundary({ query, skeleton = <ListSkeleton />, children }) 
   }
   if (!query.error && !query.isPaused) {
     return <View className="flex-auto overflow-hidden">{skeleton}</View>;
+  }
+  if (isSignInRequired(query.error)) {
+    return <SignInPlaceholder title="For members only" message="Sign in to open this screen." />;
   }
 
   function retryQuery() {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { playHaptic } from "../feedback";
 import { PressableArea } from "./PressableArea";
+import { SelectionFill } from "./SelectionFill";
 import { Typography } from "./Typography";
 
 const SELECTED_TAB_INSET = 150;
@@ -48,9 +49,9 @@ export function SegmentTabs({ options, value, onChange }) {
             >
               {option.label}
             </Typography>
-            {option.value === value && (
-              <View className="absolute inset-x-2.5 bottom-0 h-[3px] rounded-full bg-inverse" />
-            )}
+            <View className="absolute inset-x-2.5 bottom-0 h-[3px] overflow-hidden rounded-full">
+              <SelectionFill isSelected={option.value === value} />
+            </View>
           </PressableArea>
         ))}
       </ScrollView>

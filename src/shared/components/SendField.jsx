@@ -1,7 +1,7 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { View } from "react-native";
 import { IconButton } from "./IconButton";
-import { PlainTextInput } from "./TextField";
+import { PlainTextInput } from "./PlainTextInput";
 
 /** A growing text input with a send button. Children are the leading actions. Other props go to the input. */
 export function SendField({

@@ -3,6 +3,8 @@ import { colors } from "../theme/tokens";
 import { ListRow } from "./ListRow";
 
 const TRACK_COLORS = { false: colors.borderStrong, true: colors.accent };
+// On iOS, Switch aligns itself to the top of its row.
+const SWITCH_STYLE = { alignSelf: "center" };
 
 export function SwitchRow({ value, disabled, onChange, ...rowProps }) {
   return (
@@ -10,7 +12,9 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.label}
+          style={SWITCH_STYLE}
           value={value}
           disabled={disabled}
           thumbColor={colors.inverse}

@@ -6,7 +6,7 @@ import { fetchJson } from "../http";
 import { usePaginatedQuery } from "../query";
 import { PaginatedList } from "./PaginatedList";
 import { QueryBoundary } from "./QueryBoundary";
-import { SearchField } from "./TextField";
+import { SearchField } from "./SearchField";
 
 const EMPTY_STATE = {
   isCompact: true,

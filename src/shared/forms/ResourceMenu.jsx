@@ -1,7 +1,5 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
-import { ActionSheet, IconButton } from "../components";
-import { useDisclosure } from "../hooks";
+import { ActionMenu } from "../components";
 import { buildDeleteAction } from "../menuActions";
 import { useDeleteResourceRow } from "../query/resource";
 import { useIsModerator } from "../session";
@@ -17,28 +15,20 @@ export function ResourceMenu({
   onEdit,
   onDeleted,
 }) {
-  const sheet = useDisclosure();
   const { mutate: deleteRow } = useDeleteResourceRow(resource, onDeleted);
   if (!useIsModerator()) {
     return null;
   }
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={`Manage ${noun}`}
-        surface={surface}
-        onPress={sheet.onOpen}
-      />
-      <ActionSheet
-        {...sheet}
-        actions={[
-          ...actions,
-          { icon: Pencil, label: `Edit ${noun}`, isWrite: true, onPress: onEdit },
-          buildDeleteAction({ noun, message: deleteMessage, onConfirm: () => deleteRow(rowId) }),
-        ]}
-      />
-    </>
+    <ActionMenu
+      label={`Manage ${noun}`}
+      surface={surface}
+      actions={[
+        ...actions,
+        { icon: Pencil, label: `Edit ${noun}`, isWrite: true, onPress: onEdit },
+        buildDeleteAction({ noun, message: deleteMessage, onConfirm: () => deleteRow(rowId) }),
+      ]}
+    />
   );
 }

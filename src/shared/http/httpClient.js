@@ -1,6 +1,6 @@
 import { create, isCancel } from "axios";
 import { getIsOffline, useConnectivityStore } from "./connectivityStore";
-import { getErrorBody, isClientError } from "./requestErrors";
+import { getErrorBody, isClientError, isSignInRequired } from "./requestErrors";
 
 const REQUEST_TIMEOUT_MS = 15000;
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -58,11 +58,7 @@ function handleFailure(error) {
   // A 5xx without the API's error body comes from a proxy that cannot reach the API.
   setApiReachability(isClientError(error) || getErrorBody(error) !== undefined);
   const sentAuthorization = error.config.headers.get("Authorization");
-  if (
-    getErrorBody(error)?.code === "sign_in_required" &&
-    sentAuthorization &&
-    sentAuthorization === buildAuthorization()
-  ) {
+  if (isSignInRequired(error) && sentAuthorization && sentAuthorization === buildAuthorization()) {
     settings.onSessionExpired();
   }
 }

@@ -8,4 +8,4 @@ export {
   sendJson,
 } from "./httpClient";
 export { createIdempotencyKey } from "./idempotency";
-export { formatRequestError, getErrorBody, isClientError } from "./requestErrors";
+export { formatRequestError, getErrorBody, isClientError, isSignInRequired } from "./requestErrors";

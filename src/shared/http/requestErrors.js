@@ -14,6 +14,10 @@ export function isClientError(error) {
   return error?.response?.status < 500;
 }
 
+export function isSignInRequired(error) {
+  return getErrorBody(error)?.code === "sign_in_required";
+}
+
 /** Returns the text that tells the user why a request failed. */
 export function formatRequestError(error) {
   const body = getErrorBody(error);

@@ -37,6 +37,8 @@ export function ImageGrid({ images, onLongPress }) {
           aria-label={`Open image ${index + 1} of ${images.length}`}
           className="p-0.5"
           style={getTileStyle(images, index)}
+          accessibilityActions={onLongPress && [{ name: "longpress", label: "More actions" }]}
+          onAccessibilityAction={onLongPress}
           onPress={() => setOpenIndex(index)}
           onLongPress={onLongPress}
         >

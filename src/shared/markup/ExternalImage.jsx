@@ -3,6 +3,15 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import { useState } from "react";
 import { Card, ListRow, RemoteImage } from "../components";
 
+/** The server accepts addresses that URL rejects, such as one with the port 99999. */
+function formatHostname(url) {
+  try {
+    return new URL(url).hostname;
+  } catch {
+    return "another site";
+  }
+}
+
 /** An [img] on another host. It loads only on a tap, since loading reveals the reader's address to that host. */
 export function ExternalImage({ url }) {
   const [status, setStatus] = useState("idle");
@@ -23,7 +32,7 @@ export function ExternalImage({ url }) {
       <ListRow
         icon={hasFailed ? ImageOff : ImageIcon}
         label={hasFailed ? "This image didn’t load. Tap to retry" : "Tap to load image"}
-        description={`From ${new URL(url).hostname}`}
+        description={`From ${formatHostname(url)}`}
         tone="textSecondary"
         onPress={() => setStatus("requested")}
       />

@@ -22,6 +22,12 @@ test("loads a remote image only after a tap", async () => {
   expect(screen.getByLabelText("Linked image")).toBeOnTheScreen();
 });
 
+test("renders a remote image whose address is malformed", async () => {
+  await renderNode({ type: "image", url: "https://example.org:99999/ace.png" });
+
+  expect(screen.getByText("From another site")).toBeOnTheScreen();
+});
+
 test("draws a classic smiley as its emoji", async () => {
   await renderNode({
     type: "paragraph",

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-/** Edits `value` at the caret. Spread `inputProps` into the TextInput, and pass the result to FormatBar. */
-export function useMarkupEditor({ value, onChange }) {
+/** Edits a form field at the caret. Spread `inputProps` into the TextInput, and pass the result to FormatBar. */
+export function useMarkupEditor({ ref, value, onChange }) {
   const selectionRef = useRef(null);
   // The selection is controlled only until the input confirms it; controlling it while typing moves the caret.
   const [requestedSelection, setRequestedSelection] = useState();
@@ -23,6 +23,7 @@ export function useMarkupEditor({ value, onChange }) {
     wrapSelection,
     insertText: (text) => wrapSelection(text, ""),
     inputProps: {
+      ref,
       value,
       selection: requestedSelection,
       onChangeText: onChange,

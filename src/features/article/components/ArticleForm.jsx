@@ -3,11 +3,14 @@ import { View } from "react-native";
 import { z } from "zod";
 import { Chip } from "@shared/components";
 import {
+  buildImageFieldValue,
+  buildOptionalIntegerSchema,
   FormImageField,
   FormMarkupField,
   FormScreen,
   FormSwitchField,
   FormTextField,
+  imageIdSchema,
   useSchemaForm,
 } from "@shared/forms";
 import { useSaveArticle } from "../hooks/useArticleMutations";
@@ -18,12 +21,8 @@ const articleSchema = z.object({
   title: z.string().trim().min(1, "Enter a title"),
   summary: z.string(),
   category: z.string().trim().min(1, "Enter a category"),
-  score: z
-    .string()
-    .trim()
-    .regex(/^\d{0,3}$/, "Enter a whole number from 0 to 100")
-    .transform((text) => (text === "" ? undefined : Number(text))),
-  covers: z.array(z.any()),
+  score: buildOptionalIntegerSchema("Enter a whole number from 0 to 100"),
+  coverId: imageIdSchema,
   body: z.string().trim().min(1, "Write the text"),
   isPublished: z.boolean(),
 });
@@ -42,7 +41,7 @@ function buildValues({
     summary,
     category,
     score: String(score),
-    covers: cover ? [cover] : [],
+    coverId: buildImageFieldValue(cover?.id, cover?.thumbnailUrl),
     body,
     isPublished,
   };
@@ -66,7 +65,7 @@ export function ArticleForm({ article, onSuccess }) {
       title={`${id ? "Edit" : "New"} ${noun}`}
       glow={glow}
       submitLabel={isPublished ? "Publish" : "Save"}
-      onSubmit={({ covers, ...fields }) => saveArticle({ ...fields, kind, coverId: covers[0]?.id })}
+      onSubmit={(values) => saveArticle({ ...values, kind })}
       onSuccess={onSuccess}
     >
       <FormTextField name="title" label="Title" />
@@ -94,7 +93,7 @@ export function ArticleForm({ article, onSuccess }) {
       {kind === "review" && (
         <FormTextField name="score" label="Score out of 100" inputMode="numeric" />
       )}
-      <FormImageField name="covers" label="Cover" />
+      <FormImageField name="coverId" label="Cover" />
       <FormMarkupField name="body" label="Text" />
       <FormSwitchField
         name="isPublished"

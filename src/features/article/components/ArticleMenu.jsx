@@ -1,8 +1,6 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Pencil from "lucide-react-native/icons/pencil";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { useDeleteArticle, useSetPublished } from "../hooks/useArticleMutations";
@@ -10,7 +8,6 @@ import { ARTICLE_KINDS } from "../services/articleKinds";
 
 /** A moderator's header button and its actions. */
 export function ArticleMenu({ article, onDeleted }) {
-  const menu = useDisclosure();
   const { mutate: setPublished } = useSetPublished(article);
   const { mutate: deleteArticle } = useDeleteArticle();
   const { noun } = ARTICLE_KINDS[article.kind];
@@ -34,10 +31,5 @@ export function ArticleMenu({ article, onDeleted }) {
       onConfirm: () => deleteArticle(article.id, { onSuccess: onDeleted }),
     }),
   ];
-  return (
-    <>
-      <IconButton icon={Ellipsis} label="Editor actions" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title={article.title} actions={actions} />
-    </>
-  );
+  return <ActionMenu label="Editor actions" title={article.title} actions={actions} />;
 }

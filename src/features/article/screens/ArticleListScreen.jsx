@@ -21,7 +21,7 @@ export function ArticleListScreen({ route }) {
 function ArticleSection({ kind }) {
   const { title, noun, icon, glow } = ARTICLE_KINDS[kind];
   const [filter, setFilter] = useState({});
-  const { selectedParams, openDetail } = useDetailSelection("Article");
+  const { selectedParams, openDetail, closeDetail } = useDetailSelection("Article");
   const createAction = useIsModerator()
     ? { label: `New ${noun}`, isWrite: true, onPress: () => openScreen("ArticleEditor", { kind }) }
     : undefined;
@@ -38,7 +38,11 @@ function ArticleSection({ kind }) {
         title: "Pick something to read",
         message: "It opens here, with its comments.",
       }}
-      detail={selectedParams && <ArticleView key={selectedParams.articleId} {...selectedParams} />}
+      detail={
+        selectedParams && (
+          <ArticleView key={selectedParams.articleId} {...selectedParams} onDeleted={closeDetail} />
+        )
+      }
     >
       <Screen glow={glow} header={header}>
         <ArticleFilterBar kind={kind} filter={filter} onChange={setFilter} />

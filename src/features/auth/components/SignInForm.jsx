@@ -26,7 +26,11 @@ export function SignInForm({ onSignedIn }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <CurrentPasswordField label="Password" enterKeyHint="go" onSubmitEditing={submitForm} />
+      <CurrentPasswordField
+        label="Password"
+        enterKeyHint="go"
+        onSubmitEditing={lockSeconds > 0 || isSubmitting ? undefined : submitForm}
+      />
       <FieldError message={errors.root?.message} className="px-1" />
       <ActionButton
         label={lockSeconds > 0 ? `Try again in ${lockSeconds} s` : "Sign in"}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { ActionButton, FieldError, SendField } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { formatRequestError } from "@shared/http";
 import { requireSession, useCurrentUser } from "@shared/session";
 import { useCommentDraft } from "../hooks/useCommentDraft";
@@ -7,6 +8,7 @@ import { useCommentDraft } from "../hooks/useCommentDraft";
 export function CommentBar({ target, onSent }) {
   const isSignedIn = useCurrentUser() !== null;
   const { body, error, isPending, changeBody, sendDraft } = useCommentDraft(target, onSent);
+  const isLargeText = useIsLargeText();
   if (!isSignedIn) {
     return (
       <ActionButton
@@ -22,7 +24,7 @@ export function CommentBar({ target, onSent }) {
       <FieldError message={error && formatRequestError(error)} />
       <SendField
         label="Your comment"
-        placeholder="Write a comment…"
+        placeholder={isLargeText ? "Comment…" : "Write a comment…"}
         sendLabel="Send comment"
         value={body}
         isSendDisabled={isPending || body === ""}

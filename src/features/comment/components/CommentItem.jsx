@@ -11,7 +11,7 @@ export function CommentItem({ comment, onOpenMenu }) {
         <UserIdentity
           user={comment.author}
           avatarSize={36}
-          detail={joinDetails(formatDateTime(comment.createdAt), comment.editedAt && "edited")}
+          detail={joinDetails(formatDateTime(comment.createdAt), comment.editedAt && "Edited")}
         />
         <IconButton
           icon={Ellipsis}
@@ -20,7 +20,7 @@ export function CommentItem({ comment, onOpenMenu }) {
           onPress={() => onOpenMenu(comment)}
         />
       </View>
-      <MarkupBody nodes={comment.bodyNodes} />
+      <MarkupBody key={comment.id} nodes={comment.bodyNodes} />
     </View>
   );
 }

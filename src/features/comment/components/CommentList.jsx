@@ -1,12 +1,19 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { EmptyPlaceholder, ListSkeleton, PaginatedList, QueryBoundary } from "@shared/components";
+import { HeadedList, ListSkeleton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { useCommentList } from "../hooks/useComments";
 import { CommentBar } from "./CommentBar";
 import { CommentItem } from "./CommentItem";
 import { CommentMenu } from "./CommentMenu";
+
+const EMPTY_STATE = {
+  isCompact: true,
+  icon: MessageCircle,
+  title: "No comments yet",
+  message: "Be the first to say something.",
+};
 
 /**
  * The comments on one row, newest first, above their input bar. It fills a `<Screen isKeyboardAvoiding>`.
@@ -31,25 +38,14 @@ export function CommentList({ targetType, targetId, header, onRefresh }) {
 
   return (
     <>
-      <PaginatedList
+      <HeadedList
         ref={listRef}
-        query={{
-          ...commentsQuery,
-          refetch: () => Promise.all([commentsQuery.refetch(), onRefresh?.()]),
-        }}
-        data={commentsQuery.data ?? []}
+        query={commentsQuery}
+        header={header}
+        skeleton={<ListSkeleton rowCount={3} />}
+        emptyState={EMPTY_STATE}
         renderItem={({ item }) => <CommentItem comment={item} onOpenMenu={openMenu} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryBoundary query={commentsQuery} skeleton={<ListSkeleton rowCount={3} />}>
-            <EmptyPlaceholder
-              isCompact
-              icon={MessageCircle}
-              title="No comments yet"
-              message="Be the first to say something."
-            />
-          </QueryBoundary>
-        }
+        onRefresh={onRefresh}
       />
       <CommentBar target={target} onSent={showNewestComment} />
       {selectedComment && <CommentMenu comment={selectedComment} {...menu} />}

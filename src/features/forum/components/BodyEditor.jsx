@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Smile from "lucide-react-native/icons/smile";
 import { useState } from "react";
@@ -6,6 +7,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FieldError, IconButton, PlainTextInput, Typography } from "@shared/components";
 import { countCharacters, formatNumber } from "@shared/format";
+import { useAndroidBack } from "@shared/hooks";
 import { AttachmentStrip, ImageGrid } from "@shared/images";
 import { FormatBar, MarkupPreview, SmileyGrid, useMarkupEditor } from "@shared/markup";
 
@@ -20,6 +22,7 @@ export function BodyEditor({ attachments, isPreviewShown, autoFocus }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isStripShown =
     attachments.hasPendingUploads || (attachments.images.length > 0 && !isKeyboardVisible);
+  useAndroidBack(useIsFocused() && areSmileysShown, () => setAreSmileysShown(false));
 
   function toggleSmileys() {
     Keyboard.dismiss();

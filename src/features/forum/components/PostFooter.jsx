@@ -15,7 +15,7 @@ const SELECTION_ANIMATION = {
   animationDuration: "240ms",
 };
 
-export function PostFooter({ post, topicTitle, onOpenMenu }) {
+export function PostFooter({ post, topicTitle, isTopicWritable, onOpenMenu }) {
   const toggleReaction = useSetReaction(post);
   const hasOwnThumb = post.ownReaction === "thumb";
   return (
@@ -38,14 +38,16 @@ export function PostFooter({ post, topicTitle, onOpenMenu }) {
           tone={hasOwnThumb ? "textAccent" : "textMuted"}
           onPress={() => toggleReaction("thumb")}
         />
-        <IconButton
-          isWrite
-          icon={Reply}
-          label={`Reply to post ${post.postNumber}`}
-          size={18}
-          tone="textMuted"
-          onPress={() => openReplyComposer(post, topicTitle)}
-        />
+        {isTopicWritable && (
+          <IconButton
+            isWrite
+            icon={Reply}
+            label={`Reply to post ${post.postNumber}`}
+            size={18}
+            tone="textMuted"
+            onPress={() => openReplyComposer(post, topicTitle)}
+          />
+        )}
         <IconButton
           icon={Ellipsis}
           label={`Reactions and actions for post ${post.postNumber}`}

@@ -1,16 +1,25 @@
 import { memo } from "react";
 import { Keyboard, Pressable, View } from "react-native";
-import { formatUnreadCount, Typography, UnreadDivider } from "@shared/components";
+import {
+  formatUnreadCount,
+  LONG_PRESS_DELAY_MS,
+  Typography,
+  UnreadDivider,
+} from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { ImageGrid } from "@shared/images";
 import { MarkupBody } from "@shared/markup";
 import { PostFooter } from "./PostFooter";
 import { PostHeader } from "./PostHeader";
 
-const LONG_PRESS_DELAY_MS = 350;
-
 /** A positive unreadCount draws the unread divider above the post. */
-export const PostItem = memo(function PostItem({ post, topicTitle, unreadCount, onOpenMenu }) {
+export const PostItem = memo(function PostItem({
+  post,
+  topicTitle,
+  isTopicWritable,
+  unreadCount,
+  onOpenMenu,
+}) {
   function openMenu() {
     playHaptic("medium");
     Keyboard.dismiss();
@@ -43,7 +52,12 @@ export const PostItem = memo(function PostItem({ post, topicTitle, unreadCount, 
         <PostHeader post={post} />
         <MarkupBody key={post.id} nodes={post.bodyNodes} />
         <ImageGrid images={post.images} onLongPress={openMenu} />
-        <PostFooter post={post} topicTitle={topicTitle} onOpenMenu={openMenu} />
+        <PostFooter
+          post={post}
+          topicTitle={topicTitle}
+          isTopicWritable={isTopicWritable}
+          onOpenMenu={openMenu}
+        />
       </Pressable>
     </View>
   );

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { PageLoadIndicator, QueryBoundary, useRefreshControl } from "@shared/components";
 import { useThreadPosts } from "../hooks/useForumQueries";
+import { useIsTopicWritable } from "../hooks/useIsTopicWritable";
 import { useReadTracking } from "../hooks/useReadTracking";
 import { invalidateTopic } from "../services/forumCache";
 import { PostItem } from "./PostItem";
@@ -43,6 +44,7 @@ function LoadedPostList({
   onVisiblePostChange,
 }) {
   const [startIndex] = useState(() => findStartIndex(posts, startPostNumber));
+  const isTopicWritable = useIsTopicWritable(topic);
   const markPostSeen = useReadTracking(topic.id);
   const refreshControl = useRefreshControl(() => invalidateTopic(topic.id));
 
@@ -62,13 +64,14 @@ function LoadedPostList({
       <PostItem
         post={item}
         topicTitle={openedTopic.title}
+        isTopicWritable={isTopicWritable}
         unreadCount={
           item.postNumber === openedTopic.firstUnreadPostNumber ? openedTopic.unreadCount : 0
         }
         onOpenMenu={onOpenMenu}
       />
     ),
-    [onOpenMenu, openedTopic],
+    [isTopicWritable, onOpenMenu, openedTopic],
   );
 
   return (

@@ -24,7 +24,6 @@ export function PostMenu({ topic, post, onQuotePart, onClose }) {
 
   return (
     <Animated.View
-      aria-modal
       entering={FadeIn.duration(120)}
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onClose}

@@ -11,6 +11,7 @@ import {
 } from "@shared/components";
 import { useDraft } from "@shared/drafts";
 import { formatCount } from "@shared/format";
+import { useIsLargeText } from "@shared/hooks";
 import { formatRequestError } from "@shared/http";
 import { openScreen } from "@shared/navigation";
 import { requireSession, useCurrentUser } from "@shared/session";
@@ -40,6 +41,7 @@ export function ReplyBar({ topic }) {
 function ReplyField({ target }) {
   const { body = "", images = [] } = useDraft(buildDraftKey(target)) ?? {};
   const { mutate: sendDraft, error, isPending, reset: clearError } = useSendDraft(target);
+  const isLargeText = useIsLargeText();
 
   function changeBody(newBody) {
     if (error) clearError();
@@ -56,7 +58,7 @@ function ReplyField({ target }) {
       )}
       <SendField
         label="Your reply"
-        placeholder="Write a reply…"
+        placeholder={isLargeText ? "Reply…" : "Write a reply…"}
         sendLabel="Send reply"
         className="pl-1.5 pr-3"
         value={body}

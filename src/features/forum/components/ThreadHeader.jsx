@@ -1,20 +1,17 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Share from "lucide-react-native/icons/share";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { ActionSheet, IconButton, ScreenHeader } from "@shared/components";
+import { ActionMenu, ScreenHeader } from "@shared/components";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
-import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
-import { buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser, useIsModerator } from "@shared/session";
 import { invalidateTopic } from "../services/forumCache";
 import { FollowButton } from "./FollowButton";
 
 export function ThreadHeader({ topic }) {
-  const menu = useDisclosure();
   const shareLink = useShareLink();
   const userId = useCurrentUser()?.id;
   const isModerator = useIsModerator();
@@ -47,9 +44,8 @@ export function ThreadHeader({ topic }) {
       subtitle={joinDetails(topic.sectionTitle, formatCount(topic.postCount, "post"))}
     >
       <FollowButton topic={topic} />
-      <IconButton icon={Ellipsis} label="Topic options" onPress={menu.onOpen} />
-      <ActionSheet
-        {...menu}
+      <ActionMenu
+        label="Topic options"
         title={topic.title}
         subtitle={joinDetails(`Started by ${topic.author.username}`, formatDate(topic.createdAt))}
         actions={actions}

@@ -29,7 +29,7 @@ export function ThreadView({ topicId, postNumber }) {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={menuPost !== null} className="flex-1">
+      <View aria-hidden={menuPost !== null} collapsable={false} className="flex-1">
         <Screen isKeyboardAvoiding glow="blue" header={<ThreadHeader topic={topic} />}>
           <QueryBoundary query={topicQuery} skeleton={<ThreadSkeleton />}>
             <ThreadContent

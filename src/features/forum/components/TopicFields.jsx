@@ -1,4 +1,4 @@
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { View } from "react-native";
 import { FieldError, PlainTextInput, SelectChip, Typography } from "@shared/components";
 import { useSections } from "../hooks/useForumQueries";
@@ -6,6 +6,7 @@ import { useSections } from "../hooks/useForumQueries";
 /** The section and the title of a new topic. */
 export function TopicFields() {
   const { data: sections = [] } = useSections();
+  const { setFocus } = useFormContext();
   const { field: sectionField, fieldState: sectionState } = useController({ name: "sectionId" });
   const { field: titleField, fieldState: titleState } = useController({ name: "title" });
   const sectionOptions = sections.map((section) => ({ value: section.id, label: section.title }));
@@ -28,8 +29,11 @@ export function TopicFields() {
         placeholder="Title"
         className="min-h-12 p-0"
         fontClassName="font-strong text-title"
+        enterKeyHint="next"
+        submitBehavior="submit"
         value={titleField.value}
         onChangeText={titleField.onChange}
+        onSubmitEditing={() => setFocus("body")}
       />
       <FieldError message={titleState.error?.message} className="pb-2" />
     </View>

@@ -56,6 +56,14 @@ describe("drafts", () => {
     expect(await waitForNavigation("Composer")).toEqual(REPLY_TARGET);
   });
 
+  test("deletes the draft when its text is removed", async () => {
+    await writeReply("gg");
+
+    await typeText("Post text", "");
+
+    expect(screen.queryByText(/Draft saved/)).not.toBeOnTheScreen();
+  });
+
   test("deletes the draft once it is posted", async () => {
     fakeServer.setResponse("POST /posts", buildPost());
     await writeReply("gg");

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  buildIntegerSchema,
   FormQueryBoundary,
   FormScreen,
   FormSelectField,
@@ -19,11 +20,7 @@ const sectionSchema = z.object({
   title: z.string(),
   description: z.string(),
   kind: z.string(),
-  order: z
-    .string()
-    .trim()
-    .regex(/^-?\d{1,9}$/, "Enter a whole number")
-    .transform(Number),
+  order: buildIntegerSchema("Enter a whole number"),
 });
 
 export function SectionEditorScreen({ route }) {

@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import {
   Chip,
@@ -24,7 +26,9 @@ import { SECTION_KINDS } from "../services/sectionKinds";
 export function SectionListScreen() {
   const sectionsQuery = useSections();
   const refreshControl = useRefreshControl(sectionsQuery.refetch);
+  const scrollViewRef = useRef(null);
   useRefetchOnFocus(sectionsQuery);
+  useScrollToTop(scrollViewRef);
 
   const header = (
     <ScreenHeader title="Forum" leading="none">
@@ -36,7 +40,11 @@ export function SectionListScreen() {
       <ForumShortcuts />
       <QueryBoundary query={sectionsQuery} skeleton={<SectionListSkeleton />}>
         {(sections) => (
-          <ScrollView refreshControl={refreshControl} contentContainerClassName="grow px-4 pb-6">
+          <ScrollView
+            ref={scrollViewRef}
+            refreshControl={refreshControl}
+            contentContainerClassName="grow px-4 pb-6"
+          >
             {sections.length === 0 && (
               <EmptyPlaceholder
                 title="No topics yet"

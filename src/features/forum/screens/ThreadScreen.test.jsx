@@ -58,6 +58,33 @@ test("removes the user's own reaction when its chip is pressed", async () => {
   expect(await screen.findByRole("button", { name: "GG: 5" })).not.toBeSelected();
 });
 
+test("keeps the second of two quick reactions when the first one is confirmed", async () => {
+  const post = buildPost({ reactions: [{ kind: "fire", count: 1 }] });
+  const route = `PUT /posts/${post.id}/reaction`;
+  let sendResponse;
+  fakeServer.setResponse(route, () => new Promise((resolve) => (sendResponse = resolve)));
+  await renderThread([post]);
+  await pressButton("Give a thumbs up");
+  await screen.findByRole("button", { name: "Thumbs up: 1" });
+  await pressButton("Fire: 1");
+  await screen.findByRole("button", { name: "Fire: 2" });
+
+  sendResponse({ reactions: [{ kind: "thumb", count: 1 }], ownReaction: "thumb" });
+
+  await fakeServer.waitForRequest(route, 1);
+  expect(screen.getByRole("button", { name: "Fire: 2" })).toBeSelected();
+});
+
+test("replaces an unused mention when another post is answered", async () => {
+  const author = buildUserSummary({ username: "lowping" });
+  await renderThread([buildPost({ postNumber: 1 }), buildPost({ postNumber: 2, author })]);
+  await pressButton("Reply to post 1");
+
+  await pressButton("Reply to post 2");
+
+  expect(screen.getByLabelText("Your reply").props.value).toBe("@lowping ");
+});
+
 test("collects quotes of several posts in one draft", async () => {
   const author = buildUserSummary({ username: '[TAG]"X"' });
   const [first, second] = [buildPost({ postNumber: 1, author }), buildPost({ postNumber: 2 })];
@@ -122,6 +149,13 @@ test("has no reply field in a locked topic", async () => {
 
   await screen.findByText("This topic is locked");
   expect(screen.queryByLabelText("Your reply")).not.toBeOnTheScreen();
+});
+
+test("has no reply button on the posts of a locked topic", async () => {
+  await renderThread([buildPost()], { locked: true });
+
+  await screen.findByText("Post 1");
+  expect(screen.queryByRole("button", { name: "Reply to post 1" })).not.toBeOnTheScreen();
 });
 
 test("continues past a page whose posts were all removed", async () => {

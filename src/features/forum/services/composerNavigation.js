@@ -3,6 +3,8 @@ import { openScreen } from "@shared/navigation";
 import { getCurrentUser, requireSession } from "@shared/session";
 import { buildDraftKey, saveForumDraft } from "./forumDrafts";
 
+const LONE_MENTION_PATTERN = /^@(\w+|"[^"]+") $/;
+
 /** Needs a session but no connection, since a topic can be drafted offline. */
 export function openTopicComposer(sectionId) {
   if (requireSession()) {
@@ -20,12 +22,14 @@ function openReplyDraft(post, topicTitle, updateBody) {
   openScreen("Composer", target);
 }
 
-/** An empty draft starts with a mention of the post's author, who is then notified. */
+/** A draft in which nothing is written yet starts with a mention of the post's author, who is then notified. */
 export function openReplyComposer(post, topicTitle) {
   const { id: authorId, username, isDeleted } = post.author;
   const mention = /^\w+$/.test(username) ? `@${username} ` : `@"${username}" `;
-  const hasRecipient = !isDeleted && authorId !== getCurrentUser().id;
-  openReplyDraft(post, topicTitle, (body) => (body === "" && hasRecipient ? mention : body));
+  const initialBody = isDeleted || authorId === getCurrentUser().id ? "" : mention;
+  openReplyDraft(post, topicTitle, (body) =>
+    body === "" || LONE_MENTION_PATTERN.test(body) ? initialBody : body,
+  );
 }
 
 /** Adds a quote of text, which is all or a part of post, to the end of the draft. */

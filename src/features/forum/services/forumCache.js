@@ -1,5 +1,10 @@
 import { mapPageItems, queryClient } from "@shared/query";
-import { buildPostPagesKey, buildTopicKey, TOPIC_LISTS_KEY } from "./forumQueryKeys";
+import {
+  buildPostPagesKey,
+  buildTopicKey,
+  buildTopicListKey,
+  TOPIC_LISTS_KEY,
+} from "./forumQueryKeys";
 
 /** Merges fields into a topic wherever the forum has cached it. */
 export function updateCachedTopic(topicId, fields) {
@@ -29,4 +34,8 @@ export function seedTopic(topic) {
 export function invalidateTopic(topicId) {
   queryClient.invalidateQueries({ queryKey: TOPIC_LISTS_KEY });
   return queryClient.invalidateQueries({ queryKey: buildTopicKey(topicId) });
+}
+
+export function invalidateTopicList(sectionId, filter) {
+  return queryClient.invalidateQueries({ queryKey: buildTopicListKey(sectionId, filter) });
 }

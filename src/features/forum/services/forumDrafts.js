@@ -1,4 +1,4 @@
-import { saveDraft } from "@shared/drafts";
+import { deleteDraft, getDraft, saveDraft } from "@shared/drafts";
 
 /**
  * @typedef {object} ComposerTarget The Composer route's parameters.
@@ -24,18 +24,21 @@ export function buildDraftKey(target) {
   return `${DRAFT_KEY_PREFIX}${getComposerMode(target)}:${target.postId ?? target.topicId ?? target.sectionId ?? ""}`;
 }
 
+/** Merges fields into the draft of target, and deletes a draft that is left without content. */
 export function saveForumDraft(target, fields) {
-  saveDraft(buildDraftKey(target), { ...fields, target });
+  const draftKey = buildDraftKey(target);
+  const { title, body, images } = { ...getDraft(draftKey), ...fields };
+  if (title || body || images?.length > 0) {
+    saveDraft(draftKey, { ...fields, target });
+  } else {
+    deleteDraft(draftKey);
+  }
 }
 
-/** Returns the forum's drafts that have content, newest first, each with its key as `id`. */
+/** Returns the forum's drafts, newest first, each with its key as `id`. */
 export function listForumDrafts(draftsByKey) {
   return Object.entries(draftsByKey)
-    .filter(
-      ([key, draft]) =>
-        key.startsWith(DRAFT_KEY_PREFIX) &&
-        (draft.title || draft.body?.trim() || draft.images?.length),
-    )
+    .filter(([key]) => key.startsWith(DRAFT_KEY_PREFIX))
     .map(([id, draft]) => ({ ...draft, id }))
     .sort((first, second) => second.savedAt - first.savedAt);
 }

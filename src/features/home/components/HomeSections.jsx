@@ -4,9 +4,14 @@ import { LiveMatchTile } from "@features/esport";
 import { CompactTopicRow } from "@features/forum";
 import { FeaturedPicture } from "@features/gallery";
 import { TournamentTile } from "@features/tournament";
-import { EmptyPlaceholder, ListRow, RowCard, SectionHeader, Typography } from "@shared/components";
+import { ListRow, RowCard, SectionHeader, Typography } from "@shared/components";
 import { formatCount } from "@shared/format";
 import { openScreen, openTab } from "@shared/navigation";
+import { StarterLinks } from "./StarterLinks";
+import { WelcomeCard } from "./WelcomeCard";
+
+// Fewer sections do not fill the screen.
+const MIN_SECTION_COUNT = 3;
 
 function Carousel({ children }) {
   return (
@@ -85,24 +90,17 @@ const SECTIONS = {
 
 export function HomeSections({ feed }) {
   const filledSections = Object.entries(SECTIONS).filter(([name]) => feed[name].length > 0);
-  if (!feed.pictureOfDay && filledSections.length === 0) {
-    return (
-      <EmptyPlaceholder
-        title="Nobody has spawned yet"
-        message="News, matches and topics will show up here."
-        action={{ label: "Open the forum", onPress: () => openTab("ForumTab") }}
-      />
-    );
-  }
   return (
     <View className="gap-1.5">
       {feed.pictureOfDay && <FeaturedPicture picture={feed.pictureOfDay} />}
+      {!feed.pictureOfDay && filledSections.length === 0 && <WelcomeCard />}
       {filledSections.map(([name, { header, Container, renderItem }]) => (
         <View key={name}>
           <SectionHeader {...header} />
           <Container>{feed[name].map(renderItem)}</Container>
         </View>
       ))}
+      {filledSections.length < MIN_SECTION_COUNT && <StarterLinks />}
     </View>
   );
 }

@@ -23,7 +23,8 @@ export function HomeSkeleton() {
           </View>
         </View>
       ))}
-      <SkeletonBlock className="mt-9 h-[186px] rounded-card" />
+      <SectionHeader title="Active topics" />
+      <SkeletonBlock className="h-[186px] rounded-card" />
     </Skeleton>
   );
 }

@@ -1,5 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { fakeServer, pressButton, renderScreen, waitForCachedText, waitForNavigation } from "@test";
+import {
+  buildCurrentUser,
+  fakeServer,
+  pressButton,
+  renderScreen,
+  waitForCachedText,
+  waitForNavigation,
+} from "@test";
 import { HomeFeedScreen } from "./HomeFeedScreen";
 import { MenuScreen } from "./MenuScreen";
 
@@ -12,15 +19,31 @@ const EMPTY_FEED = {
 };
 const OLD_TOPIC = { id: "topic-1", title: "Steam is required?", year: 2004, replyCount: 2 };
 
-function renderFeed(sections) {
+function renderFeed(sections, options) {
   fakeServer.setResponse("GET /home", { ...EMPTY_FEED, ...sections });
-  return renderScreen(HomeFeedScreen);
+  return renderScreen(HomeFeedScreen, options);
 }
 
 test("shows the empty state for an empty community", async () => {
   await renderFeed();
 
   expect(await screen.findByText("Nobody has spawned yet")).toBeOnTheScreen();
+});
+
+test("offers ways to start when there is little content", async () => {
+  await renderFeed({ anniversaryTopics: [OLD_TOPIC] });
+
+  await pressButton(/Host a 5v5/);
+
+  await waitForNavigation("LobbyHub");
+});
+
+test("leads a moderator of an empty community to the forum's sections", async () => {
+  await renderFeed({}, { user: buildCurrentUser({ role: "moderator" }) });
+
+  await pressButton("Set up the forum’s sections");
+
+  await waitForNavigation("SectionAdmin");
 });
 
 test("leaves out a section without items", async () => {

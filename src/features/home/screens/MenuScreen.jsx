@@ -51,7 +51,11 @@ export function MenuScreen({ navigation }) {
         <GroupLabel title="Remember" />
         <TileGrid columnCount={3}>{renderEntries(remember, ArtworkTile)}</TileGrid>
         <GroupLabel title="More" />
-        <RowCard>{renderEntries(more, ListRow)}</RowCard>
+        <RowCard>
+          {more.map((entry) => (
+            <ListRow key={entry.label} hasChevron {...entry} />
+          ))}
+        </RowCard>
       </ScrollView>
     </Screen>
   );

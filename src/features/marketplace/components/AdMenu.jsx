@@ -1,17 +1,15 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
-import { ActionSheet, IconButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
-import { buildDeleteAction, buildReportAction } from "@shared/menuActions";
+import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
+import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useDeleteAd } from "../hooks/useAdMutations";
 
 /** A header button and its actions. */
 export function AdMenu({ ad, onDeleted }) {
-  const menu = useDisclosure();
   const shareLink = useShareLink();
   const isOwnAd = useCurrentUser()?.id === ad.seller.id;
   const { mutate: deleteAd } = useDeleteAd();
@@ -37,9 +35,11 @@ export function AdMenu({ ad, onDeleted }) {
     !isOwnAd && buildReportAction("ad", ad.id),
   ];
   return (
-    <>
-      <IconButton icon={Ellipsis} label="Ad options" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title={ad.title} subtitle={ad.seller.username} actions={actions} />
-    </>
+    <ActionMenu
+      label="Ad options"
+      title={ad.title}
+      subtitle={ad.seller.username}
+      actions={actions}
+    />
   );
 }

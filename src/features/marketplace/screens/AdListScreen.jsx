@@ -43,7 +43,7 @@ const NO_SELECTION_STATE = {
 
 export function AdListScreen() {
   const [filter, setFilter] = useState("active");
-  const { selectedParams, openDetail } = useDetailSelection("Ad");
+  const { selectedParams, openDetail, closeDetail } = useDetailSelection("Ad");
   const filterOptions = useCurrentUser() ? USER_FILTER_OPTIONS : GUEST_FILTER_OPTIONS;
 
   const header = (
@@ -54,7 +54,11 @@ export function AdListScreen() {
   return (
     <ListDetailLayout
       emptyState={NO_SELECTION_STATE}
-      detail={selectedParams && <AdView key={selectedParams.adId} {...selectedParams} />}
+      detail={
+        selectedParams && (
+          <AdView key={selectedParams.adId} {...selectedParams} onDeleted={closeDetail} />
+        )
+      }
     >
       <Screen glow="teal" header={header}>
         <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />

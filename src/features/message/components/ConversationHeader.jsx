@@ -7,6 +7,7 @@ import {
   ScreenHeader,
   UserAvatar,
 } from "@shared/components";
+import { playHaptic } from "@shared/feedback";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useToggleArchive } from "../hooks/useToggleArchive";
@@ -17,6 +18,7 @@ export function ConversationHeader({ conversation, onArchive }) {
   const toggleArchive = useToggleArchive();
 
   async function handleArchivePress() {
+    playHaptic("light");
     if ((await toggleArchive(conversation)) && !isArchived) {
       onArchive?.();
     }

@@ -1,6 +1,8 @@
+import { useScrollToTop } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import { useRef } from "react";
 import { PaginatedList, QueryBoundary } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useConversations } from "../hooks/useMessageQueries";
@@ -33,6 +35,8 @@ const EMPTY_STATES = {
 export function ConversationList({ filter, selectedUserId, onOpen }) {
   const query = useConversations(filter);
   const toggleArchive = useToggleArchive();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const renderConversation = ({ item }) => (
     <SwipeableConversation
@@ -48,6 +52,7 @@ export function ConversationList({ filter, selectedUserId, onOpen }) {
   return (
     <QueryBoundary query={query}>
       <PaginatedList
+        ref={listRef}
         query={query}
         emptyState={EMPTY_STATES[filter]}
         renderItem={renderConversation}

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 import { AdAttachment } from "@features/marketplace";
+import { LONG_PRESS_DELAY_MS } from "@shared/components";
 import { ImageGrid } from "@shared/images";
 
 /** The frame of a sent or pending message. Children are its text, if it has any. */
@@ -29,6 +30,7 @@ export function MessageBubble({
         <Pressable
           className={`max-w-full rounded-hero border px-3.5 py-2 ${surface} ${border}`}
           accessibilityActions={onLongPress && [{ name: "longpress", label: "Message actions" }]}
+          delayLongPress={LONG_PRESS_DELAY_MS}
           onAccessibilityAction={onLongPress}
           onLongPress={onLongPress}
         >

@@ -1,6 +1,7 @@
 import { ActionSheet } from "@shared/components";
 import { formatDateTime } from "@shared/format";
-import { buildCopyAction, buildReportAction } from "@shared/menuActions";
+import { buildCopyAction } from "@shared/menuActions";
+import { buildReportAction } from "@shared/reportAction";
 
 export function MessageMenu({ message, ...sheetProps }) {
   const actions = [

@@ -1,10 +1,13 @@
 import { memo, useRef } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { Icon, Typography } from "@shared/components";
+import { playHaptic } from "@shared/feedback";
 import { useIsLargeText } from "@shared/hooks";
 import { requireWriteAccess } from "@shared/session";
+import { useRowCollapse } from "../hooks/useRowCollapse";
 import { getArchiveAction } from "../services/archiveActions";
 import { ConversationRow } from "./ConversationRow";
 
@@ -28,43 +31,57 @@ export const SwipeableConversation = memo(function SwipeableConversation({
   const isSwipedRef = useRef(false);
   const isLargeText = useIsLargeText();
   const action = getArchiveAction(isArchived);
+  const { rowProps, collapseRow, expandRow } = useRowCollapse();
+
+  function restoreRow() {
+    swipeableRef.current?.close();
+    expandRow();
+  }
 
   async function toggleArchive() {
-    if (!requireWriteAccess() || !(await onToggleArchive(conversation))) {
-      swipeableRef.current?.close();
+    if (!requireWriteAccess()) {
+      return restoreRow();
+    }
+    await collapseRow();
+    if (!(await onToggleArchive(conversation))) {
+      restoreRow();
     }
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH}
-      renderRightActions={(progress, translation) => (
-        <SwipeAction {...action} translation={translation} />
-      )}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-      onSwipeableWillOpen={toggleArchive}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
-    >
-      <ConversationRow
-        user={user}
-        sentAt={lastMessage.createdAt}
-        unreadCount={unreadCount}
-        isSelected={isSelected}
-        accessibilityActions={[{ name: "toggleArchive", label: action.label }]}
-        onAccessibilityAction={toggleArchive}
-        onPress={() => !isSwipedRef.current && onOpen({ userId: user.id })}
-      >
-        <Typography
-          variant="footnote"
-          tone={unreadCount > 0 ? "text" : "textMuted"}
-          numberOfLines={isLargeText ? 2 : 1}
+    <View className="overflow-hidden">
+      <Animated.View {...rowProps}>
+        <Swipeable
+          ref={swipeableRef}
+          overshootRight={false}
+          rightThreshold={ACTION_WIDTH}
+          renderRightActions={(progress, translation) => (
+            <SwipeAction {...action} translation={translation} />
+          )}
+          onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+          onSwipeableWillOpen={toggleArchive}
+          onSwipeableClose={() => (isSwipedRef.current = false)}
         >
-          {formatPreview(lastMessage)}
-        </Typography>
-      </ConversationRow>
-    </Swipeable>
+          <ConversationRow
+            user={user}
+            sentAt={lastMessage.createdAt}
+            unreadCount={unreadCount}
+            isSelected={isSelected}
+            accessibilityActions={[{ name: "toggleArchive", label: action.label }]}
+            onAccessibilityAction={toggleArchive}
+            onPress={() => !isSwipedRef.current && onOpen({ userId: user.id })}
+          >
+            <Typography
+              variant="footnote"
+              tone={unreadCount > 0 ? "text" : "textMuted"}
+              numberOfLines={isLargeText ? 2 : 1}
+            >
+              {formatPreview(lastMessage)}
+            </Typography>
+          </ConversationRow>
+        </Swipeable>
+      </Animated.View>
+    </View>
   );
 });
 
@@ -73,6 +90,12 @@ function SwipeAction({ icon, label, translation }) {
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: translation.get() + ACTION_WIDTH }],
   }));
+  useAnimatedReaction(
+    () => Math.round(translation.get()) <= -ACTION_WIDTH,
+    (isRevealed, wasRevealed) => {
+      if (isRevealed && !wasRevealed) scheduleOnRN(playHaptic, "light");
+    },
+  );
   return (
     <Animated.View aria-hidden style={[{ width: ACTION_WIDTH }, slideStyle]}>
       <View className="flex-1 items-center justify-center gap-1 bg-accent">

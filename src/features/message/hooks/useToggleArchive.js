@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { playHaptic, showToast } from "@shared/feedback";
+import { showToast } from "@shared/feedback";
 import { refetchConversation, removeListedConversation } from "../services/messageCache";
 import { setConversationArchived } from "../services/messageRequests";
 
@@ -16,7 +16,6 @@ export function useToggleArchive() {
 
   return useCallback(
     async ({ user, isArchived }) => {
-      playHaptic("light");
       try {
         await mutateAsync({ userId: user.id, isArchived: !isArchived });
       } catch {

@@ -77,8 +77,8 @@ test("the author filter keeps the query", async () => {
   await typeQuery("lan");
 
   await pressButton("Author");
-  await typeText("Find a member by name", "m0");
-  await pressButton(/Joined/);
+  await typeText("Search members", "m0");
+  await pressButton(/m0th/);
 
   await screen.findByText(/0 replies/);
   expect(getLastParams()).toMatchObject({ type: "topics", q: "lan", authorId: result.user.id });
