@@ -1,8 +1,10 @@
+import { useContext } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useIsOffline } from "../http";
 import { colors, goldGradient } from "../theme/tokens";
 import { GradientFill } from "./GradientFill";
 import { Icon } from "./Icon";
+import { HeaderActionContext } from "./layoutContexts";
 import { PressableArea } from "./PressableArea";
 import { Typography } from "./Typography";
 
@@ -16,7 +18,7 @@ const VARIANTS = {
   disabled: { surface: "bg-controlBackground", tone: "textMuted" },
 };
 
-/** `isCompact` draws the pill of a header. `isWrite` is described at PressableArea. */
+/** `isCompact` draws a pill. `isWrite` is described at PressableArea. */
 export function ActionButton({
   label,
   icon,
@@ -29,6 +31,7 @@ export function ActionButton({
   ...pressableProps
 }) {
   const isOffline = useIsOffline();
+  const compactTextVariant = useContext(HeaderActionContext) ? "headerAction" : "label";
   const { surface, tone, gradient } =
     VARIANTS[disabled || (isWrite && isOffline) ? "disabled" : variant];
   const shape = isCompact
@@ -48,7 +51,7 @@ export function ActionButton({
         {icon && !isLoading && <Icon icon={icon} size={isCompact ? 16 : 20} tone={tone} />}
         {Boolean(label) && (
           <Typography
-            variant={isCompact ? "label" : "bodyBold"}
+            variant={isCompact ? compactTextVariant : "bodyBold"}
             tone={tone}
             className="shrink text-center"
           >

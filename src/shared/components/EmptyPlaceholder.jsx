@@ -2,8 +2,8 @@ import Gamepad2 from "lucide-react-native/icons/gamepad-2";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Trophy from "lucide-react-native/icons/trophy";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useWindowDimensions, View } from "react-native";
-import { useIsLargeText } from "../hooks";
+import { View } from "react-native";
+import { useIsShortWindow } from "../hooks";
 import { useIsOffline } from "../http";
 import { glowColors } from "../theme/tokens";
 import { ActionButton } from "./ActionButton";
@@ -11,9 +11,6 @@ import { Glow } from "./GlowBackdrop";
 import { Icon } from "./Icon";
 import { LogoMark } from "./LogoMark";
 import { Typography } from "./Typography";
-
-// In a lower window, the large illustration pushes the action off the screen.
-const MIN_ILLUSTRATION_WINDOW_HEIGHT = 700;
 
 const ORBIT_ICONS = [
   { icon: UserRound, position: { left: 44, top: 34 } },
@@ -28,13 +25,14 @@ const ORBIT_ICONS = [
  */
 export function EmptyPlaceholder({ title, message, icon, action, isCompact = false }) {
   const isOffline = useIsOffline();
-  const isLargeText = useIsLargeText();
-  const { height } = useWindowDimensions();
-  const hasLargeIllustration =
-    !isCompact && !isLargeText && height >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
-      {hasLargeIllustration ? <Illustration icon={icon} /> : <CompactIllustration icon={icon} />}
+      {isCompact || isShortWindow ? (
+        <CompactIllustration icon={icon} />
+      ) : (
+        <Illustration icon={icon} />
+      )}
       <Typography
         role="heading"
         variant={isCompact ? "headline" : "display"}

@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from "react-native";
 import { useIsTablet } from "../hooks";
 import { EmptyPlaceholder } from "./EmptyPlaceholder";
+import { DetailPaneContext } from "./layoutContexts";
 import { Screen } from "./Screen";
-import { DetailPaneContext } from "./ScreenHeader";
 
 const MIN_WIDE_LIST_WINDOW_WIDTH = 1024;
 

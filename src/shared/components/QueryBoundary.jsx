@@ -18,7 +18,7 @@ export function QueryBoundary({ query, skeleton = <ListSkeleton />, children }) 
     return <View className="flex-auto overflow-hidden">{skeleton}</View>;
   }
   if (isSignInRequired(query.error)) {
-    return <SignInPlaceholder title="For members only" message="Sign in to open this screen." />;
+    return <SignInPlaceholder />;
   }
 
   function retryQuery() {

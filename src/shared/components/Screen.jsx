@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsTablet } from "../hooks";
 import { GlowBackdrop } from "./GlowBackdrop";
+import { DetailPaneContext } from "./layoutContexts";
 import { OfflineBanner } from "./OfflineBanner";
 
 /**
@@ -15,12 +16,13 @@ export function Screen({ glow = "green", backdrop, header, isKeyboardAvoiding = 
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isTablet = useIsTablet();
+  const isDetailPane = useContext(DetailPaneContext);
   const paddingBottom = isInTab && !isTablet ? 0 : insets.bottom;
 
   const column = (
-    <View className="w-full max-w-[720px] flex-1 self-center">
+    <View className={`w-full max-w-[720px] flex-1 self-center ${isDetailPane ? "lg:px-4" : ""}`}>
       {header}
-      <OfflineBanner />
+      {!isDetailPane && <OfflineBanner />}
       {children}
     </View>
   );

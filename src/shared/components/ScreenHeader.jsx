@@ -1,19 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
-import { createContext, useContext } from "react";
+import { useContext } from "react";
 import { View } from "react-native";
 import { useIsLargeText } from "../hooks";
 import { IconButton } from "./IconButton";
+import { DetailPaneContext, HeaderActionContext } from "./layoutContexts";
 import { Typography } from "./Typography";
 
 const LEADING_BUTTONS = {
   back: { icon: ChevronLeft, label: "Back" },
   close: { icon: X, label: "Close" },
 };
-
-/** True inside the detail pane of a tablet, which has nothing to go back to. */
-export const DetailPaneContext = createContext(false);
 
 /**
  * A `display` title, or a smaller one when it has a subtitle or `isCompact`. Children are the trailing actions.
@@ -50,7 +48,7 @@ export function ScreenHeader({
           </Typography>
         )}
       </View>
-      {children}
+      <HeaderActionContext value={true}>{children}</HeaderActionContext>
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
+import { useIsLargeText } from "../hooks";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { PlainTextInput } from "./PlainTextInput";
 
 export function SearchField({ value, placeholder, onChangeText, className = "", ...inputProps }) {
+  const isLargeText = useIsLargeText();
   return (
     <View
       className={`min-h-11 flex-row items-center gap-2 rounded-control bg-controlBackground pl-3 ${className}`}
@@ -18,7 +20,7 @@ export function SearchField({ value, placeholder, onChangeText, className = "", 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        placeholder={placeholder}
+        placeholder={isLargeText ? "Search" : placeholder}
         value={value}
         onChangeText={onChangeText}
         {...inputProps}

@@ -5,17 +5,20 @@ import { PressableArea } from "./PressableArea";
 import { SelectionFill } from "./SelectionFill";
 import { Typography } from "./Typography";
 
-const SELECTED_TAB_INSET = 150;
-
 /** @param {{ options: { value: unknown, label: string }[], value: unknown, onChange(value: unknown): void }} props */
 export function SegmentTabs({ options, value, onChange }) {
   const scrollViewRef = useRef(null);
-  const [offsetsByValue, setOffsetsByValue] = useState({});
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const [barWidth, setBarWidth] = useState(0);
+  const [centersByValue, setCentersByValue] = useState({});
+  const selectedCenter = centersByValue[value] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_TAB_INSET) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) });
+  }, [barWidth, selectedCenter]);
+
+  function storeCenter(option, { x, width }) {
+    setCentersByValue((centers) => ({ ...centers, [option.value]: x + width / 2 }));
+  }
 
   function selectOption(option) {
     playHaptic("selection");
@@ -30,6 +33,7 @@ export function SegmentTabs({ options, value, onChange }) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow px-1.5"
+        onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
       >
         {options.map((option) => (
           <PressableArea
@@ -37,9 +41,7 @@ export function SegmentTabs({ options, value, onChange }) {
             role="tab"
             aria-selected={option.value === value}
             className="min-h-11 grow justify-center px-2.5 py-2"
-            onLayout={({ nativeEvent }) =>
-              setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: nativeEvent.layout.x }))
-            }
+            onLayout={({ nativeEvent }) => storeCenter(option, nativeEvent.layout)}
             onPress={() => selectOption(option)}
           >
             <Typography

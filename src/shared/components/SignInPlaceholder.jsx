@@ -3,7 +3,10 @@ import { requireSession } from "../session";
 import { EmptyPlaceholder } from "./EmptyPlaceholder";
 
 /** The content of a screen that has nothing to show to a guest. */
-export function SignInPlaceholder({ title, message }) {
+export function SignInPlaceholder({
+  title = "For members only",
+  message = "Sign in to open this screen.",
+}) {
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyPlaceholder

@@ -10,6 +10,7 @@ const VARIANTS = {
   score: { className: "font-condensed text-score", isCondensed: true },
   title: { className: "font-strong text-title" },
   headerTitle: { className: "font-strong text-headerTitle" },
+  headerAction: { className: "font-strong text-headerAction" },
   headerSubtitle: { className: "font-regular text-headerSubtitle" },
   body: { className: "font-regular text-body" },
   bodyBold: { className: "font-strong text-bodyBold" },

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { QueryBoundary, Screen, ScreenHeader } from "../components";
+import { QueryBoundary, Screen, ScreenHeader, Skeleton, SkeletonBlock } from "../components";
 
 /** For a query that only a form uses: it is loaded anew each time the form opens. */
 export const FORM_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
@@ -20,7 +20,17 @@ export function FormQueryBoundary({ query, title, glow, children }) {
   const { error, isPaused, refetch } = query;
   return (
     <Screen glow={glow} header={<ScreenHeader isCompact title={title} leading="close" />}>
-      <QueryBoundary query={{ error, isPaused, refetch }} />
+      <QueryBoundary query={{ error, isPaused, refetch }} skeleton={<FormSkeleton />} />
     </Screen>
+  );
+}
+
+function FormSkeleton() {
+  return (
+    <Skeleton className="gap-3 px-4 pt-2">
+      <SkeletonBlock className="h-[58px] rounded-control" />
+      <SkeletonBlock className="h-[58px] rounded-control" />
+      <SkeletonBlock className="h-36 rounded-control" />
+    </Skeleton>
   );
 }

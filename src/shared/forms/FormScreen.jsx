@@ -3,7 +3,15 @@ import { useRef, useState } from "react";
 import { FormProvider, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { ActionButton, confirmAction, FieldError, Screen, ScreenHeader } from "../components";
+import {
+  ActionButton,
+  confirmAction,
+  FieldError,
+  Screen,
+  ScreenHeader,
+  SignInPlaceholder,
+} from "../components";
+import { useCurrentUser } from "../session";
 import { SetPendingUploadCountContext } from "./pendingUploads";
 import { setRequestErrors } from "./useSchemaForm";
 
@@ -28,6 +36,7 @@ export function FormScreen({
   const navigation = useNavigation();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const [pendingUploadCount, setPendingUploadCount] = useState(0);
+  const isGuest = useCurrentUser() === null;
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data: { action } }) => {
@@ -50,6 +59,13 @@ export function FormScreen({
     }
   }
 
+  if (isSessionRequired && isGuest) {
+    return (
+      <Screen glow={glow} header={<ScreenHeader isCompact title={title} leading="close" />}>
+        <SignInPlaceholder />
+      </Screen>
+    );
+  }
   const header = (
     <ScreenHeader isCompact title={title} subtitle={subtitle} leading="close">
       <ActionButton

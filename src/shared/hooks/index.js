@@ -1,4 +1,4 @@
-export { useIsLargeText, useIsTablet } from "./layout";
+export { useIsLargeText, useIsShortWindow, useIsTablet } from "./layout";
 export { useAndroidBack } from "./useAndroidBack";
 export { useDisclosure } from "./useDisclosure";
 export { useNow } from "./useNow";

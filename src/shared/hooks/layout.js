@@ -4,6 +4,7 @@ const MIN_TABLET_WIDTH = 768;
 // A phone in landscape is as wide as a tablet, but too short for the navigation rail.
 const MIN_TABLET_HEIGHT = 500;
 const MIN_LARGE_FONT_SCALE = 1.3;
+const MIN_REGULAR_HEIGHT = 700;
 
 export function useIsTablet() {
   const { width, height } = useWindowDimensions();
@@ -13,4 +14,10 @@ export function useIsTablet() {
 /** Returns true when the system text size calls for one column instead of a grid or a row. */
 export function useIsLargeText() {
   return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+}
+
+/** Returns true when few lines of text fit the window: on a small phone, in landscape or with large text. */
+export function useIsShortWindow() {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

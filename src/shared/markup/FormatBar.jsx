@@ -43,6 +43,7 @@ export function FormatBar({ editor, children }) {
           />
         ))}
       </ScrollView>
+      <View className="mr-1 h-6 w-px bg-borderStrong" />
       {children}
     </View>
   );

@@ -58,7 +58,11 @@ function ListBlock({ node, ...textProps }) {
     <View role="list" className="gap-1">
       {node.children.map((item, index) => (
         <View key={index} className="flex-row gap-2">
-          <Typography variant={textProps.variant} tone="textAccent" className="min-w-4 text-right">
+          <Typography
+            variant={textProps.variant}
+            tone="textAccent"
+            className="min-w-4 shrink-0 text-right"
+          >
             {node.ordered ? `${index + 1}.` : "•"}
           </Typography>
           <View className="shrink">

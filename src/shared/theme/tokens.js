@@ -80,13 +80,14 @@ export const textSizes = {
   headline: [22, 26],
   score: [20, 24],
   title: [17, 24],
-  headerTitle: [17, 24],
   body: [15, 22],
   bodyBold: [15, 20],
   footnote: [13, 18],
   metadata: [12, 16],
-  headerSubtitle: [12, 16],
   overline: [11, 14],
+  headerTitle: [17, 24],
+  headerAction: [13, 18],
+  headerSubtitle: [12, 16],
   tabLabel: [11, 14],
 };
 
@@ -99,6 +100,7 @@ export const maxTextScales = {
   display: 1.3,
   wordmark: 1,
   headerTitle: 1.3,
+  headerAction: 1.3,
   headerSubtitle: 1.3,
   tabLabel: 1.3,
 };

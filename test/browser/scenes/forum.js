@@ -45,6 +45,17 @@ module.exports = [
     path: () => `posts/${getPostId("That fuse%")}/reactions`,
   },
   { name: "drafts", routeName: "DraftList", path: "drafts" },
+  {
+    name: "saved-draft",
+    routeName: "DraftList",
+    path: "drafts",
+    async interact(page) {
+      await clickButton(page, "Start a topic");
+      await page.getByLabel("Title").fill("Who still has the Sugar Mill server?");
+      await page.getByLabel("Post text").fill("I remember a beige tower under the third table.");
+      await clickButton(page, "Close");
+    },
+  },
   { name: "composer", routeName: "Composer", path: "compose" },
   {
     name: "composer-smileys",

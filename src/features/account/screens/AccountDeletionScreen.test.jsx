@@ -11,6 +11,12 @@ import {
 } from "@test";
 import { AccountDeletionScreen } from "./AccountDeletionScreen";
 
+test("shows a guest no form", async () => {
+  await renderScreen(AccountDeletionScreen, { user: null });
+
+  expect(await screen.findByText("For members only")).toBeOnTheScreen();
+});
+
 test("removes the deleted account's drafts from the device", async () => {
   fakeServer.setResponse("POST /me/deletion", {});
   await renderScreen(AccountDeletionScreen);

@@ -1,8 +1,8 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { View } from "react-native";
 import {
   ActionButton,
+  Card,
   IconButton,
   ListRow,
   PaginatedList,
@@ -23,7 +23,7 @@ export function SessionListScreen() {
         isWrite
         variant="destructive"
         label="Sign out all other devices"
-        className="mx-4 my-2"
+        className="mx-4 my-3"
         onPress={() => revokeMutation.mutate()}
       />
     ) : null;
@@ -32,11 +32,11 @@ export function SessionListScreen() {
       <QueryBoundary query={sessionsQuery}>
         <PaginatedList
           query={sessionsQuery}
-          ListHeaderComponent={signOutOthersButton}
           renderItem={({ item }) => (
             <SessionRow session={item} onRevoke={() => revokeMutation.mutate(item.id)} />
           )}
         />
+        {signOutOthersButton}
       </QueryBoundary>
     </Screen>
   );
@@ -45,7 +45,7 @@ export function SessionListScreen() {
 function SessionRow({ session, onRevoke }) {
   const deviceName = session.deviceName || "Unnamed device";
   return (
-    <View className="border-b border-borderSubtle py-1">
+    <Card className="mx-4 mt-2 py-1.5">
       <ListRow
         icon={Smartphone}
         label={deviceName}
@@ -65,6 +65,6 @@ function SessionRow({ session, onRevoke }) {
           )
         }
       />
-    </View>
+    </Card>
   );
 }

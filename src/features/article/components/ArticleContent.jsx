@@ -51,8 +51,8 @@ export function ArticleContent({ article }) {
 function DraftNotice({ article }) {
   const { mutate: setPublished, isPending } = useSetPublished(article);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-control border border-goldBorder bg-goldTint px-4 py-2">
-      <View className="max-w-full">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-control border border-goldBorder bg-goldTint px-4 py-2">
+      <View className="min-w-36 flex-1">
         <Typography variant="label" tone="gold">
           Draft preview
         </Typography>

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { Chip, ChipRow } from "@shared/components";
 import { playHaptic } from "@shared/feedback";
 import { useIsModerator } from "@shared/session";
@@ -6,6 +7,10 @@ import { useCategories } from "../hooks/useArticleQueries";
 export function ArticleFilterBar({ kind, filter, onChange }) {
   const categories = useCategories(kind);
   const isModerator = useIsModerator();
+  if (categories.length === 0 && !isModerator && !filter.category) {
+    // The row keeps its height, so that the list does not move when the categories load.
+    return <View className="h-11" />;
+  }
 
   function selectFilter(newFilter) {
     playHaptic("selection");

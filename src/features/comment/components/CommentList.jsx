@@ -1,6 +1,6 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { HeadedList, ListSkeleton } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { useCommentList } from "../hooks/useComments";
@@ -47,7 +47,9 @@ export function CommentList({ targetType, targetId, header, onRefresh }) {
         renderItem={({ item }) => <CommentItem comment={item} onOpenMenu={openMenu} />}
         onRefresh={onRefresh}
       />
-      <CommentBar target={target} onSent={showNewestComment} />
+      <View className="border-t border-borderSubtle">
+        <CommentBar target={target} onSent={showNewestComment} />
+      </View>
       {selectedComment && <CommentMenu comment={selectedComment} {...menu} />}
     </>
   );

@@ -62,12 +62,13 @@ export function ComposerForm({ target, editedPost }) {
     <Screen isKeyboardAvoiding header={header}>
       <FormProvider {...form}>
         <FieldError message={form.formState.errors.root?.message} className="px-4 py-1" />
-        {mode === "topic" && <TopicFields />}
         <BodyEditor
           attachments={attachments}
           isPreviewShown={isPreviewShown}
           autoFocus={mode !== "topic"}
-        />
+        >
+          {mode === "topic" && <TopicFields />}
+        </BodyEditor>
       </FormProvider>
     </Screen>
   );

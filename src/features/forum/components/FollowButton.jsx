@@ -1,18 +1,14 @@
-import Star from "lucide-react-native/icons/star";
 import { IconButton } from "@shared/components";
-import { useToggleFollow } from "../hooks/useTopicMutations";
+import { useFollowAction } from "../hooks/useFollowAction";
 
 export function FollowButton({ topic }) {
-  const { mutate: toggleFollow } = useToggleFollow();
+  const followAction = useFollowAction(topic);
   return (
     <IconButton
-      isWrite
-      icon={Star}
+      {...followAction}
       size={20}
-      label={topic.isFollowed ? "Unfollow topic" : "Follow topic"}
       tone={topic.isFollowed ? "textAccent" : "textMuted"}
       isFilled={topic.isFollowed}
-      onPress={() => toggleFollow(topic)}
     />
   );
 }

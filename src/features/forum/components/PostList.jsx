@@ -1,6 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import { useCallback, useState } from "react";
-import { PageLoadIndicator, QueryBoundary, useRefreshControl } from "@shared/components";
+import {
+  EmptyPlaceholder,
+  PageLoadIndicator,
+  QueryBoundary,
+  useRefreshControl,
+} from "@shared/components";
 import { useThreadPosts } from "../hooks/useForumQueries";
 import { useIsTopicWritable } from "../hooks/useIsTopicWritable";
 import { useReadTracking } from "../hooks/useReadTracking";
@@ -44,6 +50,7 @@ function LoadedPostList({
   onVisiblePostChange,
 }) {
   const [startIndex] = useState(() => findStartIndex(posts, startPostNumber));
+  const isLoading = Boolean(pages.previousPage ?? pages.nextPage);
   const isTopicWritable = useIsTopicWritable(topic);
   const markPostSeen = useReadTracking(topic.id);
   const refreshControl = useRefreshControl(() => invalidateTopic(topic.id));
@@ -83,6 +90,7 @@ function LoadedPostList({
       refreshControl={refreshControl}
       renderItem={renderPost}
       viewabilityConfig={VIEWABILITY_CONFIG}
+      ListEmptyComponent={isLoading ? null : NoPosts}
       ListHeaderComponent={pages.previousPage && <PageLoadIndicator query={pages.previousPage} />}
       ListFooterComponent={pages.nextPage && <PageLoadIndicator query={pages.nextPage} />}
       onStartReached={pages.loadPreviousPage}
@@ -90,6 +98,17 @@ function LoadedPostList({
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={1}
       onViewableItemsChanged={handleViewableItemsChanged}
+    />
+  );
+}
+
+function NoPosts() {
+  return (
+    <EmptyPlaceholder
+      isCompact
+      icon={EyeOff}
+      title="No posts to show"
+      message="They were removed, or are by members you blocked."
     />
   );
 }

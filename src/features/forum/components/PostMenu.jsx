@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RemoteImage, Typography } from "@shared/components";
-import { useAndroidBack } from "@shared/hooks";
+import { useAndroidBack, useIsShortWindow, useIsTablet } from "@shared/hooks";
 import { requireWriteAccess } from "@shared/session";
 import { useSetReaction } from "../hooks/usePostMutations";
 import { PostActions } from "./PostActions";
@@ -14,6 +14,8 @@ import { ReactionMenu } from "./ReactionMenu";
 /** What a long press opens: the reactions above the lifted post, and its actions below. */
 export function PostMenu({ topic, post, onQuotePart, onClose }) {
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const isShortWindow = useIsShortWindow();
   const toggleReaction = useSetReaction(post);
   useAndroidBack(useIsFocused(), onClose);
 
@@ -32,7 +34,7 @@ export function PostMenu({ topic, post, onQuotePart, onClose }) {
       <ScrollView
         bounces={false}
         className="bg-scrim"
-        contentContainerClassName="grow items-center justify-end"
+        contentContainerClassName="grow items-center justify-center"
       >
         <Pressable
           role="button"
@@ -41,14 +43,14 @@ export function PostMenu({ topic, post, onQuotePart, onClose }) {
           onPress={onClose}
         />
         <View
-          className="my-auto w-full max-w-[480px] gap-2 px-4 pb-4"
-          style={{ paddingTop: insets.top + 44, pointerEvents: "box-none" }}
+          className={`w-full max-w-[480px] gap-2 ${isTablet ? "pb-2" : "my-auto px-4 pb-4"}`}
+          style={{ paddingTop: insets.top + 16, pointerEvents: "box-none" }}
         >
           <ReactionMenu selectedKind={post.ownReaction} onSelect={selectReaction} />
           <View className="gap-2 rounded-hero border border-borderSubtle bg-sheetBackground p-3.5">
             <PostHeader post={post} isAuthorLinked={false} />
-            <Typography numberOfLines={3}>{post.plainText}</Typography>
-            {post.images.length > 0 && (
+            <Typography numberOfLines={isShortWindow ? 1 : 3}>{post.plainText}</Typography>
+            {post.images.length > 0 && !isShortWindow && (
               <RemoteImage
                 uri={post.images[0].thumbnailUrl}
                 className="h-28 rounded-control bg-controlBackground"
@@ -57,8 +59,8 @@ export function PostMenu({ topic, post, onQuotePart, onClose }) {
           </View>
         </View>
         <View
-          className="w-full max-w-[480px] gap-3 rounded-t-sheet bg-sheetBackground p-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
+          className={`w-full max-w-[480px] gap-3 bg-sheetBackground p-4 ${isTablet ? "rounded-sheet" : "rounded-t-sheet"}`}
+          style={{ paddingBottom: 16 + (isTablet ? 0 : insets.bottom) }}
         >
           <PostActions topic={topic} post={post} onQuotePart={onQuotePart} onClose={onClose} />
         </View>

@@ -4,10 +4,12 @@ import Share from "lucide-react-native/icons/share";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { ActionMenu, ScreenHeader } from "@shared/components";
 import { formatCount, formatDate, joinDetails } from "@shared/format";
+import { useIsLargeText } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
 import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser, useIsModerator } from "@shared/session";
+import { useFollowAction } from "../hooks/useFollowAction";
 import { invalidateTopic } from "../services/forumCache";
 import { FollowButton } from "./FollowButton";
 
@@ -15,11 +17,12 @@ export function ThreadHeader({ topic }) {
   const shareLink = useShareLink();
   const userId = useCurrentUser()?.id;
   const isModerator = useIsModerator();
-  if (!topic) {
-    return <ScreenHeader isCompact title="Topic" />;
-  }
+  const followAction = useFollowAction(topic);
+  // With large text the title needs the width of the follow button.
+  const isLargeText = useIsLargeText();
 
   const actions = [
+    isLargeText && followAction,
     {
       icon: Share,
       label: "Share topic",
@@ -43,7 +46,7 @@ export function ThreadHeader({ topic }) {
       title={topic.title}
       subtitle={joinDetails(topic.sectionTitle, formatCount(topic.postCount, "post"))}
     >
-      <FollowButton topic={topic} />
+      {!isLargeText && <FollowButton topic={topic} />}
       <ActionMenu
         label="Topic options"
         title={topic.title}

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
-import { QueryBoundary, Screen } from "@shared/components";
+import { QueryBoundary, Screen, ScreenHeader } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { useTopic } from "../hooks/useForumQueries";
 import { useSentReplyStore } from "../store/useSentReplyStore";
@@ -27,10 +27,11 @@ export function ThreadView({ topicId, postNumber }) {
     quoteSheet.onOpen();
   }
 
+  const header = topic ? <ThreadHeader topic={topic} /> : <ScreenHeader isCompact title="Topic" />;
   return (
     <View className="flex-1">
       <View aria-hidden={menuPost !== null} collapsable={false} className="flex-1">
-        <Screen isKeyboardAvoiding glow="blue" header={<ThreadHeader topic={topic} />}>
+        <Screen isKeyboardAvoiding glow="blue" header={header}>
           <QueryBoundary query={topicQuery} skeleton={<ThreadSkeleton />}>
             <ThreadContent
               topic={topic}

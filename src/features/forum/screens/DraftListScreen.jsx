@@ -23,6 +23,7 @@ export function DraftListScreen() {
     <Screen glow="blue" header={<ScreenHeader title="Drafts" />}>
       <FlashList
         data={drafts}
+        contentContainerStyle={{ flexGrow: 1 }}
         keyExtractor={(draft) => draft.id}
         renderItem={({ item }) => <DraftCard draft={item} />}
         ListEmptyComponent={

@@ -16,7 +16,7 @@ import {
 import { useDrafts } from "@shared/drafts";
 import { openScreen } from "@shared/navigation";
 import { useRefetchOnFocus } from "@shared/query";
-import { requireSession } from "@shared/session";
+import { requireSession, useIsModerator } from "@shared/session";
 import { NewTopicButton } from "../components/NewTopicButton";
 import { SectionCard } from "../components/SectionCard";
 import { useSections } from "../hooks/useForumQueries";
@@ -25,6 +25,7 @@ import { SECTION_KINDS } from "../services/sectionKinds";
 
 export function SectionListScreen() {
   const sectionsQuery = useSections();
+  const isEmpty = sectionsQuery.data?.length === 0;
   const refreshControl = useRefreshControl(sectionsQuery.refetch);
   const scrollViewRef = useRef(null);
   useRefetchOnFocus(sectionsQuery);
@@ -32,12 +33,12 @@ export function SectionListScreen() {
 
   const header = (
     <ScreenHeader title="Forum" leading="none">
-      <NewTopicButton />
+      {!isEmpty && <NewTopicButton />}
     </ScreenHeader>
   );
   return (
     <Screen glow="blue" header={header}>
-      <ForumShortcuts />
+      {!isEmpty && <ForumShortcuts />}
       <QueryBoundary query={sectionsQuery} skeleton={<SectionListSkeleton />}>
         {(sections) => (
           <ScrollView
@@ -45,12 +46,7 @@ export function SectionListScreen() {
             refreshControl={refreshControl}
             contentContainerClassName="grow px-4 pb-6"
           >
-            {sections.length === 0 && (
-              <EmptyPlaceholder
-                title="No topics yet"
-                message="The moderators haven’t opened any sections."
-              />
-            )}
+            {isEmpty && <NoSections />}
             {Object.keys(SECTION_KINDS).map((kind) => (
               <SectionGroup
                 key={kind}
@@ -62,6 +58,27 @@ export function SectionListScreen() {
         )}
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function NoSections() {
+  const isModerator = useIsModerator();
+  return (
+    <EmptyPlaceholder
+      title="No topics yet"
+      message={
+        isModerator
+          ? "Members need a section before they can post."
+          : "The moderators haven’t opened any sections."
+      }
+      action={
+        isModerator && {
+          label: "New section",
+          isWrite: true,
+          onPress: () => openScreen("SectionEditor"),
+        }
+      }
+    />
   );
 }
 

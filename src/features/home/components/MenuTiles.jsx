@@ -16,7 +16,7 @@ export function IconTile({ icon, label, onPress }) {
 
 export function ArtworkTile({ image, label, onPress }) {
   return (
-    <Card className="min-h-24 grow justify-end p-2.5" onPress={onPress}>
+    <Card className="min-h-24 grow justify-end py-2.5 pl-2.5 pr-1" onPress={onPress}>
       <Image source={image} alt="" style={StyleSheet.absoluteFill} />
       <GradientFill colors={SCRIM_COLORS} locations={[0.35, 1]} direction="down" />
       <Typography variant="label">{label}</Typography>

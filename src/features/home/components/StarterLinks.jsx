@@ -1,22 +1,18 @@
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Newspaper from "lucide-react-native/icons/newspaper";
+import Server from "lucide-react-native/icons/server";
 import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
+import Tag from "lucide-react-native/icons/tag";
 import Trophy from "lucide-react-native/icons/trophy";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { View } from "react-native";
-import {
-  GlowTile,
-  GroupLabel,
-  ListRow,
-  RowCard,
-  SectionHeader,
-  TileGrid,
-} from "@shared/components";
+import { GlowTile, ListRow, RowCard, SectionHeader, TileGrid } from "@shared/components";
 import { openScreen, openTab } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 
-const USER_LINKS = [
+const CREATION_LINKS = [
   {
     icon: MessagesSquare,
     glow: "blue",
@@ -47,6 +43,12 @@ const USER_LINKS = [
   },
 ];
 
+const BROWSING_LINKS = [
+  { icon: Tag, label: "Buy and sell gear", onPress: () => openScreen("AdList") },
+  { icon: Server, label: "Find a server", onPress: () => openScreen("GameServerList") },
+  { icon: LifeBuoy, label: "Ask the staff", onPress: () => openScreen("Help") },
+];
+
 const STAFF_LINKS = [
   {
     icon: MessagesSquare,
@@ -68,20 +70,16 @@ export function StarterLinks() {
     <View>
       <SectionHeader title="Get things going" />
       <TileGrid columnCount={2}>
-        {USER_LINKS.map((link) => (
+        {CREATION_LINKS.map((link) => (
           <GlowTile key={link.label} {...link} />
         ))}
       </TileGrid>
-      {isModerator && (
-        <>
-          <GroupLabel title="For staff" />
-          <RowCard>
-            {STAFF_LINKS.map((link) => (
-              <ListRow key={link.label} hasChevron {...link} />
-            ))}
-          </RowCard>
-        </>
-      )}
+      <SectionHeader title={isModerator ? "For staff" : "Look around"} className="mt-1.5" />
+      <RowCard>
+        {(isModerator ? STAFF_LINKS : BROWSING_LINKS).map((link) => (
+          <ListRow key={link.label} hasChevron {...link} />
+        ))}
+      </RowCard>
     </View>
   );
 }

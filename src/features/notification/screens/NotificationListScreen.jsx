@@ -9,6 +9,7 @@ import {
   ScreenHeader,
   SignInPlaceholder,
 } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { NotificationRow } from "../components/NotificationRow";
@@ -27,8 +28,11 @@ const EMPTY_STATE = {
 
 export function NotificationListScreen() {
   const isSignedIn = useCurrentUser() !== null;
+  const isLargeText = useIsLargeText();
   const header = (
-    <ScreenHeader title="Notifications">{isSignedIn && <HeaderActions />}</ScreenHeader>
+    <ScreenHeader title="Notifications" isCompact={isLargeText}>
+      {isSignedIn && <HeaderActions />}
+    </ScreenHeader>
   );
   return (
     <Screen header={header}>

@@ -3,6 +3,7 @@ import { Linking, ScrollView } from "react-native";
 import {
   ActionButton,
   Card,
+  CardSkeleton,
   GroupLabel,
   ListRow,
   QueryBoundary,
@@ -16,7 +17,7 @@ import { requireWriteAccess, useCurrentUser } from "@shared/session";
 import { useSetNotificationPreference } from "../hooks/useNotificationMutations";
 import { useNotificationPreferences } from "../hooks/useNotificationQueries";
 import { usePushPermission } from "../hooks/usePushRegistration";
-import { NOTIFICATION_TYPES } from "../services/notificationTypes";
+import { NOTIFICATION_GROUPS } from "../services/notificationTypes";
 
 export function NotificationPreferencesScreen() {
   const isSignedIn = useCurrentUser() !== null;
@@ -37,27 +38,37 @@ export function NotificationPreferencesScreen() {
 function PreferenceList() {
   const query = useNotificationPreferences();
   const isDenied = usePushPermission() === false;
-  const { mutate: setPreference } = useSetNotificationPreference();
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} skeleton={<CardSkeleton />}>
       {({ disabledTypes }) => (
         <ScrollView contentContainerClassName="px-4 pb-6">
           {isDenied && <PermissionNotice />}
-          <GroupLabel title="Notify me about" />
-          <RowCard>
-            {Object.entries(NOTIFICATION_TYPES).map(([type, { icon, preferenceLabel }]) => (
-              <SwitchRow
-                key={type}
-                icon={icon}
-                label={preferenceLabel}
-                value={!disabledTypes.includes(type)}
-                onChange={(isEnabled) => requireWriteAccess() && setPreference({ type, isEnabled })}
-              />
-            ))}
-          </RowCard>
+          {NOTIFICATION_GROUPS.map((group) => (
+            <PreferenceGroup key={group.title} {...group} disabledTypes={disabledTypes} />
+          ))}
         </ScrollView>
       )}
     </QueryBoundary>
+  );
+}
+
+function PreferenceGroup({ title, definitionsByType, disabledTypes }) {
+  const { mutate: setPreference } = useSetNotificationPreference();
+  return (
+    <>
+      <GroupLabel title={title} />
+      <RowCard>
+        {Object.entries(definitionsByType).map(([type, { icon, preferenceLabel }]) => (
+          <SwitchRow
+            key={type}
+            icon={icon}
+            label={preferenceLabel}
+            value={!disabledTypes.includes(type)}
+            onChange={(isEnabled) => requireWriteAccess() && setPreference({ type, isEnabled })}
+          />
+        ))}
+      </RowCard>
+    </>
   );
 }
 

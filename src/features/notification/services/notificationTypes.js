@@ -29,8 +29,7 @@ const openUser = (userId) => openScreen("UserDetail", { userId });
 const openChallenge = (challengeId) => openScreen("ClanChallenge", { challengeId });
 const openLobby = (lobbyId) => openScreen("Lobby", { lobbyId });
 
-/** @type {Record<NotificationType, TypeDefinition>} In the order of the preferences screen. */
-export const NOTIFICATION_TYPES = {
+const FORUM_TYPES = {
   reply: {
     icon: Reply,
     phrase: "replied",
@@ -49,6 +48,9 @@ export const NOTIFICATION_TYPES = {
     preferenceLabel: "Mentions",
     openTarget: openPost,
   },
+};
+
+const FRIEND_TYPES = {
   message: {
     icon: Mail,
     phrase: "sent you a message",
@@ -79,6 +81,9 @@ export const NOTIFICATION_TYPES = {
     preferenceLabel: "Tags in photos and demos",
     openTarget: () => openScreen("TagSuggestions"),
   },
+};
+
+const COMPETITION_TYPES = {
   clan_invitation: {
     icon: Shield,
     phrase: "invited you to a clan",
@@ -122,6 +127,16 @@ export const NOTIFICATION_TYPES = {
     openTarget: openLobby,
   },
 };
+
+/** The sections of the preferences screen. */
+export const NOTIFICATION_GROUPS = [
+  { title: "Forum", definitionsByType: FORUM_TYPES },
+  { title: "Friends", definitionsByType: FRIEND_TYPES },
+  { title: "Clans and matches", definitionsByType: COMPETITION_TYPES },
+];
+
+/** @type {Record<NotificationType, TypeDefinition>} */
+const NOTIFICATION_TYPES = { ...FORUM_TYPES, ...FRIEND_TYPES, ...COMPETITION_TYPES };
 
 const UNKNOWN_TYPE = {
   icon: Bell,
