@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"errors"
 	"net/http"
 	"testing"
 
@@ -63,6 +64,19 @@ func TestNewCodeReplacesEarlierOne(t *testing.T) {
 
 	requireInvalidCode(t, server.confirmReset(t, firstCode))
 	server.confirmReset(t, secondCode).RequireStatus(t, http.StatusOK)
+}
+
+func TestCodeIsMailedAfterMailServerRecovers(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	server.createAccount(t)
+	server.SendError = errors.New("connection refused")
+	server.requestReset(t, "oldfox").RequireStatus(t, http.StatusNoContent)
+	require.Equal(t, []string{"send_verification_code: connection refused"}, server.AttemptJobs(t))
+
+	server.SendError = nil
+
+	server.confirmReset(t, server.receiveCode(t, "fox@example.org")).RequireStatus(t, http.StatusOK)
 }
 
 func TestResetDoesNotRevealUnknownUsername(t *testing.T) {

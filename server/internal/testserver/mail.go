@@ -9,12 +9,18 @@ import (
 
 // MailRecorder is a mail.Sender that keeps its messages in memory.
 type MailRecorder struct {
+	// SendError fails each SendMail call while it is not nil.
+	SendError error
+
 	mutex    sync.Mutex
 	messages []mail.Message
 }
 
 // SendMail implements mail.Sender.
 func (r *MailRecorder) SendMail(_ context.Context, message mail.Message) error {
+	if r.SendError != nil {
+		return r.SendError
+	}
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.messages = append(r.messages, message)
