@@ -137,7 +137,7 @@ func (s seededServer) sendBadRequests(client *testserver.Client, operation testa
 func TestNoOperationAnswersBadInputWithServerError(t *testing.T) {
 	t.Chdir("..") // seedDirectory is relative to the server directory.
 	server := testserver.New(t)
-	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error { return loadSeed(t.Context(), tx, server.Dependencies.FileStore) }))
+	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error { return insertSeedRows(t.Context(), tx) }))
 	// As the captain of the oldest team and a moderator, this user passes most permission checks.
 	user := &testserver.Client{Server: server}
 	user.UserID = testserver.QueryValue[uuid.UUID](t, server, "UPDATE users SET role = 'moderator' WHERE username = 'Brokkr' RETURNING id")

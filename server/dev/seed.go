@@ -14,19 +14,10 @@ import (
 	"homespawn/internal/tokenizer"
 )
 
-// loadSeed runs functions.sql and the numbered SQL files in order, and then stores the images that they attached.
+// loadSeed inserts the seed's rows, stores the files that they refer to, and indexes them for search.
 func loadSeed(ctx context.Context, tx pgx.Tx, fileStore filestore.Store) error {
-	if err := executeFile(ctx, tx, filepath.Join(seedDirectory, "functions.sql")); err != nil {
+	if err := insertSeedRows(ctx, tx); err != nil {
 		return err
-	}
-	paths, err := filepath.Glob(filepath.Join(seedDirectory, "[0-9]*.sql"))
-	if err != nil {
-		return err
-	}
-	for _, path := range paths {
-		if err := executeFile(ctx, tx, path); err != nil {
-			return err
-		}
 	}
 	if err := storeSeedMedia(ctx, tx, fileStore); err != nil {
 		return err
@@ -34,8 +25,22 @@ func loadSeed(ctx context.Context, tx pgx.Tx, fileStore filestore.Store) error {
 	if err := indexSearchTexts(ctx, tx); err != nil {
 		return fmt.Errorf("index seed.search_texts: %w", err)
 	}
-	_, err = tx.Exec(ctx, "DROP SCHEMA seed CASCADE; ANALYZE")
+	_, err := tx.Exec(ctx, "DROP SCHEMA seed CASCADE; ANALYZE")
 	return err
+}
+
+// insertSeedRows runs functions.sql and then the numbered SQL files in order.
+func insertSeedRows(ctx context.Context, tx pgx.Tx) error {
+	numberedPaths, err := filepath.Glob(filepath.Join(seedDirectory, "[0-9]*.sql"))
+	if err != nil {
+		return err
+	}
+	for _, path := range append([]string{filepath.Join(seedDirectory, "functions.sql")}, numberedPaths...) {
+		if err := executeFile(ctx, tx, path); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func executeFile(ctx context.Context, tx pgx.Tx, path string) error {

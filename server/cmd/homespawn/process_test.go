@@ -15,7 +15,8 @@ import (
 	"homespawn/internal/testserver"
 )
 
-// binaryPath is the release binary, built as the Dockerfile builds it.
+// binaryPath is the release binary. It is built without CGO_ENABLED=0, which would compile every dependency
+// once more instead of sharing the dev server's build cache. TestReleaseBinaryNeedsNoCgo covers that setting.
 var binaryPath string
 
 func TestMain(m *testing.M) {
@@ -25,9 +26,7 @@ func TestMain(m *testing.M) {
 	}
 	defer os.RemoveAll(directory)
 	binaryPath = filepath.Join(directory, "homespawn")
-	build := exec.Command("go", "build", "-o", binaryPath, ".")
-	build.Env = append(os.Environ(), "CGO_ENABLED=0")
-	if output, err := build.CombinedOutput(); err != nil {
+	if output, err := exec.Command("go", "build", "-o", binaryPath, ".").CombinedOutput(); err != nil {
 		panic(fmt.Errorf("build the release binary: %w\n%s", err, output))
 	}
 	m.Run()

@@ -3,6 +3,7 @@ package main_test
 import (
 	"net/http"
 	"os"
+	"os/exec"
 	"path/filepath"
 	"syscall"
 	"testing"
@@ -18,6 +19,15 @@ var importExampleArguments = []string{"import", "../../../docs/example-archive",
 
 // lockPostsStatement blocks other sessions' writes to posts.
 const lockPostsStatement = "LOCK posts IN SHARE MODE"
+
+func TestReleaseBinaryNeedsNoCgo(t *testing.T) {
+	t.Parallel()
+
+	cgoPackages, err := exec.Command("go", "list", "-deps", "-f", "{{if and .CgoFiles (not .Standard)}}{{.ImportPath}}{{end}}", ".").Output()
+
+	require.NoError(t, err)
+	require.Empty(t, string(cgoPackages))
+}
 
 func TestServeRefusesShortSecret(t *testing.T) {
 	t.Parallel()
