@@ -124,7 +124,8 @@ func TestDeletionDuringScoringLeavesNoLeaderboardEntry(t *testing.T) {
 	var deletion *testserver.Response
 	var scoringError error
 
-	server.InterleaveWrites(t, "SELECT FROM users FOR NO KEY UPDATE", func() {
+	// The lock stops the deletion between the user's row and the user's predictions.
+	server.InterleaveWrites(t, "LOCK profiles IN SHARE MODE", func() {
 		deletion = member.PostJSON(t, "/me/deletion", accountapi.AccountDeletionInput{Password: oldPassword, ContentPolicy: "anonymize"})
 	}, func() {
 		scoringError = pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error { return prediction.ScorePredictions(t.Context(), tx, match.ID) })

@@ -127,9 +127,11 @@ func TestEditDuringDeletionAttachesNoPhoto(t *testing.T) {
 	seller, _, adPath := createAdWithPhoto(t)
 	input := testserver.BuildAdInput("Monitor")
 	input.PhotoIDs = []uuid.UUID{seller.UploadImage(t).ID}
+	var edit *testserver.Response
 
-	seller.Server.InterleaveWrites(t, "SELECT FROM ads FOR UPDATE", func() { seller.Delete(t, adPath) }, func() { seller.PutJSON(t, adPath, input) })
+	seller.Server.InterleaveWrites(t, "SELECT FROM ads FOR UPDATE", func() { seller.Delete(t, adPath) }, func() { edit = seller.PutJSON(t, adPath, input) })
 
+	edit.RequireError(t, http.StatusNotFound, "ad_not_found")
 	require.Zero(t, testserver.QueryValue[int](t, seller.Server, "SELECT count(target_id) FROM uploads"))
 }
 
