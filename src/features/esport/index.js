@@ -14,16 +14,22 @@ export { TeamFields } from "./components/TeamFields";
 export { TeamBackdrop, TeamGlows } from "./components/TeamGlows";
 export { TeamHeading } from "./components/TeamHeading";
 export { TournamentCard } from "./components/TournamentCard";
+export { TournamentMatchesTab } from "./components/TournamentMatchesTab";
 export { TournamentSummary } from "./components/TournamentSummary";
 export { useEsportAction } from "./hooks/useEsportMutations";
-export { useEsportList, useEsportQuery, useRecordSearch } from "./hooks/useEsportQueries";
+export {
+  useEsportList,
+  useEsportQuery,
+  useRecordSearch,
+  useTournament,
+} from "./hooks/useEsportQueries";
 export { LIVE_QUERY_OPTIONS } from "./hooks/useMatchQueries";
 export { esportRoutes } from "./routes";
 export { invalidateEsportQueries } from "./services/esportCache";
 export { buildEsportKey } from "./services/esportQueryKeys";
 export { sendEdit } from "./services/esportRequests";
 export { isMatchOver } from "./services/matchState";
-export { formatScore, summarizeMatch } from "./services/matchText";
+export { formatPairing, formatScore, summarizeMatch } from "./services/matchText";
 export {
   BRACKET_FORMAT_LABELS,
   buildBestOfOptions,

@@ -56,6 +56,17 @@ module.exports = [
     routeName: "EsportHub",
     path: `esport?tab=${tab}`,
   })),
+  ...Object.entries({
+    live: "Northpack",
+    rankings: "Iron Rooks",
+    players: "brisk",
+    tournaments: "Winter Cup",
+  }).map(([tab, name]) => ({
+    name: `hub-${tab}-selected`,
+    routeName: "EsportHub",
+    path: `esport?tab=${tab}`,
+    interact: (page) => page.getByRole("button", { name }).first().click(),
+  })),
   ...buildTabScenes("Match", "matches/:id", LIVE_MATCH, ["maps", "history", "lineups", "comments"]),
   {
     name: "match-pick",

@@ -1,10 +1,10 @@
 import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
-import { ScrollView } from "react-native";
 import {
   ActionButton,
   ListRow,
   QueryBoundary,
+  RefreshablePage,
   RowCard,
   Screen,
   ScreenHeader,
@@ -22,6 +22,7 @@ import { DOWNLOADS } from "../services/catalogResources";
 
 export function DownloadScreen({ navigation, route }) {
   const { downloadId } = route.params;
+  const downloadQuery = useResourceRow(DOWNLOADS, downloadId);
   const header = (
     <ScreenHeader isCompact title="Download">
       <ResourceMenu
@@ -36,8 +37,12 @@ export function DownloadScreen({ navigation, route }) {
   );
   return (
     <Screen glow="blue" header={header}>
-      <QueryBoundary query={useResourceRow(DOWNLOADS, downloadId)}>
-        {(download) => <DownloadContent download={download} />}
+      <QueryBoundary query={downloadQuery}>
+        {(download) => (
+          <RefreshablePage onRefresh={downloadQuery.refetch}>
+            <DownloadContent download={download} />
+          </RefreshablePage>
+        )}
       </QueryBoundary>
     </Screen>
   );
@@ -46,7 +51,7 @@ export function DownloadScreen({ navigation, route }) {
 /** @param {{ download: Api.Download }} props */
 function DownloadContent({ download: { title, version, bodyNodes, file, url, releasedAt } }) {
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+    <>
       <Typography role="heading" variant="display">
         {title}
       </Typography>
@@ -62,6 +67,6 @@ function DownloadContent({ download: { title, version, bodyNodes, file, url, rel
         label={file ? "Download" : "Open link"}
         onPress={() => openExternalLink(url)}
       />
-    </ScrollView>
+    </>
   );
 }

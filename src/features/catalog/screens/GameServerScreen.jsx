@@ -1,11 +1,12 @@
 import Copy from "lucide-react-native/icons/copy";
 import Terminal from "lucide-react-native/icons/terminal";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import {
   ActionButton,
   Icon,
   ListRow,
   QueryBoundary,
+  RefreshablePage,
   RemoteImage,
   RowCard,
   Screen,
@@ -24,6 +25,7 @@ import { GAME_SERVERS } from "../services/catalogResources";
 
 export function GameServerScreen({ navigation, route }) {
   const { gameServerId } = route.params;
+  const gameServerQuery = useResourceRow(GAME_SERVERS, gameServerId, useStatusPolling());
   const header = (
     <ScreenHeader isCompact title="Server">
       <ResourceMenu
@@ -38,8 +40,12 @@ export function GameServerScreen({ navigation, route }) {
   );
   return (
     <Screen glow="teal" header={header}>
-      <QueryBoundary query={useResourceRow(GAME_SERVERS, gameServerId, useStatusPolling())}>
-        {(gameServer) => <GameServerContent gameServer={gameServer} />}
+      <QueryBoundary query={gameServerQuery}>
+        {(gameServer) => (
+          <RefreshablePage onRefresh={gameServerQuery.refetch}>
+            <GameServerContent gameServer={gameServer} />
+          </RefreshablePage>
+        )}
       </QueryBoundary>
     </Screen>
   );
@@ -58,7 +64,7 @@ function GameServerContent({ gameServer }) {
     { label: "Checked", detail: checkedAt ? formatDateTime(checkedAt) : "Not yet" },
   ].filter((row) => row.detail);
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+    <>
       {Boolean(mapArtworkUrl) && (
         <RemoteImage
           uri={mapArtworkUrl}
@@ -90,6 +96,6 @@ function GameServerContent({ gameServer }) {
         label="Copy connect command"
         onPress={() => copyText(`connect ${address}`)}
       />
-    </ScrollView>
+    </>
   );
 }

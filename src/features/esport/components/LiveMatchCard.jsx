@@ -3,6 +3,7 @@ import { Card, StatusBadge, Typography } from "@shared/components";
 import { describeCurrentMap, formatEventName, summarizeMatch } from "../services/matchText";
 import { LargeScore } from "./LargeScore";
 import { Scoreboard } from "./Scoreboard";
+import { SelectionOutline } from "./SelectionOutline";
 import { TeamGlows } from "./TeamGlows";
 
 export function LiveMatchCard({ match, isSelected, onOpen }) {
@@ -11,9 +12,10 @@ export function LiveMatchCard({ match, isSelected, onOpen }) {
     <Card
       aria-selected={isSelected}
       className="gap-3 px-3.5 pb-5 pt-3.5"
-      onPress={() => onOpen({ matchId: match.id })}
+      onPress={() => onOpen(match.id)}
     >
       <TeamGlows match={match} y="50%" radius={220} />
+      {isSelected && <SelectionOutline />}
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusBadge variant="live" label="Live" />
         <Typography variant="label" className="shrink grow">

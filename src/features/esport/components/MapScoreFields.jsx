@@ -1,9 +1,16 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useFieldArray, useFormState } from "react-hook-form";
+import { useFieldArray, useFormContext, useFormState } from "react-hook-form";
 import { View } from "react-native";
-import { ActionButton, Card, FieldError, SectionHeader, Typography } from "@shared/components";
+import {
+  ActionButton,
+  Card,
+  confirmAction,
+  FieldError,
+  SectionHeader,
+  Typography,
+} from "@shared/components";
 import { FormSelectField } from "@shared/forms";
-import { buildMapScoreValues } from "../services/resultForm";
+import { buildMapScoreValues, hasTypedScores } from "../services/resultForm";
 import { FormNumberInput } from "./FormNumberInput";
 import { MapNameField } from "./MapNameField";
 import { RoundFormatFields } from "./RoundFormatFields";
@@ -18,11 +25,24 @@ const PERIODS = [
 /** Edits the form's `maps`, whose schema is mapScoresSchema. */
 export function MapScoreFields({ match }) {
   const { fields, append, remove } = useFieldArray({ name: "maps" });
+  const { getValues } = useFormContext();
   const sideOptions = [
     { value: "ct", label: match.teamA.name },
     { value: "t", label: match.teamB.name },
     { value: "", label: "Not known" },
   ];
+
+  async function removeMap(index) {
+    const isConfirmed =
+      !hasTypedScores(getValues(`maps.${index}`)) ||
+      (await confirmAction({
+        title: `Remove map ${index + 1}?`,
+        message: "Its scores go with it.",
+        confirmLabel: "Remove map",
+      }));
+    if (isConfirmed) remove(index);
+  }
+
   return (
     <>
       {fields.map((field, index) => (
@@ -30,7 +50,7 @@ export function MapScoreFields({ match }) {
           <SectionHeader
             title={`Map ${index + 1}`}
             linkLabel="Remove"
-            onLinkPress={() => remove(index)}
+            onLinkPress={() => removeMap(index)}
           />
           <MapNameField name={`maps.${index}.mapName`} />
           <ScoreTable match={match} index={index} />

@@ -2,15 +2,16 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Pencil from "lucide-react-native/icons/pencil";
 import Radio from "lucide-react-native/icons/radio";
 import Share from "lucide-react-native/icons/share";
-import { ActionSheet, IconButton, ScreenHeader, StaffButton } from "@shared/components";
+import { ActionMenu, IconButton, ScreenHeader } from "@shared/components";
 import { joinDetails } from "@shared/format";
-import { useDisclosure } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { formatPairing } from "../services/matchText";
 
 export function MatchHeader({ match }) {
   const shareLink = useShareLink();
-  const editSheet = useDisclosure();
+  const isModerator = useIsModerator();
   const params = { matchId: match.id };
   const editActions = [
     { icon: Radio, label: "Live score", onPress: () => openScreen("LiveScore", params) },
@@ -30,18 +31,25 @@ export function MatchHeader({ match }) {
       title={match.tournament?.name ?? (match.isClanMatch ? "Clan match" : "Match")}
       subtitle={joinDetails(match.stage, `Best of ${match.bestOf}`)}
     >
-      <StaffButton icon={Pencil} label="Edit match" onPress={editSheet.onOpen} />
+      {isModerator && (
+        <ActionMenu
+          isWrite
+          icon={Pencil}
+          label="Edit match"
+          title="Edit match"
+          actions={editActions}
+        />
+      )}
       <IconButton
         icon={Share}
         label="Share match"
         onPress={() =>
           shareLink({
-            title: `${match.teamA.name} vs ${match.teamB.name}`,
+            title: formatPairing(match),
             path: `matches/${match.id}`,
           })
         }
       />
-      <ActionSheet {...editSheet} title="Edit match" actions={editActions} />
     </ScreenHeader>
   );
 }

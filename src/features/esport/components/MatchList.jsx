@@ -40,13 +40,13 @@ function groupMatches(matches, featuresLiveMatch) {
   return groups;
 }
 
-/** The matches of the API's `path`, kept live. `header` scrolls with them, and stays while they load. */
+/** The matches of the API's `path`, kept live, under `header`. */
 export function MatchList({
   path,
   header,
   emptyState,
   featuresLiveMatch = false,
-  selectedMatchId,
+  selectedId,
   onOpen = openMatch,
 }) {
   const matchesQuery = useMatchList(path);
@@ -62,19 +62,20 @@ export function MatchList({
       header={<View className="pb-3.5">{header}</View>}
       skeleton={<CardSkeleton />}
       emptyState={emptyState}
+      getItemType={(group) => (group.isFeatured ? "featured" : "group")}
       renderItem={({ item }) => (
         <View className="px-4 pb-3">
           {item.isFeatured ? (
             <LiveMatchCard
               match={item.matches[0]}
-              isSelected={item.id === selectedMatchId}
+              isSelected={item.id === selectedId}
               onOpen={onOpen}
             />
           ) : (
             <MatchGroupCard
               matches={item.matches}
               now={now}
-              selectedMatchId={selectedMatchId}
+              selectedId={selectedId}
               onOpen={onOpen}
             />
           )}
@@ -84,7 +85,7 @@ export function MatchList({
   );
 }
 
-function MatchGroupCard({ matches, now, selectedMatchId, onOpen }) {
+function MatchGroupCard({ matches, now, selectedId, onOpen }) {
   const [firstMatch] = matches;
   const isOver = isMatchOver(firstMatch);
   return (
@@ -102,12 +103,7 @@ function MatchGroupCard({ matches, now, selectedMatchId, onOpen }) {
       </View>
       {matches.map((match) => (
         <View key={match.id}>
-          <MatchRow
-            match={match}
-            now={now}
-            isSelected={match.id === selectedMatchId}
-            onOpen={onOpen}
-          />
+          <MatchRow match={match} now={now} isSelected={match.id === selectedId} onOpen={onOpen} />
           <PickRow match={match} now={now} onOpen={onOpen} />
         </View>
       ))}

@@ -12,7 +12,7 @@ export function MatchRow({ match, now, caption, isSelected, onOpen }) {
     <PressableArea
       aria-selected={isSelected}
       className={`min-h-14 items-center gap-1 px-3 py-2 ${isLargeText ? "" : "flex-row"} ${isSelected ? "bg-selectedRow" : "bg-transparent"}`}
-      onPress={() => onOpen({ matchId: match.id })}
+      onPress={() => onOpen(match.id)}
     >
       <TeamName
         team={match.teamA}

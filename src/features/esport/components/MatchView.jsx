@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import {
@@ -9,6 +8,7 @@ import {
   ScreenHeader,
   SegmentTabs,
 } from "@shared/components";
+import { useLocalTabs } from "../hooks/useLocalTabs";
 import { useMatch } from "../hooks/useMatchQueries";
 import { MatchHeader } from "./MatchHeader";
 import { MatchHero } from "./MatchHero";
@@ -24,18 +24,16 @@ const TABS = [
   { value: "comments", label: "Comments" },
 ];
 
-/** A match as a screen or as a detail pane. Its tab is local state, since a pane shares the list's route. */
 export function MatchView({ matchId, initialTab }) {
   const matchQuery = useMatch(matchId);
-  const [tabValue, setTabValue] = useState(initialTab);
-  const selectedTab = TABS.find((tab) => tab.value === tabValue) ?? TABS[0];
+  const { selectedTab, tabProps } = useLocalTabs(TABS, initialTab);
   const match = matchQuery.data?.match;
 
   function renderDetail(detail) {
     const header = (
       <View>
         <MatchHero {...detail} />
-        <SegmentTabs options={TABS} value={selectedTab.value} onChange={setTabValue} />
+        <SegmentTabs {...tabProps} />
       </View>
     );
     if (selectedTab.value === "comments") {

@@ -18,7 +18,7 @@ export function PickRow({ match, now, onOpen }) {
   return (
     <Container
       className={`flex-row flex-wrap content-center items-center justify-center gap-x-2 px-3 ${isOpen ? "-mt-2 min-h-11" : "pb-2.5"}`}
-      onPress={isOpen ? () => onOpen({ matchId: match.id }) : undefined}
+      onPress={isOpen ? () => onOpen(match.id) : undefined}
     >
       {prediction && (
         <Typography

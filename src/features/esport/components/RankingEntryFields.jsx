@@ -55,6 +55,7 @@ export function RankingEntryFields() {
           ))}
         </RowCard>
       )}
+      <FieldError message={(errors.entries?.root ?? errors.entries)?.message} className="px-1" />
       {teamSearch.isOpen ? (
         <RecordSearch
           collectionPath="/teams"

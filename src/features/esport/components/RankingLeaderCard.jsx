@@ -5,6 +5,7 @@ import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { RatingChart } from "./RatingChart";
 import { PlayerAvatar } from "./RecordRows";
+import { SelectionOutline } from "./SelectionOutline";
 import { TeamCrest } from "./TeamCrest";
 
 function describeLead({ previousPosition, recentForm }) {
@@ -17,16 +18,18 @@ function describeLead({ previousPosition, recentForm }) {
   );
 }
 
-export function RankingLeaderCard({ entry, lineup = [], history = [] }) {
+export function RankingLeaderCard({ entry, lineup = [], history = [], isSelected, onPress }) {
   const isLargeText = useIsLargeText();
   const players = lineup
     .filter(({ role }) => role === "captain" || role === "player")
     .map(({ player }) => player);
   return (
     <Card isInverse className="px-3.5">
+      {isSelected && <SelectionOutline />}
       <PressableArea
+        aria-selected={isSelected}
         className={`items-center gap-3 py-3.5 ${isLargeText ? "" : "flex-row"}`}
-        onPress={() => openScreen("Team", { teamId: entry.team.id })}
+        onPress={onPress}
       >
         <TeamCrest team={entry.team} size={56} />
         <View className={isLargeText ? "items-center" : "flex-1"}>

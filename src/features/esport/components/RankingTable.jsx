@@ -4,11 +4,10 @@ import { View } from "react-native";
 import { Icon, PressableArea, RowCard, Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
-import { openScreen } from "@shared/navigation";
 import { FormDots } from "./FormDots";
 import { TeamCrest } from "./TeamCrest";
 
-export function RankingTable({ entries }) {
+export function RankingTable({ entries, selectedId, onOpen }) {
   const isLargeText = useIsLargeText();
   return (
     <View className="gap-2">
@@ -30,18 +29,25 @@ export function RankingTable({ entries }) {
       )}
       <RowCard>
         {entries.map((entry) => (
-          <RankingRow key={entry.team.id} entry={entry} isLargeText={isLargeText} />
+          <RankingRow
+            key={entry.team.id}
+            entry={entry}
+            isSelected={entry.team.id === selectedId}
+            onPress={() => onOpen(entry.team.id)}
+          />
         ))}
       </RowCard>
     </View>
   );
 }
 
-function RankingRow({ entry, isLargeText }) {
+function RankingRow({ entry, isSelected, onPress }) {
+  const isLargeText = useIsLargeText();
   return (
     <PressableArea
-      className="min-h-[50px] flex-row items-center gap-2 px-3 py-2"
-      onPress={() => openScreen("Team", { teamId: entry.team.id })}
+      aria-selected={isSelected}
+      className={`min-h-[50px] flex-row items-center gap-2 px-3 py-2 ${isSelected ? "bg-selectedRow" : "bg-transparent"}`}
+      onPress={onPress}
     >
       <View
         className={`min-w-14 items-center ${isLargeText ? "" : "flex-row justify-between pr-1"}`}

@@ -9,6 +9,7 @@ import {
   RefreshablePage,
   SelectChip,
   TileGrid,
+  Typography,
 } from "@shared/components";
 import { formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
@@ -17,39 +18,62 @@ import { useRankingSelection } from "../hooks/useEsportQueries";
 import { RankingLeaderCard } from "./RankingLeaderCard";
 import { RankingTable } from "./RankingTable";
 
-export function RankingsTab() {
+export function RankingsTab({ addAction, ...selectionProps }) {
   const [filters, setFilters] = useState({});
   const selectionQuery = useRankingSelection(filters);
   const isModerator = useIsModerator();
 
   function renderSelection(selection) {
-    if (!selection.ranking?.entries.length) {
+    if (!selection.ranking) {
       return (
-        <EmptyPlaceholder
-          icon={ListOrdered}
-          title="No rankings yet"
-          message="They appear here once the editors publish one."
-        />
+        <RefreshablePage onRefresh={selectionQuery.refetch}>
+          <EmptyPlaceholder
+            icon={ListOrdered}
+            title="No rankings yet"
+            message="They appear here once the editors publish one."
+            action={addAction}
+          />
+        </RefreshablePage>
       );
     }
-    const [leader, ...otherEntries] = selection.ranking.entries;
     return (
       <RefreshablePage
         onRefresh={selectionQuery.refetch}
         header={<RankingFilters {...selection} onChange={setFilters} />}
       >
-        <RankingLeaderCard
-          entry={leader}
-          lineup={selection.leaderLineup}
-          history={selection.leaderHistory}
-        />
-        {otherEntries.length > 0 && <RankingTable entries={otherEntries} />}
+        {selectionQuery.isPlaceholderData && selectionQuery.isPaused && (
+          <Typography role="alert" variant="footnote" tone="gold">
+            The ranking you chose will load when you’re back online.
+          </Typography>
+        )}
+        <RankingEntries selection={selection} {...selectionProps} />
         {isModerator && <RankingActions rankingId={selection.ranking.id} />}
       </RefreshablePage>
     );
   }
 
   return <QueryBoundary query={selectionQuery}>{renderSelection}</QueryBoundary>;
+}
+
+function RankingEntries({ selection, selectedId, onOpen }) {
+  const [leader, ...otherEntries] = selection.ranking.entries;
+  if (!leader) {
+    return <EmptyPlaceholder isCompact icon={ListOrdered} title="No teams in this ranking" />;
+  }
+  return (
+    <>
+      <RankingLeaderCard
+        entry={leader}
+        lineup={selection.leaderLineup}
+        history={selection.leaderHistory}
+        isSelected={leader.team.id === selectedId}
+        onPress={() => onOpen(leader.team.id)}
+      />
+      {otherEntries.length > 0 && (
+        <RankingTable entries={otherEntries} selectedId={selectedId} onOpen={onOpen} />
+      )}
+    </>
+  );
 }
 
 function RankingFilters({ ranking: { game, region, period }, games, regions, periods, onChange }) {

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { ListRow, UserAvatar } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { TeamCrest } from "./TeamCrest";
@@ -13,7 +14,7 @@ export function PlayerAvatar({ player, size }) {
 
 export function TeamRow({ team, ...rowProps }) {
   return (
-    <ListRow
+    <SelectableRow
       hasChevron
       leading={<TeamCrest team={team} size={36} />}
       label={team.name}
@@ -25,11 +26,19 @@ export function TeamRow({ team, ...rowProps }) {
 
 export function PlayerRow({ player, ...rowProps }) {
   return (
-    <ListRow
+    <SelectableRow
       leading={<PlayerAvatar player={player} size={36} />}
       label={player.nickname}
       onPress={() => openScreen("Player", { playerId: player.id })}
       {...rowProps}
     />
+  );
+}
+
+function SelectableRow({ isSelected, ...rowProps }) {
+  return (
+    <View className={isSelected ? "bg-selectedRow" : "bg-transparent"}>
+      <ListRow aria-selected={isSelected} {...rowProps} />
+    </View>
   );
 }

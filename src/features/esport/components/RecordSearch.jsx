@@ -33,7 +33,12 @@ export function RecordSearch({ collectionPath, noneLabel, excludedIds = [], onSe
             onPress={() => onSelect(record)}
           />
         ))}
-        {records.length === 0 && <ListRow label="Nothing found" tone="textMuted" />}
+        {records.length === 0 && (
+          <ListRow
+            label={searchText ? "Nothing found" : "None to choose from yet"}
+            tone="textMuted"
+          />
+        )}
         {records.length > MAX_RESULT_COUNT && (
           <ListRow label="Search to find the others" tone="textMuted" />
         )}

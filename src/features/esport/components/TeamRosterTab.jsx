@@ -1,7 +1,15 @@
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
-import { EmptyPlaceholder, RowCard, SectionHeader, SelectChip } from "@shared/components";
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  RowCard,
+  SectionHeader,
+  SelectChip,
+} from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
+import { openScreen } from "@shared/navigation";
 import { buildOptions } from "@shared/options";
 import { useIsModerator } from "@shared/session";
 import { useSetMemberRole } from "../hooks/useEsportMutations";
@@ -9,8 +17,9 @@ import { ROLE_LABELS } from "../services/options";
 import { LineupTimeline } from "./LineupTimeline";
 import { PlayerRow } from "./RecordRows";
 
-export function TeamRosterTab({ members }) {
-  const Row = useIsModerator() ? EditableRosterRow : RosterRow;
+export function TeamRosterTab({ team, members }) {
+  const isModerator = useIsModerator();
+  const Row = isModerator ? EditableRosterRow : RosterRow;
   const roster = members.filter((member) => !member.toDate);
   return (
     <>
@@ -22,6 +31,15 @@ export function TeamRosterTab({ members }) {
             <Row key={member.id} member={member} />
           ))}
         </RowCard>
+      )}
+      {isModerator && (
+        <ActionButton
+          isWrite
+          variant="secondary"
+          icon={UserRoundPlus}
+          label="Sign a player"
+          onPress={() => openScreen("TransferEditor", { toTeam: team })}
+        />
       )}
       {members.length > 0 && (
         <View>

@@ -1,13 +1,11 @@
 import { Card } from "@shared/components";
-import { openScreen } from "@shared/navigation";
+import { SelectionOutline } from "./SelectionOutline";
 import { TournamentSummary } from "./TournamentSummary";
 
-export function TournamentCard({ tournament }) {
+export function TournamentCard({ tournament, isSelected, onPress }) {
   return (
-    <Card
-      className="mx-4 my-1"
-      onPress={() => openScreen("Tournament", { tournamentId: tournament.id })}
-    >
+    <Card aria-selected={isSelected} className="mx-4 my-1" onPress={onPress}>
+      {isSelected && <SelectionOutline />}
       <TournamentSummary tournament={tournament} titleVariant="score" className="p-2.5" />
     </Card>
   );

@@ -1,15 +1,20 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import { Card, Icon, PressableArea, StaffButton, Typography } from "@shared/components";
+import { ActionMenu, Card, Icon, PressableArea, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
+import { useIsModerator } from "@shared/session";
+import { useEsportAction } from "../hooks/useEsportMutations";
+import { deleteTransfer } from "../services/esportRequests";
 import { ROLE_LABELS } from "../services/options";
 import { PlayerRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
 
-export function TransferCard({ transfer }) {
-  const { id, player, fromTeam, toTeam, role, date } = transfer;
+/** Other props go to the player's row. */
+export function TransferCard({ transfer, ...rowProps }) {
+  const { player, fromTeam, toTeam, role, date } = transfer;
   return (
     <Card>
       <View className="flex-row items-center pr-1">
@@ -20,14 +25,10 @@ export function TransferCard({ transfer }) {
               formatDate(date),
               toTeam && role !== "player" && ROLE_LABELS[role],
             )}
+            {...rowProps}
           />
         </View>
-        <StaffButton
-          icon={Pencil}
-          label={`Edit the transfer of ${player.nickname}`}
-          tone="textMuted"
-          onPress={() => openScreen("TransferEditor", { transferId: id })}
-        />
+        {useIsModerator() && <TransferMenu transfer={transfer} />}
       </View>
       <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 border-t border-borderSubtle px-4">
         <TransferTeam team={fromTeam} direction="From" tone="textMuted" />
@@ -57,5 +58,39 @@ function TransferTeam({ team, direction, tone }) {
         {team.name}
       </Typography>
     </PressableArea>
+  );
+}
+
+function TransferMenu({ transfer }) {
+  const { runAction } = useEsportAction();
+  const confirmDeletion = () =>
+    runAction(() => deleteTransfer(transfer), {
+      title: "Delete this transfer?",
+      message: "Both lineups go back to how they were before it.",
+      confirmLabel: "Delete",
+    });
+
+  const actions = [
+    {
+      icon: Pencil,
+      label: "Edit transfer",
+      isWrite: true,
+      onPress: () => openScreen("TransferEditor", { transferId: transfer.id }),
+    },
+    {
+      icon: Trash,
+      label: "Delete transfer",
+      tone: "danger",
+      isWrite: true,
+      onPress: confirmDeletion,
+    },
+  ];
+  return (
+    <ActionMenu
+      label={`Manage the transfer of ${transfer.player.nickname}`}
+      size={20}
+      tone="textMuted"
+      actions={actions}
+    />
   );
 }

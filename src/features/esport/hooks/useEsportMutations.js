@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { playHaptic } from "@shared/feedback";
 import { useRequestAction } from "@shared/query";
 import { invalidateEsportQueries, updateCachedMatch } from "../services/esportCache";
-import { deleteTransfer, setMemberRole } from "../services/esportRequests";
+import { setMemberRole } from "../services/esportRequests";
 
 /** `mutate` takes a function that sends one edit of a match and returns the new match. */
 export function useLiveScoreEdit() {
@@ -21,10 +21,6 @@ export function useLiveScoreEdit() {
 
 export function useSetMemberRole() {
   return useMutation({ mutationFn: setMemberRole, onSuccess: invalidateEsportQueries });
-}
-
-export function useDeleteTransfer() {
-  return useMutation({ mutationFn: deleteTransfer, onSuccess: invalidateEsportQueries });
 }
 
 export function useEsportAction() {

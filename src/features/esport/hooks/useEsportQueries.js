@@ -58,3 +58,8 @@ export function useGameMap(mapId) {
 export function useRankingSelection(filters) {
   return useEsportQuery("/rankings", filters, { placeholderData: keepPreviousData });
 }
+
+/** @returns {UseQueryResult<Api.Tournament>} */
+export function useTournament(tournamentId) {
+  return useEsportQuery(`/tournaments/${tournamentId}`);
+}

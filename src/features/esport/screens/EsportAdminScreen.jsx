@@ -19,6 +19,7 @@ import {
 import { formatDateTime } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useMatchList } from "../hooks/useMatchQueries";
+import { formatPairing } from "../services/matchText";
 
 const MAX_SCORED_MATCH_COUNT = 4;
 
@@ -88,7 +89,7 @@ function LiveScoreLinks() {
             key={id}
             hasChevron
             icon={Radio}
-            label={`${teamA.name} vs ${teamB.name}`}
+            label={formatPairing({ teamA, teamB })}
             detail={status === "live" ? "Live" : formatDateTime(startsAt)}
             detailTone={status === "live" ? "danger" : "textMuted"}
             onPress={() => openScreen("LiveScore", { matchId: id })}

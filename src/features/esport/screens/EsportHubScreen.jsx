@@ -1,7 +1,6 @@
 import MapIcon from "lucide-react-native/icons/map";
 import Pencil from "lucide-react-native/icons/pencil";
-import Radio from "lucide-react-native/icons/radio";
-import Swords from "lucide-react-native/icons/swords";
+import Plus from "lucide-react-native/icons/plus";
 import Target from "lucide-react-native/icons/target";
 import {
   ActionButton,
@@ -16,39 +15,37 @@ import {
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
-import { PlayersTab, TeamsTab, TournamentsTab } from "../components/DirectoryTabs";
-import { MatchList } from "../components/MatchList";
-import { MatchView } from "../components/MatchView";
-import { RankingsTab } from "../components/RankingsTab";
-import { TransfersTab } from "../components/TransfersTab";
-
-const TABS = [
-  { value: "live", label: "Live", Content: LiveTab },
-  { value: "results", label: "Results", Content: ResultsTab },
-  { value: "rankings", label: "Rankings", Content: RankingsTab },
-  { value: "teams", label: "Teams", Content: TeamsTab },
-  { value: "players", label: "Players", Content: PlayersTab },
-  { value: "transfers", label: "Transfers", Content: TransfersTab },
-  { value: "tournaments", label: "Tournaments", Content: TournamentsTab },
-];
-
-const NO_SELECTION_STATE = {
-  icon: Swords,
-  title: "Pick a match",
-  message: "Matches from Live and Results open here.",
-};
+import { HUB_TABS } from "../components/hubTabs";
 
 export function EsportHubScreen() {
-  const { selectedTab, tabProps } = useRouteTabs(TABS);
-  const { selectedParams, openDetail } = useDetailSelection("Match");
+  const { selectedTab, tabProps } = useRouteTabs(HUB_TABS);
+  const { Content, detail, addLabel, editorName } = selectedTab;
+  const { selectedParams, openDetail, closeDetail } = useDetailSelection(detail.routeName);
+  const selectedId = selectedParams?.[detail.paramName];
+  const addAction = useIsModerator() && {
+    icon: Plus,
+    label: addLabel,
+    isWrite: true,
+    onPress: () => openScreen(editorName),
+  };
+
+  function selectTab(value) {
+    if (HUB_TABS.find((tab) => tab.value === value).detail !== detail) closeDetail();
+    tabProps.onChange(value);
+  }
+
   return (
     <ListDetailLayout
-      emptyState={NO_SELECTION_STATE}
-      detail={selectedParams && <MatchView key={selectedParams.matchId} {...selectedParams} />}
+      emptyState={detail.emptyState}
+      detail={selectedId && <detail.Pane key={selectedId} {...selectedParams} />}
     >
       <Screen glow="violet" header={<HubHeader />}>
-        <SegmentTabs {...tabProps} />
-        <selectedTab.Content selectedMatchId={selectedParams?.matchId} onOpen={openDetail} />
+        <SegmentTabs {...tabProps} onChange={selectTab} />
+        <Content
+          selectedId={selectedId}
+          addAction={addAction}
+          onOpen={(id) => openDetail({ [detail.paramName]: id })}
+        />
       </Screen>
     </ListDetailLayout>
   );
@@ -68,34 +65,5 @@ function HubHeader() {
         <ActionButton isCompact variant="outline" className="ml-1 mr-2" {...picksProps} />
       )}
     </ScreenHeader>
-  );
-}
-
-function LiveTab(selectionProps) {
-  return (
-    <MatchList
-      {...selectionProps}
-      featuresLiveMatch
-      path="/matches"
-      emptyState={{
-        icon: Radio,
-        title: "No matches right now",
-        message: "Live and upcoming matches appear here.",
-      }}
-    />
-  );
-}
-
-function ResultsTab(selectionProps) {
-  return (
-    <MatchList
-      {...selectionProps}
-      path="/match-results"
-      emptyState={{
-        icon: Swords,
-        title: "No results yet",
-        message: "Finished matches appear here.",
-      }}
-    />
   );
 }

@@ -1,6 +1,7 @@
-import { Dimensions } from "react-native";
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import {
+  buildCurrentUser,
   buildPage,
   fakeServer,
   fakeSocket,
@@ -68,6 +69,40 @@ test("shows the ranking of the selected region", async () => {
   expect(await screen.findByText("North leader")).toBeOnTheScreen();
 });
 
+test("keeps the filters of a ranking without teams", async () => {
+  fakeServer.setResponse("GET /rankings", {
+    games: ["CS2"],
+    regions: ["National"],
+    periods: ["2024-05"],
+    ranking: { game: "CS2", region: "National", period: "2024-05", entries: [] },
+  });
+
+  await renderScreen(EsportHubScreen, { params: { tab: "rankings" } });
+
+  expect(await screen.findByRole("button", { name: "Region: National" })).toBeOnTheScreen();
+});
+
+test("marks a started clan match as waiting for its result", async () => {
+  fakeServer.setResponse(
+    "GET /matches",
+    buildPage([buildMatch({ status: "scheduled", isClanMatch: true })]),
+  );
+
+  await renderScreen(EsportHubScreen);
+
+  expect(await screen.findByText("Result due")).toBeOnTheScreen();
+});
+
+test("offers a moderator the first team", async () => {
+  fakeServer.setResponse("GET /teams", buildPage([]));
+  await renderScreen(EsportHubScreen, {
+    params: { tab: "teams" },
+    user: buildCurrentUser({ role: "moderator" }),
+  });
+
+  expect(await screen.findByRole("button", { name: "New team" })).toBeOnTheScreen();
+});
+
 async function pressLiveMatch() {
   const match = buildMatch();
   fakeServer.setResponse("GET /matches", buildPage([match]));
@@ -98,5 +133,30 @@ describe("on a tablet", () => {
 
     expect(await screen.findByRole("tab", { name: "Lineups" })).toBeOnTheScreen();
     expect(screen.getByRole("tab", { name: "Rankings" })).toBeOnTheScreen();
+  });
+
+  test("closes the match on a tab that lists teams", async () => {
+    fakeServer.setResponse("GET /teams", buildPage([]));
+    await pressLiveMatch();
+
+    await pressControl("tab", "Teams");
+
+    expect(await screen.findByText("Pick a team")).toBeOnTheScreen();
+  });
+
+  test("opens a team beside the list", async () => {
+    const team = buildTeam();
+    fakeServer.setResponse("GET /teams", buildPage([team]));
+    fakeServer.setResponse(`GET /teams/${team.id}`, {
+      team,
+      members: [],
+      rankingHistory: [],
+      recentForm: [],
+    });
+    await renderScreen(EsportHubScreen, { params: { tab: "teams" } });
+
+    await pressButton(/Northpack/);
+
+    expect(await screen.findByRole("tab", { name: "Roster" })).toBeOnTheScreen();
   });
 });

@@ -17,7 +17,7 @@ import { useLiveScoreEdit } from "../hooks/useEsportMutations";
 import { useMatch } from "../hooks/useMatchQueries";
 import { setMatchStatus } from "../services/esportRequests";
 import { isMatchOver } from "../services/matchState";
-import { formatEventName } from "../services/matchText";
+import { formatEventName, formatPairing } from "../services/matchText";
 
 export function LiveScoreScreen({ route }) {
   const { matchId } = route.params;
@@ -65,7 +65,7 @@ function StartPrompt({ match }) {
     <EmptyPlaceholder
       isCompact
       icon={Radio}
-      title={`${match.teamA.name} vs ${match.teamB.name}`}
+      title={formatPairing(match)}
       message={
         isOver ? `This match is ${match.status}.` : "Starting the match locks everyone’s picks."
       }

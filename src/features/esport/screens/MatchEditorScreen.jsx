@@ -47,9 +47,9 @@ const MATCH_TYPE = {
 };
 
 export function MatchEditorScreen({ route }) {
-  const matchId = route.params?.matchId;
+  const { matchId, tournament } = route.params ?? {};
   return (
-    <RecordEditor type={MATCH_TYPE} recordId={matchId}>
+    <RecordEditor type={MATCH_TYPE} recordId={matchId} initialRecord={{ tournament }}>
       {matchId && (
         <Typography variant="footnote" tone="textSecondary">
           Changing a team or the format voids existing picks.

@@ -17,7 +17,7 @@ const RANKING_TYPE = {
     game: z.string().trim().min(1, "Enter the game"),
     region: z.string().trim().min(1, "Enter the region"),
     period: z.date().transform((date) => lightFormat(date, "yyyy-MM")),
-    entries: z.array(entrySchema),
+    entries: z.array(entrySchema).min(1, "Add at least one team"),
   }),
   buildDefaultValues: ({ game = "", region = "", period, entries = [] }) => ({
     game,

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { fakeServer, pressButton, renderScreen, typeText } from "@test";
 import { buildTeam } from "@test/builders/esport";
 import { RankingEditorScreen } from "./RankingEditorScreen";
@@ -22,4 +23,12 @@ test("creates the next month's ranking from a copy", async () => {
     period: "2025-01",
     entries: [{ teamId: team.id, rating: 1942 }],
   });
+});
+
+test("asks for a team in a ranking without one", async () => {
+  await renderScreen(RankingEditorScreen);
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Add at least one team")).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { fakeServer, pressButton, renderScreen, typeText } from "@test";
 import { buildMatch, buildMatchDetail, buildMatchMap } from "@test/builders/esport";
 import { ResultEditorScreen } from "./ResultEditorScreen";
@@ -16,4 +17,14 @@ test("sends empty map scores as 0", async () => {
     status: "live",
     maps: [buildMatchMap({ mapName: "", h1B: 7, outcome: undefined })],
   });
+});
+
+test("asks before removing a map with scores", async () => {
+  const match = buildMatch({ maps: [buildMatchMap({ h1A: 7 })] });
+  fakeServer.setResponse(`GET /matches/${match.id}`, buildMatchDetail(match));
+  await renderScreen(ResultEditorScreen, { params: { matchId: match.id } });
+
+  await pressButton("Map 1: Remove");
+
+  expect(await screen.findByText("Remove map 1?")).toBeOnTheScreen();
 });

@@ -1,8 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { parseISO } from "date-fns/parseISO";
 import { useFormContext } from "react-hook-form";
 import { z } from "zod";
-import { ActionButton, confirmAction } from "@shared/components";
 import {
   buildIdSchema,
   daySchema,
@@ -13,7 +11,6 @@ import {
 import { buildOptions } from "@shared/options";
 import { FormRecordField } from "../components/FormRecordField";
 import { RecordEditor } from "../components/RecordEditor";
-import { useDeleteTransfer } from "../hooks/useEsportMutations";
 import { ROLE_LABELS } from "../services/options";
 
 const TRANSFER_TYPE = {
@@ -42,19 +39,19 @@ const TRANSFER_TYPE = {
 };
 
 export function TransferEditorScreen({ route }) {
-  const { transferId, player } = route.params ?? {};
+  const { transferId, player, toTeam } = route.params ?? {};
   return (
     <RecordEditor
       type={TRANSFER_TYPE}
       recordId={transferId}
-      initialRecord={{ player, fromTeam: player?.team }}
+      initialRecord={{ player, fromTeam: player?.team, toTeam }}
     >
-      {(transfer) => <TransferFields transfer={transfer} />}
+      <TransferFields />
     </RecordEditor>
   );
 }
 
-function TransferFields({ transfer }) {
+function TransferFields() {
   const { setValue } = useFormContext();
   return (
     <>
@@ -77,32 +74,6 @@ function TransferFields({ transfer }) {
         options={buildOptions(ROLE_LABELS)}
       />
       <FormDateTimeField name="date" label="Date" mode="date" />
-      {transfer.id && <DeleteButton transfer={transfer} />}
     </>
-  );
-}
-
-function DeleteButton({ transfer }) {
-  const navigation = useNavigation();
-  const { mutate: deleteTransfer, isPending } = useDeleteTransfer();
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this transfer?",
-      message: "Both lineups go back to how they were before it.",
-      confirmLabel: "Delete",
-    });
-    if (isConfirmed) deleteTransfer(transfer, { onSuccess: () => navigation.goBack() });
-  }
-
-  return (
-    <ActionButton
-      isWrite
-      variant="destructive"
-      label="Delete transfer"
-      className="mt-4"
-      isLoading={isPending}
-      onPress={confirmDeletion}
-    />
   );
 }

@@ -1,5 +1,5 @@
 import { openScreen } from "@shared/navigation";
 
-export function openMatch({ matchId }) {
+export function openMatch(matchId) {
   openScreen("Match", { matchId });
 }

@@ -8,3 +8,8 @@ export function countRounds(map) {
 export function isMatchOver({ status }) {
   return status === "finished" || status === "cancelled";
 }
+
+/** A clan match stays scheduled after its start, until its captains agree on the result. */
+export function isMatchUnreported({ isClanMatch, status, startsAt }, now) {
+  return isClanMatch && status === "scheduled" && Date.parse(startsAt) <= now;
+}

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatDay, formatTime, joinDetails } from "@shared/format";
-import { countRounds } from "./matchState";
+import { countRounds, isMatchUnreported } from "./matchState";
 /** @import { Match } from "@shared/http/schema" */
 
 const MINUTES_PER_HOUR = 60;
@@ -35,9 +35,8 @@ export function formatEventName({ tournament, stage, isClanMatch }) {
 
 function formatStart(startsAt, now) {
   const minuteCount = differenceInMinutes(startsAt, now, { roundingMethod: "ceil" });
-  return minuteCount > 0 && minuteCount < MINUTES_PER_HOUR
-    ? `in ${minuteCount} min`
-    : formatDay(startsAt);
+  if (minuteCount <= 0) return "Delayed";
+  return minuteCount < MINUTES_PER_HOUR ? `in ${minuteCount} min` : formatDay(startsAt);
 }
 
 /**
@@ -49,7 +48,9 @@ export function summarizeMatch(match, now) {
   const score = formatScore(match.scoreA, match.scoreB);
   switch (match.status) {
     case "scheduled":
-      return { headline: formatTime(match.startsAt), caption: formatStart(match.startsAt, now) };
+      return isMatchUnreported(match, now)
+        ? { headline: "vs", caption: "Result due" }
+        : { headline: formatTime(match.startsAt), caption: formatStart(match.startsAt, now) };
     case "live": {
       const { roundsA, roundsB, period } = describeCurrentMap(match);
       return {
@@ -67,4 +68,8 @@ export function summarizeMatch(match, now) {
     default:
       return { headline: "vs", caption: match.status === "postponed" ? "Postponed" : "Cancelled" };
   }
+}
+
+export function formatPairing({ teamA, teamB }) {
+  return `${teamA.name} vs ${teamB.name}`;
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from "@shared/format";
+import { formatCount, formatDate, joinDetails } from "@shared/format";
 
 export function formatPercent(count, total) {
   return `${Math.round((100 * count) / total)}%`;
@@ -21,4 +21,8 @@ export function formatMembershipDates({ fromDate, toDate }) {
 /** Returns the name of a team, clan, player or tournament. */
 export function getRecordName(record) {
   return record.name ?? record.nickname ?? record.team.name;
+}
+
+export function describePlayer({ team, country }) {
+  return joinDetails(team?.name ?? "No team", country);
 }

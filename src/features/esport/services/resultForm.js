@@ -36,6 +36,10 @@ export function buildMapScoreValues(map) {
   };
 }
 
+export function hasTypedScores(mapValues) {
+  return SCORE_FIELD_NAMES.some((name) => mapValues[name] !== "");
+}
+
 /** The schema of MatchResultFields. buildResultInput converts its output. */
 export const resultSchema = z.object({
   status: z.string(),

@@ -23,8 +23,9 @@ export function useContactInbox(status) {
   return usePaginatedQuery({
     queryKey: buildInboxKey(status),
     fetchPage: (after) => fetchContactMessagePage(status, after),
-    // Several moderators work through the same inbox.
+    // Several moderators work through the same inbox, and it holds email addresses.
     staleTime: 0,
+    meta: { isPersisted: false },
   });
 }
 

@@ -4,8 +4,8 @@ import { ActionButton, Typography } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
-import { useLobbyAction } from "../hooks/useLobbyMutations";
-import { joinLobby, leaveLobby } from "../services/lobbyRequests";
+import { useJoinLobby, useLobbyAction } from "../hooks/useLobbyMutations";
+import { leaveLobby } from "../services/lobbyRequests";
 import { findSmallerSide, SIDE_NAMES } from "../services/sides";
 
 const LATE_LEAVE_WINDOW_MS = 15 * 60 * 1000;
@@ -21,6 +21,7 @@ const LATE_LEAVE_CONFIRMATION = {
 export function LobbyFooter({ lobby, now }) {
   const isHost = useCurrentUser()?.id === lobby.host.id;
   const { runAction, isPending } = useLobbyAction();
+  const joinMutation = useJoinLobby(lobby.id);
   const remainingMs = Date.parse(lobby.startsAt) - now;
 
   if (lobby.status !== "open") {
@@ -65,8 +66,8 @@ export function LobbyFooter({ lobby, now }) {
       icon={Swords}
       label={`Join ${SIDE_NAMES[side]}`}
       notice={LATE_LEAVE_NOTICE}
-      isLoading={isPending}
-      onPress={() => runAction(() => joinLobby(lobby.id, side))}
+      isLoading={joinMutation.isPending}
+      onPress={() => joinMutation.mutate(side)}
     />
   );
 }

@@ -1,7 +1,13 @@
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
 import { formatScore } from "@features/esport";
-import { PaginatedList, QueryBoundary, StatusBadge, Typography } from "@shared/components";
+import {
+  CardSkeleton,
+  PaginatedList,
+  QueryBoundary,
+  StatusBadge,
+  Typography,
+} from "@shared/components";
 import { formatDateTime, joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useLobbyList } from "../hooks/useLobbyQueries";
@@ -11,7 +17,7 @@ import { SlotMeter } from "./SlotMeter";
 export function LobbyList({ filter, emptyState }) {
   const lobbiesQuery = useLobbyList(filter);
   return (
-    <QueryBoundary query={lobbiesQuery}>
+    <QueryBoundary query={lobbiesQuery} skeleton={<CardSkeleton />}>
       <PaginatedList
         query={lobbiesQuery}
         emptyState={{ icon: Swords, ...emptyState }}

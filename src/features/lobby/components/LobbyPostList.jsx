@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import {
   Card,
+  CardSkeleton,
   ChipGroup,
   PaginatedList,
   QueryBoundary,
@@ -34,8 +35,9 @@ export function LobbyPostList({ filter: kind, emptyState }) {
           />
         )}
       </View>
-      <QueryBoundary query={postsQuery}>
+      <QueryBoundary query={postsQuery} skeleton={<CardSkeleton />}>
         <PaginatedList
+          key={game}
           query={postsQuery}
           emptyState={{ icon: Gamepad2, ...emptyState }}
           renderItem={({ item }) => <LobbyPostSummary post={item} />}

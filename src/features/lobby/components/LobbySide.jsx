@@ -4,8 +4,7 @@ import { Card, Icon, Nickname, PressableArea, Typography, UserAvatar } from "@sh
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
-import { useLobbyAction } from "../hooks/useLobbyMutations";
-import { joinLobby } from "../services/lobbyRequests";
+import { useJoinLobby } from "../hooks/useLobbyMutations";
 import { listSidePlayers, SIDE_NAMES } from "../services/sides";
 
 const SIDE_STYLES = {
@@ -66,7 +65,7 @@ function TakenSlot({ user, isHost }) {
 }
 
 function FreeSlot({ lobby, side }) {
-  const { runAction, isPending } = useLobbyAction();
+  const { mutate: joinSide, isPending } = useJoinLobby(lobby.id);
   if (lobby.ownSide === side) {
     return (
       <View className={`${FREE_SLOT_LAYOUT} justify-center`}>
@@ -83,7 +82,7 @@ function FreeSlot({ lobby, side }) {
       aria-label={`${label}, ${SIDE_NAMES[side]}`}
       className={FREE_SLOT_LAYOUT}
       disabled={isPending}
-      onPress={() => runAction(() => joinLobby(lobby.id, side))}
+      onPress={() => joinSide(side)}
     >
       <View className="size-9 items-center justify-center rounded-full bg-accentTint">
         <Icon icon={Plus} size={18} tone="textAccent" />

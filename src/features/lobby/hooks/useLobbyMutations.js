@@ -1,5 +1,8 @@
+import { useMutation } from "@tanstack/react-query";
+import { playHaptic } from "@shared/feedback";
 import { useIdempotentMutation, useRequestAction } from "@shared/query";
 import { invalidateLobbyQueries } from "../services/lobbyCache";
+import { joinLobby } from "../services/lobbyRequests";
 
 export function useLobbyAction() {
   return useRequestAction(invalidateLobbyQueries);
@@ -14,4 +17,19 @@ export function useLobbyFormSubmit(sendRequest, recordId) {
     },
     meta: { isErrorShownInline: true },
   }).mutateAsync;
+}
+
+/** `mutate` takes the side. */
+export function useJoinLobby(lobbyId) {
+  return useMutation({
+    mutationFn: (side) => joinLobby(lobbyId, side),
+    onSuccess() {
+      playHaptic("success");
+      return invalidateLobbyQueries();
+    },
+    // The refusal may be that the side has filled, which the refetched lobby then shows.
+    onError() {
+      invalidateLobbyQueries();
+    },
+  });
 }

@@ -19,7 +19,7 @@ import { buildTargetOpener, getTargetNoun } from "../services/targetTypes";
 
 /** @param {{ moderationCase: ModerationCase }} props */
 export function CaseCard({ moderationCase }) {
-  const { targetType, targetId, openReportCount, latestReports, content } = moderationCase;
+  const { targetType, openReportCount, latestReports, content } = moderationCase;
   return (
     <Card className="mx-4 my-1 gap-3 px-4 pb-2 pt-4">
       <View className="flex-row flex-wrap gap-1.5">
@@ -30,7 +30,7 @@ export function CaseCard({ moderationCase }) {
         {content?.hidden && <StatusBadge variant="gold" label="Hidden" />}
       </View>
       {content ? (
-        <CaseContent key={targetId} content={content} />
+        <CaseContent content={content} />
       ) : (
         <Typography tone="textMuted">Its author has deleted it.</Typography>
       )}
@@ -57,6 +57,7 @@ function CaseContent({ content }) {
         {author && <UserIdentity user={author} avatarSize={36} className="flex-1" />}
         {author && !author.isDeleted && (
           <IconButton
+            isWrite
             icon={Ban}
             label={`Ban ${author.username}`}
             size={20}

@@ -12,7 +12,7 @@ const DURATION_OPTIONS = [
 ];
 
 const banSchema = z
-  .object({ reason: z.string(), dayCount: z.number().nullable() })
+  .object({ reason: z.string().trim().min(1, "Give a reason"), dayCount: z.number().nullable() })
   .transform(({ reason, dayCount }) => ({
     reason,
     expiresAt: dayCount ? addDays(new Date(), dayCount) : undefined,

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import {
   ActionButton,
   Card,
+  confirmAction,
   PaginatedList,
   QueryBoundary,
   Screen,
@@ -29,7 +30,7 @@ export function BanListScreen() {
           query={bansQuery}
           emptyState={EMPTY_STATE}
           keyExtractor={(ban) => ban.user.id}
-          renderItem={({ item }) => <BanCard ban={item} />}
+          renderItem={({ item }) => <BanCard key={item.user.id} ban={item} />}
         />
       </QueryBoundary>
     </Screen>
@@ -38,6 +39,17 @@ export function BanListScreen() {
 
 function BanCard({ ban }) {
   const { mutate: liftBan, isPending } = useLiftBan();
+
+  async function confirmLift() {
+    const isConfirmed = await confirmAction({
+      title: `Let ${ban.user.username} back in?`,
+      message: "They can sign in again at once.",
+      confirmLabel: "Lift the ban",
+      isDestructive: false,
+    });
+    if (isConfirmed) liftBan(ban.user.id);
+  }
+
   return (
     <Card className="mx-4 mt-2 gap-2 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -51,7 +63,7 @@ function BanCard({ ban }) {
           variant="secondary"
           label="Lift ban"
           isLoading={isPending}
-          onPress={() => liftBan(ban.user.id)}
+          onPress={confirmLift}
         />
       </View>
       <Typography tone="textSecondary">{ban.reason}</Typography>

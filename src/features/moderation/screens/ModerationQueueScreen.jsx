@@ -28,7 +28,7 @@ export function ModerationQueueScreen() {
           query={casesQuery}
           emptyState={{ icon: ShieldCheck, ...EMPTY_STATES[filter] }}
           keyExtractor={(item) => item.targetId}
-          renderItem={({ item }) => <CaseCard moderationCase={item} />}
+          renderItem={({ item }) => <CaseCard key={item.targetId} moderationCase={item} />}
         />
       </QueryBoundary>
     </Screen>

@@ -1,8 +1,11 @@
-import Medal from "lucide-react-native/icons/medal";
-import { Thumbnail } from "./Thumbnail";
+import DefaultMedal from "@shared/assets/medal-default.svg";
+import { RemoteImage } from "@shared/components";
 
-export function MedalIcon({ medal, size }) {
+/** A medal's picture, or the default artwork for one without, such as a tournament's. */
+export function MedalIcon({ uri, size }) {
   return (
-    <Thumbnail uri={medal.iconUrl} icon={Medal} size={size} iconSize={0.7 * size} tone="gold" />
+    <RemoteImage uri={uri} contentFit="contain" style={{ width: size, height: size }}>
+      {!uri && <DefaultMedal width={size} height={size} />}
+    </RemoteImage>
   );
 }

@@ -8,7 +8,7 @@ import { MedalIcon } from "./MedalIcon";
 export function MedalRow({ medal, children }) {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-b border-borderSubtle py-3 pl-4 pr-2">
-      <MedalIcon medal={medal} size={52} />
+      <MedalIcon uri={medal.iconUrl} size={52} />
       <View className={useIsLargeText() ? "grow basis-3/4" : "flex-1"}>
         <Typography variant="bodyBold">{medal.name}</Typography>
         <Typography variant="footnote" tone="textMuted">

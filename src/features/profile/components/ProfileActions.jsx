@@ -2,12 +2,16 @@ import Beer from "lucide-react-native/icons/beer";
 import Mail from "lucide-react-native/icons/mail";
 import Pencil from "lucide-react-native/icons/pencil";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FriendActionButton, useRelationshipStatus } from "@features/friend";
 import { ActionButton } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useBuyBeer } from "../hooks/useProfileMutations";
 import { useIsOwnProfile } from "../hooks/useProfileQueries";
+
+// Below this window width, a friend's three buttons fit in one row only without their icons.
+const MIN_WIDTH_FOR_ICONS = 375;
 
 export function ProfileActions({ profile }) {
   const isOwnProfile = useIsOwnProfile(profile.user.id);
@@ -43,13 +47,15 @@ function OwnerActions() {
 function VisitorActions({ profile: { user, hasBeerFromViewerToday } }) {
   const status = useRelationshipStatus(user.id);
   const beerMutation = useBuyBeer();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
   return (
     <>
       {status !== "blocked" && (
         <ActionButton
           isWrite
           variant="purchase"
-          icon={Beer}
+          icon={!isNarrow && Beer}
           label={hasBeerFromViewerToday ? "Beer sent" : "Buy a beer"}
           className="max-w-full grow"
           disabled={hasBeerFromViewerToday}
@@ -60,7 +66,7 @@ function VisitorActions({ profile: { user, hasBeerFromViewerToday } }) {
       {status === "friends" ? (
         <ActionButton
           variant="secondary"
-          icon={Mail}
+          icon={!isNarrow && Mail}
           label="Message"
           className="max-w-full grow"
           onPress={() => openScreen("Conversation", { userId: user.id })}
@@ -68,7 +74,14 @@ function VisitorActions({ profile: { user, hasBeerFromViewerToday } }) {
       ) : (
         <FriendActionButton user={user} className="max-w-full grow" />
       )}
-      {status === "friends" && <FriendActionButton user={user} label="" aria-label="Friends" />}
+      {status === "friends" && (
+        <FriendActionButton
+          user={user}
+          aria-label="Friends"
+          label={isLargeText && "Friends"}
+          className={isLargeText ? "grow" : ""}
+        />
+      )}
     </>
   );
 }

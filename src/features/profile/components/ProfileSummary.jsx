@@ -89,7 +89,7 @@ function MedalGrid({ profile: { user, medals, medalCount } }) {
       <View className="flex-row flex-wrap gap-y-2">
         {medals.map((medal) => (
           <View key={medal.id} accessible className={`items-center px-1 ${columnWidth}`}>
-            <MedalIcon medal={medal} size={52} />
+            <MedalIcon uri={medal.iconUrl} size={52} />
             <Typography variant="label" numberOfLines={2} className="mt-1 text-center">
               {medal.name}
             </Typography>

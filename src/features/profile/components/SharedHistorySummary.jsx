@@ -5,8 +5,9 @@ import Handshake from "lucide-react-native/icons/handshake";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Shield from "lucide-react-native/icons/shield";
 import { View } from "react-native";
-import { Card, EmptyPlaceholder, SectionHeader, TileGrid, Typography } from "@shared/components";
-import { formatCount, formatDate, formatMonth, formatNumber } from "@shared/format";
+import { StatisticTiles } from "@features/esport";
+import { EmptyPlaceholder, SectionHeader } from "@shared/components";
+import { formatCount, formatDate, formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { EventCard } from "./EventCard";
 /** @import * as Api from "@shared/http/schema" */
@@ -71,23 +72,14 @@ export function SharedHistorySummary({ history }) {
 
 function MatchRecord({ title, record: { teammateCount, opponentCount, winCount, lossCount } }) {
   const statistics = [
-    { label: "Side by side", value: formatNumber(teammateCount) },
-    { label: "As rivals", value: formatNumber(opponentCount) },
-    opponentCount > 0 && { label: "Won–lost", value: `${winCount}–${lossCount}` },
+    ["Side by side", teammateCount],
+    ["As rivals", opponentCount],
+    opponentCount > 0 && ["Won–lost", `${winCount}–${lossCount}`],
   ].filter(Boolean);
   return (
     <View>
       <SectionHeader title={title} />
-      <TileGrid columnCount={statistics.length}>
-        {statistics.map(({ label, value }) => (
-          <Card key={label} accessible className="grow items-center p-2">
-            <Typography variant="headline">{value}</Typography>
-            <Typography variant="metadata" tone="textMuted">
-              {label}
-            </Typography>
-          </Card>
-        ))}
-      </TileGrid>
+      <StatisticTiles statistics={statistics} />
     </View>
   );
 }

@@ -47,6 +47,6 @@ function buildOption(medal) {
     value: medal.id,
     label: medal.name,
     description: medal.description,
-    trailing: <MedalIcon medal={medal} size={40} />,
+    trailing: <MedalIcon uri={medal.iconUrl} size={40} />,
   };
 }

@@ -1,7 +1,6 @@
 import Beer from "lucide-react-native/icons/beer";
 import FilePlay from "lucide-react-native/icons/file-play";
 import House from "lucide-react-native/icons/house";
-import Medal from "lucide-react-native/icons/medal";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Shield from "lucide-react-native/icons/shield";
@@ -36,7 +35,7 @@ const EVENT_DESCRIBERS = {
     detail: name,
     onPress: () => openScreen("Post", { postId: refId }),
   }),
-  medal: ({ name, detail }) => ({ icon: Medal, title: `${name} medal`, detail, isHighlight: true }),
+  medal: ({ name, detail }) => ({ title: `${name} medal`, detail, isHighlight: true }),
   team_joined: ({ name, detail, refId }) => ({
     icon: Shield,
     title: `Joined ${name}`,

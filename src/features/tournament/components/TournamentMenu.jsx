@@ -2,17 +2,15 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Network from "lucide-react-native/icons/network";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
+import Swords from "lucide-react-native/icons/swords";
 import { useEsportAction } from "@features/esport";
-import { ActionSheet, StaffButton } from "@shared/components";
-import { useDisclosure } from "@shared/hooks";
+import { ActionMenu } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { startTournament } from "../services/tournamentRequests";
 
-/** The moderators' button and its sheet. */
 export function TournamentMenu({
   tournament: { id: tournamentId, name, status, rules, teamCount },
 }) {
-  const menu = useDisclosure();
   const { runAction } = useEsportAction();
   const isUpcoming = status === "upcoming";
   const isStartable = isUpcoming && teamCount >= 2;
@@ -29,6 +27,12 @@ export function TournamentMenu({
       label: "Edit details",
       isWrite: true,
       onPress: () => openScreen("TournamentEditor", { tournamentId }),
+    },
+    !rules && {
+      icon: Swords,
+      label: "Add a match",
+      isWrite: true,
+      onPress: () => openScreen("MatchEditor", { tournament: { id: tournamentId, name } }),
     },
     isUpcoming && {
       icon: Network,
@@ -50,10 +54,5 @@ export function TournamentMenu({
       onPress: confirmStart,
     },
   ];
-  return (
-    <>
-      <StaffButton icon={Pencil} label="Manage tournament" onPress={menu.onOpen} />
-      <ActionSheet {...menu} title={name} actions={actions} />
-    </>
-  );
+  return <ActionMenu icon={Pencil} label="Manage tournament" title={name} actions={actions} />;
 }

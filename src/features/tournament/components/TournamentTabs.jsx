@@ -1,8 +1,7 @@
-import Swords from "lucide-react-native/icons/swords";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import { MatchList, RatioRow, StatisticTiles } from "@features/esport";
+import { RatioRow, StatisticTiles } from "@features/esport";
 import {
   EmptyPlaceholder,
   QueryBoundary,
@@ -15,21 +14,6 @@ import { useTournamentStatistics } from "../hooks/useTournamentQueries";
 import { StandingsTable } from "./StandingsTable";
 
 // Each tab takes the tournament and the screen's header, which it scrolls with its own content.
-
-export function TournamentMatchesTab({ tournament, header }) {
-  return (
-    <MatchList
-      path={`/tournaments/${tournament.id}/matches`}
-      header={header}
-      emptyState={{
-        isCompact: true,
-        icon: Swords,
-        title: "No matches yet",
-        message: "The schedule appears here.",
-      }}
-    />
-  );
-}
 
 export function TournamentTeamsTab({ tournament, header }) {
   return <StatisticsPage tournament={tournament} header={header} Content={TeamTable} />;

@@ -13,11 +13,6 @@ export function useTournamentList(status) {
   return useEsportList("/tournaments", { status });
 }
 
-/** @returns {UseQueryResult<Api.Tournament>} */
-export function useTournament(tournamentId) {
-  return useEsportQuery(`/tournaments/${tournamentId}`);
-}
-
 /** @returns {UseQueryResult<Api.TournamentStatistics>} */
 export function useTournamentStatistics(tournamentId) {
   return useEsportQuery(`/tournaments/${tournamentId}/statistics`);

@@ -3,6 +3,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
 import { TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
 import {
+  CardSkeleton,
   PaginatedList,
   QueryBoundary,
   Screen,
@@ -38,8 +39,9 @@ export function TournamentListScreen() {
   return (
     <Screen glow="violet" header={header}>
       <SegmentTabs {...tabProps} />
-      <QueryBoundary query={tournamentsQuery}>
+      <QueryBoundary query={tournamentsQuery} skeleton={<CardSkeleton />}>
         <PaginatedList
+          key={selectedTab.value}
           query={tournamentsQuery}
           emptyState={{
             icon: Trophy,
@@ -47,7 +49,12 @@ export function TournamentListScreen() {
             message: EMPTY_MESSAGES[selectedTab.value],
           }}
           ListHeaderComponent={<View className="h-2.5" />}
-          renderItem={({ item }) => <TournamentCard tournament={item} />}
+          renderItem={({ item }) => (
+            <TournamentCard
+              tournament={item}
+              onPress={() => openScreen("Tournament", { tournamentId: item.id })}
+            />
+          )}
         />
       </QueryBoundary>
     </Screen>

@@ -1,6 +1,6 @@
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
-import { TournamentSummary } from "@features/esport";
+import { TournamentMatchesTab, TournamentSummary, useTournament } from "@features/esport";
 import {
   CardSkeleton,
   IconButton,
@@ -11,16 +11,15 @@ import {
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
+import { useIsModerator } from "@shared/session";
 import { BracketTab } from "../components/BracketTab";
 import { EntriesTab } from "../components/EntriesTab";
 import { TournamentMenu } from "../components/TournamentMenu";
 import {
   TournamentCommentsTab,
-  TournamentMatchesTab,
   TournamentStatisticsTab,
   TournamentTeamsTab,
 } from "../components/TournamentTabs";
-import { useTournament } from "../hooks/useTournamentQueries";
 
 const MATCHES_TAB = { value: "matches", label: "Matches", Content: TournamentMatchesTab };
 const TEAMS_TAB = { value: "teams", label: "Teams", Content: TournamentTeamsTab };
@@ -41,6 +40,7 @@ export function TournamentScreen({ route }) {
   const { tournamentId } = route.params;
   const tournamentQuery = useTournament(tournamentId);
   const { selectedTab, tabProps } = useRouteTabs(listTabs(tournamentQuery.data));
+  const isModerator = useIsModerator();
   const shareLink = useShareLink();
 
   function renderTournament(tournament) {
@@ -55,7 +55,7 @@ export function TournamentScreen({ route }) {
 
   const screenHeader = (
     <ScreenHeader isCompact title="Tournament">
-      {tournamentQuery.data && <TournamentMenu tournament={tournamentQuery.data} />}
+      {isModerator && tournamentQuery.data && <TournamentMenu tournament={tournamentQuery.data} />}
       {tournamentQuery.data && (
         <IconButton
           icon={Share}

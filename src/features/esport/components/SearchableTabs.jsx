@@ -4,12 +4,13 @@ import { PaginatedList, QueryBoundary, SearchField } from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { useSearchQuery } from "@shared/hooks";
 import { useRecordSearch } from "../hooks/useEsportQueries";
+import { describePlayer } from "../services/recordText";
 import { PlayerRow, TeamRow } from "./RecordRows";
 import { TeamCrest } from "./TeamCrest";
 import { TournamentCard } from "./TournamentCard";
 
 /** @param {{ collectionName: "teams" | "players" | "tournaments" }} props */
-function SearchableList({ collectionName, renderRecord }) {
+function SearchableList({ collectionName, renderRecord, selectedId, addAction, onOpen }) {
   const [searchText, setSearchText] = useState("");
   const searchQuery = useSearchQuery(searchText);
   const recordsQuery = useRecordSearch(`/${collectionName}`, searchQuery);
@@ -19,7 +20,11 @@ function SearchableList({ collectionName, renderRecord }) {
         title: `No ${collectionName} found`,
         message: "Check the spelling or try a shorter name.",
       }
-    : { title: `No ${collectionName} yet`, message: "They appear here once the editors add them." };
+    : {
+        title: `No ${collectionName} yet`,
+        message: "They appear here once the editors add them.",
+        action: addAction,
+      };
   return (
     <>
       <SearchField
@@ -32,44 +37,55 @@ function SearchableList({ collectionName, renderRecord }) {
         <PaginatedList
           query={recordsQuery}
           emptyState={emptyState}
-          renderItem={({ item }) => renderRecord(item)}
+          renderItem={({ item }) =>
+            renderRecord(item, {
+              isSelected: item.id === selectedId,
+              onPress: () => onOpen(item.id),
+            })
+          }
         />
       </QueryBoundary>
     </>
   );
 }
 
-export function TeamsTab() {
+export function TeamsTab(listProps) {
   return (
     <SearchableList
       collectionName="teams"
-      renderRecord={(team) => (
-        <TeamRow team={team} description={joinDetails(team.tag, team.game)} />
+      renderRecord={(team, rowProps) => (
+        <TeamRow team={team} description={joinDetails(team.tag, team.game)} {...rowProps} />
       )}
+      {...listProps}
     />
   );
 }
 
-export function PlayersTab() {
+export function PlayersTab(listProps) {
   return (
     <SearchableList
       collectionName="players"
-      renderRecord={(player) => (
+      renderRecord={(player, rowProps) => (
         <PlayerRow
           player={player}
-          description={joinDetails(player.team?.name ?? "No team", player.country)}
+          description={describePlayer(player)}
           trailing={player.team && <TeamCrest team={player.team} />}
+          {...rowProps}
         />
       )}
+      {...listProps}
     />
   );
 }
 
-export function TournamentsTab() {
+export function TournamentsTab(listProps) {
   return (
     <SearchableList
       collectionName="tournaments"
-      renderRecord={(tournament) => <TournamentCard tournament={tournament} />}
+      renderRecord={(tournament, cardProps) => (
+        <TournamentCard tournament={tournament} {...cardProps} />
+      )}
+      {...listProps}
     />
   );
 }
