@@ -60,7 +60,11 @@ function DownloadContent({ download: { title, version, bodyNodes, file, url, rel
         {Boolean(version) && <ListRow label="Version" detail={version} />}
         <ListRow label="Released" detail={formatDate(releasedAt)} />
         {file && <ListRow label="Size" detail={formatByteCount(file.byteCount)} />}
-        <ListRow label={file ? "File" : "Link"} description={file?.name ?? url} />
+        {file ? (
+          <ListRow label="File" detail={file.name} />
+        ) : (
+          <ListRow label="Link" description={url} />
+        )}
       </RowCard>
       <ActionButton
         icon={file ? Download : ExternalLink}

@@ -3,6 +3,7 @@ import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
 import { isUserCaptain, TeamHeading } from "@features/esport";
 import { ActionButton, StatusBadge, TileGrid, Typography } from "@shared/components";
+import { useIsSmallPhone } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useCreateClanForum } from "../hooks/useClanMutations";
 import { useCaptainedTeams } from "../hooks/useClanQueries";
@@ -40,11 +41,12 @@ export function ClanHero({ clan, members, forumSectionId }) {
 
 function ForumButton({ teamId, sectionId }) {
   const { mutate: createForum, isPending } = useCreateClanForum();
+  const isSmallPhone = useIsSmallPhone();
   const openForum = (forum) => openScreen("TopicList", { sectionId: forum.sectionId });
   return (
     <ActionButton
       variant="secondary"
-      icon={MessagesSquare}
+      icon={!isSmallPhone && MessagesSquare}
       label="Team forum"
       isWrite={!sectionId}
       isLoading={isPending}

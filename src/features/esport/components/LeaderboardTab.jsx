@@ -2,6 +2,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
 import { View } from "react-native";
 import {
+  Card,
   ChipGroup,
   PaginatedList,
   QueryBoundary,
@@ -21,6 +22,9 @@ export function LeaderboardTab() {
   const [scope, setScope] = useState("month");
   const leaderboardQuery = useLeaderboard(scope);
   const ownEntry = useOwnLeaderboardEntry(scope).data;
+  // With large text, a pinned card would leave little room for the list.
+  const isLargeText = useIsLargeText();
+  const ownRankCard = ownEntry ? <OwnRankCard entry={ownEntry} /> : null;
 
   function selectScope(newScope) {
     if (newScope !== "friends" || requireSession()) setScope(newScope);
@@ -41,24 +45,29 @@ export function LeaderboardTab() {
             title: "No points yet",
             message: "The table starts when a predicted match ends.",
           }}
+          ListHeaderComponent={isLargeText ? ownRankCard : null}
           renderItem={({ item }) => <LeaderRow entry={item} />}
         />
       </QueryBoundary>
-      {ownEntry && (
-        <View
-          accessible
-          className="m-3 flex-row flex-wrap items-center justify-between gap-x-3 rounded-card bg-inverse px-4 py-3"
-        >
-          <Typography
-            variant="bodyBold"
-            tone="onInverse"
-          >{`Your rank: ${formatNumber(ownEntry.rank)}`}</Typography>
-          <Typography variant="score" tone="onInverseAccent">
-            {formatCount(ownEntry.points, "point")}
-          </Typography>
-        </View>
-      )}
+      {!isLargeText && ownRankCard}
     </>
+  );
+}
+
+function OwnRankCard({ entry: { rank, points } }) {
+  return (
+    <Card
+      isInverse
+      accessible
+      className="mx-4 my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-3"
+    >
+      <Typography variant="bodyBold" tone="onInverse">
+        Your rank: {formatNumber(rank)}
+      </Typography>
+      <Typography variant="score" tone="onInverseAccent">
+        {formatCount(points, "point")}
+      </Typography>
+    </Card>
   );
 }
 

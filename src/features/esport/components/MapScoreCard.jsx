@@ -4,6 +4,7 @@ import { joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useGameMapList } from "../hooks/useEsportQueries";
+import { useIsNarrowPane } from "../hooks/useIsNarrowPane";
 import { countRounds } from "../services/matchState";
 import { MapArtwork } from "./MapArtwork";
 import { TeamCrest } from "./TeamCrest";
@@ -30,6 +31,7 @@ function describeProgress(match, index) {
 export function MapScoreCard({ match, index }) {
   const map = match.maps[index];
   const isLargeText = useIsLargeText();
+  const isArtworkNarrow = useIsNarrowPane() && !isLargeText;
   const gameMap = useGameMapList().data?.find(({ name }) => name === map.mapName);
   const { isCurrent, caption } = describeProgress(match, index);
   return (
@@ -38,7 +40,7 @@ export function MapScoreCard({ match, index }) {
         artworkUrl={gameMap?.artworkUrl}
         className={`min-h-24 p-2 ${isLargeText ? "" : "w-[28%]"}`}
       >
-        <Typography variant="score" numberOfLines={2}>
+        <Typography variant={isArtworkNarrow ? "label" : "score"} numberOfLines={2}>
           {map.mapName || "To be named"}
         </Typography>
         <Typography variant="metadata" tone={isCurrent ? "danger" : "text"}>

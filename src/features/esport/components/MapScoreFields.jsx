@@ -10,11 +10,12 @@ import {
   Typography,
 } from "@shared/components";
 import { FormSelectField } from "@shared/forms";
+import { useIsLargeText, useIsSmallPhone } from "@shared/hooks";
 import { buildMapScoreValues, hasTypedScores } from "../services/resultForm";
 import { FormNumberInput } from "./FormNumberInput";
 import { MapNameField } from "./MapNameField";
 import { RoundFormatFields } from "./RoundFormatFields";
-import { TeamCrest } from "./TeamCrest";
+import { TeamLabel } from "./TeamLabel";
 
 const PERIODS = [
   { fieldPrefix: "h1", heading: "1st", name: "first half" },
@@ -75,6 +76,8 @@ export function MapScoreFields({ match }) {
 }
 
 function ScoreTable({ match, index }) {
+  const isLargeText = useIsLargeText();
+  const isNameShort = useIsSmallPhone() && !isLargeText;
   const mapErrors = useFormState().errors.maps?.[index] ?? {};
   const scoreError = PERIODS.map(
     ({ fieldPrefix }) => mapErrors[`${fieldPrefix}A`] ?? mapErrors[`${fieldPrefix}B`],
@@ -94,11 +97,8 @@ function ScoreTable({ match, index }) {
         ))}
       </View>
       {Object.entries({ A: match.teamA, B: match.teamB }).map(([side, team]) => (
-        <View key={side} className="flex-row items-center gap-2">
-          <TeamCrest team={team} />
-          <Typography variant="label" numberOfLines={1} className="flex-1">
-            {team.name}
-          </Typography>
+        <View key={side} className="flex-row flex-wrap items-center justify-end gap-2">
+          <TeamLabel team={team} text={isNameShort ? team.tag : team.name} />
           {PERIODS.map(({ fieldPrefix, name }) => (
             <FormNumberInput
               key={name}

@@ -2,18 +2,11 @@ import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useFieldArray, useFormState } from "react-hook-form";
 import { View } from "react-native";
-import {
-  ActionButton,
-  FieldError,
-  GroupLabel,
-  IconButton,
-  RowCard,
-  Typography,
-} from "@shared/components";
+import { ActionButton, FieldError, GroupLabel, IconButton, RowCard } from "@shared/components";
 import { useDisclosure } from "@shared/hooks";
 import { FormNumberInput } from "./FormNumberInput";
 import { RecordSearch } from "./RecordSearch";
-import { TeamCrest } from "./TeamCrest";
+import { TeamLabel } from "./TeamLabel";
 
 export function RankingEntryFields() {
   const { fields, append, remove } = useFieldArray({ name: "entries" });
@@ -32,11 +25,8 @@ export function RankingEntryFields() {
         <RowCard>
           {fields.map(({ id, team }, index) => (
             <View key={id} className="py-1.5 pl-3 pr-1">
-              <View className="flex-row items-center gap-2">
-                <TeamCrest team={team} />
-                <Typography variant="bodyBold" numberOfLines={1} className="flex-1">
-                  {team.name}
-                </Typography>
+              <View className="flex-row flex-wrap items-center justify-end gap-2">
+                <TeamLabel team={team} />
                 <FormNumberInput
                   name={`entries.${index}.rating`}
                   label={`Rating of ${team.name}`}

@@ -3,6 +3,7 @@ import { Card, PressableArea, Typography } from "@shared/components";
 import { formatNumber, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { useIsNarrowPane } from "../hooks/useIsNarrowPane";
 import { RatingChart } from "./RatingChart";
 import { PlayerAvatar } from "./RecordRows";
 import { SelectionOutline } from "./SelectionOutline";
@@ -20,6 +21,7 @@ function describeLead({ previousPosition, recentForm }) {
 
 export function RankingLeaderCard({ entry, lineup = [], history = [], isSelected, onPress }) {
   const isLargeText = useIsLargeText();
+  const isNarrowRow = useIsNarrowPane() && !isLargeText;
   const players = lineup
     .filter(({ role }) => role === "captain" || role === "player")
     .map(({ player }) => player);
@@ -33,10 +35,14 @@ export function RankingLeaderCard({ entry, lineup = [], history = [], isSelected
       >
         <TeamCrest team={entry.team} size={56} />
         <View className={isLargeText ? "items-center" : "flex-1"}>
-          <Typography variant="overline" tone="onInverseAccent">
+          <Typography
+            variant="overline"
+            tone="onInverseAccent"
+            className={isLargeText ? "text-center" : ""}
+          >
             {joinDetails("No. 1", describeLead(entry))}
           </Typography>
-          <Typography variant="display" tone="onInverse">
+          <Typography variant={isNarrowRow ? "headline" : "display"} tone="onInverse">
             {entry.team.name}
           </Typography>
         </View>

@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { Icon, PressableArea, RowCard, Typography } from "@shared/components";
 import { formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
+import { useIsNarrowPane } from "../hooks/useIsNarrowPane";
 import { FormDots } from "./FormDots";
 import { TeamCrest } from "./TeamCrest";
 
 export function RankingTable({ entries, selectedId, onOpen }) {
   const isLargeText = useIsLargeText();
+  const hasFormColumn = !useIsNarrowPane() && !isLargeText;
   return (
     <View className="gap-2">
       {!isLargeText && (
@@ -19,9 +21,11 @@ export function RankingTable({ entries, selectedId, onOpen }) {
           <Typography variant="overline" tone="textMuted" className="flex-1">
             Team
           </Typography>
-          <Typography variant="overline" tone="textMuted" className="w-14">
-            Last 5
-          </Typography>
+          {hasFormColumn && (
+            <Typography variant="overline" tone="textMuted" className="w-14">
+              Last 5
+            </Typography>
+          )}
           <Typography variant="overline" tone="textMuted">
             Rating
           </Typography>
@@ -32,6 +36,7 @@ export function RankingTable({ entries, selectedId, onOpen }) {
           <RankingRow
             key={entry.team.id}
             entry={entry}
+            hasFormColumn={hasFormColumn}
             isSelected={entry.team.id === selectedId}
             onPress={() => onOpen(entry.team.id)}
           />
@@ -41,7 +46,7 @@ export function RankingTable({ entries, selectedId, onOpen }) {
   );
 }
 
-function RankingRow({ entry, isSelected, onPress }) {
+function RankingRow({ entry, hasFormColumn, isSelected, onPress }) {
   const isLargeText = useIsLargeText();
   return (
     <PressableArea
@@ -60,7 +65,7 @@ function RankingRow({ entry, isSelected, onPress }) {
         <Typography variant="bodyBold" className={isLargeText ? "" : "flex-1"} numberOfLines={2}>
           {entry.team.name}
         </Typography>
-        {!isLargeText && <FormDots results={entry.recentForm} />}
+        {hasFormColumn && <FormDots results={entry.recentForm} />}
         <Typography variant="score" className={isLargeText ? "" : "min-w-11 text-right"}>
           {formatNumber(entry.rating)}
         </Typography>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { ListRow, UserAvatar } from "@shared/components";
+import { ListRow, Typography, UserAvatar } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { TeamCrest } from "./TeamCrest";
 
@@ -12,12 +13,24 @@ export function PlayerAvatar({ player, size }) {
   );
 }
 
-export function TeamRow({ team, ...rowProps }) {
+/** `position` is the team's place or seed in a table. */
+export function TeamRow({ team, position, ...rowProps }) {
+  const isLargeText = useIsLargeText();
+  const leading = (
+    <View className={`items-center ${isLargeText ? "" : "flex-row gap-2"}`}>
+      {position !== undefined && (
+        <Typography variant="score" tone="textSecondary" className="min-w-5 text-center">
+          {position}
+        </Typography>
+      )}
+      <TeamCrest team={team} size={36} />
+    </View>
+  );
   return (
-    <SelectableRow
-      hasChevron
-      leading={<TeamCrest team={team} size={36} />}
-      label={team.name}
+    <RecordRow
+      hasChevron={position === undefined}
+      leading={leading}
+      name={team.name}
       onPress={() => openScreen("Team", { teamId: team.id })}
       {...rowProps}
     />
@@ -26,19 +39,23 @@ export function TeamRow({ team, ...rowProps }) {
 
 export function PlayerRow({ player, ...rowProps }) {
   return (
-    <SelectableRow
+    <RecordRow
       leading={<PlayerAvatar player={player} size={36} />}
-      label={player.nickname}
+      name={player.nickname}
       onPress={() => openScreen("Player", { playerId: player.id })}
       {...rowProps}
     />
   );
 }
 
-function SelectableRow({ isSelected, ...rowProps }) {
+function RecordRow({ name, isSelected, ...rowProps }) {
   return (
     <View className={isSelected ? "bg-selectedRow" : "bg-transparent"}>
-      <ListRow aria-selected={isSelected} {...rowProps} />
+      <ListRow
+        aria-selected={isSelected}
+        label={<Typography variant="bodyBold">{name}</Typography>}
+        {...rowProps}
+      />
     </View>
   );
 }

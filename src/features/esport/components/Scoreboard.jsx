@@ -2,11 +2,14 @@ import { View } from "react-native";
 import { PressableArea, Typography } from "@shared/components";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { useIsNarrowPane } from "../hooks/useIsNarrowPane";
 import { TeamCrest } from "./TeamCrest";
 
 /** Two teams on either side of children. With large text, the teams are above and below them. */
 export function Scoreboard({ match, captions = [], isLinked = false, crestSize = 64, children }) {
   const isLargeText = useIsLargeText();
+  // In a narrow pane a name may wrap, and centred teams would then have crests at different heights.
+  const alignment = useIsNarrowPane() ? "items-start" : "items-center";
   const Container = isLinked ? PressableArea : View;
   const [teamA, teamB] = [match.teamA, match.teamB].map((team, index) => (
     <Container
@@ -30,7 +33,7 @@ export function Scoreboard({ match, captions = [], isLinked = false, crestSize =
     </Container>
   ));
   return (
-    <View className={isLargeText ? "gap-2" : "flex-row items-center gap-1"}>
+    <View className={isLargeText ? "gap-2" : `flex-row gap-1 ${alignment}`}>
       {teamA}
       <View className="min-w-24 items-center">{children}</View>
       {teamB}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CoverImage, StatusBadge, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
+import { useIsNarrowPane } from "../hooks/useIsNarrowPane";
 import { BRACKET_FORMAT_LABELS, TOURNAMENT_STATUS_LABELS } from "../services/options";
 import { formatTeamCount } from "../services/recordText";
 
@@ -10,9 +11,14 @@ const BADGE_VARIANTS = { upcoming: "accent", live: "live", finished: "neutral" }
 
 export function TournamentSummary({ tournament, titleVariant, className }) {
   const { name, game, status, format, location, startsAt, coverUrl, rules } = tournament;
+  const coverWidth = useIsNarrowPane() ? "w-[76px]" : "w-28";
   return (
     <View className={`gap-3 ${useIsLargeText() ? "" : "flex-row items-center"} ${className}`}>
-      <CoverImage uri={coverUrl} icon={Trophy} className="h-[76px] w-28 rounded-control" />
+      <CoverImage
+        uri={coverUrl}
+        icon={Trophy}
+        className={`h-[76px] rounded-control ${coverWidth}`}
+      />
       <View className="shrink gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Typography variant={titleVariant} className="shrink">

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { GradientFill, Typography } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { colors } from "@shared/theme/tokens";
 
 const SCRIM_COLORS = ["transparent", colors.backdrop, colors.black];
@@ -13,7 +14,7 @@ export function ArtworkCaption({ label, title }) {
       <Typography variant="overline" tone="gold">
         {label}
       </Typography>
-      <Typography variant="headline" numberOfLines={2}>
+      <Typography variant="headline" numberOfLines={useIsLargeText() ? 4 : 2}>
         {title}
       </Typography>
     </View>

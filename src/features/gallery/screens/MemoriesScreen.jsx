@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { ActionSheet, ChipGroup, IconButton, Screen, ScreenHeader } from "@shared/components";
-import { useDisclosure, useIsLargeText } from "@shared/hooks";
+import { useDisclosure, useIsLargeText, useIsSmallPhone } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { MemoriesOverview } from "../components/MemoriesOverview";
@@ -32,7 +32,8 @@ export function MemoriesScreen({ route }) {
     onPress: addSheet.onOpen,
   };
 
-  const isTitleShort = useIsLargeText() || Boolean(addAction);
+  const isSmallPhone = useIsSmallPhone();
+  const isTitleShort = useIsLargeText() || isSmallPhone || Boolean(addAction);
   const header = (
     <ScreenHeader title={isTitleShort ? "Memories" : "Memories 2002–2005"}>
       <IconButton

@@ -25,7 +25,7 @@ export function PictureDayEditorScreen({ route }) {
       form={form}
       title="Picture of the day"
       glow="ember"
-      submitLabel="Schedule"
+
       onSubmit={submitDay}
     >
       <RemoteImage

@@ -2,6 +2,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatScore } from "@features/esport";
 import { Typography } from "@shared/components";
 import { formatDateTime, joinDetails } from "@shared/format";
+import { useIsSmallPhone } from "@shared/hooks";
 import { ArtworkCard } from "./ArtworkCard";
 
 const MINUTES_PER_HOUR = 60;
@@ -24,8 +25,9 @@ function describeProgress({ status, startsAt, score }, now) {
 
 export function LobbyHero({ lobby, now }) {
   const { heading, headline, isText } = describeProgress(lobby, now);
+  const isSmallPhone = useIsSmallPhone();
   return (
-    <ArtworkCard lobby={lobby} artworkClassName="w-[46%]">
+    <ArtworkCard lobby={lobby} artworkClassName={isSmallPhone ? "w-[36%]" : "w-[46%]"}>
       <Typography variant="overline" tone="textSecondary">
         {heading}
       </Typography>

@@ -1,11 +1,19 @@
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
-import { Card, Icon, Nickname, PressableArea, Typography, UserAvatar } from "@shared/components";
+import {
+  Card,
+  Icon,
+  Nickname,
+  PressableArea,
+  StatusBadge,
+  Typography,
+  UserAvatar,
+} from "@shared/components";
 import { joinDetails } from "@shared/format";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { useJoinLobby } from "../hooks/useLobbyMutations";
-import { listSidePlayers, SIDE_NAMES } from "../services/sides";
+import { findWinningSide, listSidePlayers, SIDE_NAMES } from "../services/sides";
 
 const SIDE_STYLES = {
   a: { tone: "sideCt", border: "border-sideCt" },
@@ -25,9 +33,13 @@ export function LobbySide({ lobby, side }) {
         <Typography role="heading" variant="score" tone={tone}>
           {SIDE_NAMES[side]}
         </Typography>
-        <Typography variant="metadata" tone="textSecondary">
-          {players.length}/{slotCount}
-        </Typography>
+        {findWinningSide(lobby) === side ? (
+          <StatusBadge variant="gold" label="Won" />
+        ) : (
+          <Typography variant="metadata" tone="textSecondary">
+            {players.length}/{slotCount}
+          </Typography>
+        )}
       </View>
       {players.map(({ user }) => (
         <TakenSlot key={user.id} user={user} isHost={user.id === lobby.host.id} />
@@ -49,7 +61,7 @@ function TakenSlot({ user, isHost }) {
     >
       <UserAvatar user={user} size={36} />
       <View className="flex-1">
-        <Nickname user={user} variant="label" numberOfLines={1} />
+        <Nickname user={user} variant="label" numberOfLines={2} />
         {Boolean(caption) && (
           <Typography
             variant="metadata"

@@ -39,3 +39,11 @@ test("opens Sign-in instead of joining for a guest", async () => {
   await waitForNavigation("SignIn");
   expect(fakeServer.getRequests(`PUT ${slotPath}`)).toEqual([]);
 });
+
+test("marks no winner after a draw", async () => {
+  await renderLobby({ status: "finished", acceptsJoins: false, score: { scoreA: 12, scoreB: 12 } });
+
+  await screen.findByText("Final score");
+
+  expect(screen.queryByText("Won")).not.toBeOnTheScreen();
+});

@@ -8,3 +8,9 @@ export function listSidePlayers(lobby, side) {
 export function findSmallerSide(lobby) {
   return listSidePlayers(lobby, "b").length < listSidePlayers(lobby, "a").length ? "b" : "a";
 }
+
+/** Returns undefined without a score, and for a draw. */
+export function findWinningSide({ score }) {
+  if (!score || score.scoreA === score.scoreB) return undefined;
+  return score.scoreA > score.scoreB ? "a" : "b";
+}

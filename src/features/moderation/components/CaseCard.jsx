@@ -10,6 +10,7 @@ import {
   UserIdentity,
 } from "@shared/components";
 import { formatAge, formatCount, joinDetails } from "@shared/format";
+import { useIsLargeText } from "@shared/hooks";
 import { ImageGrid } from "@shared/images";
 import { MarkupBody } from "@shared/markup";
 import { openScreen } from "@shared/navigation";
@@ -35,11 +36,14 @@ export function CaseCard({ moderationCase }) {
         <Typography tone="textMuted">Its author has deleted it.</Typography>
       )}
       {latestReports.length > 0 && (
-        <View className="gap-1 rounded-thumbnail bg-cardBackground px-3 py-2">
+        <View className="gap-2 rounded-thumbnail bg-cardBackground px-3 py-2">
           {latestReports.map((report) => (
-            <Typography key={report.id} variant="footnote" tone="textSecondary">
-              {joinDetails(report.reason, report.reporter.username, formatAge(report.createdAt))}
-            </Typography>
+            <View key={report.id}>
+              <Typography variant="label">{report.reason}</Typography>
+              <Typography variant="metadata" tone="textMuted">
+                {joinDetails(report.reporter.username, formatAge(report.createdAt))}
+              </Typography>
+            </View>
           ))}
         </View>
       )}
@@ -50,11 +54,18 @@ export function CaseCard({ moderationCase }) {
 
 function CaseContent({ content }) {
   const { author, title, bodyNodes, images, hidden, contextType, contextId } = content;
+  const isLargeText = useIsLargeText();
   const openContext = buildTargetOpener(contextType, contextId);
   return (
     <>
-      <View className="-mr-3 flex-row items-center justify-end">
-        {author && <UserIdentity user={author} avatarSize={36} className="flex-1" />}
+      <View className="-mr-3 flex-row flex-wrap items-center justify-end">
+        {author && (
+          <UserIdentity
+            user={author}
+            avatarSize={36}
+            className={isLargeText ? "w-full" : "flex-1"}
+          />
+        )}
         {author && !author.isDeleted && (
           <IconButton
             isWrite

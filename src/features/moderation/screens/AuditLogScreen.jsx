@@ -1,6 +1,8 @@
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { View } from "react-native";
 import {
+  IconButton,
   PaginatedList,
   QueryBoundary,
   Screen,
@@ -10,19 +12,14 @@ import {
 } from "@shared/components";
 import { formatDateTime, joinDetails } from "@shared/format";
 import { useAuditLog } from "../hooks/useModerationQueries";
+import { findAuditTarget, formatIdentifier } from "../services/auditEntries";
+import { buildTargetOpener, getTargetNoun } from "../services/targetTypes";
 
 const EMPTY_STATE = {
   icon: ScrollText,
   title: "Nothing logged yet",
   message: "Every change that a moderator makes is listed here.",
 };
-
-/** Turns an API name such as "createSection" into "Create section". */
-function formatIdentifier(identifier) {
-  return (
-    identifier.charAt(0).toUpperCase() + identifier.slice(1).replace(/[A-Z]/g, " $&").toLowerCase()
-  );
-}
 
 export function AuditLogScreen() {
   const entriesQuery = useAuditLog();
@@ -40,8 +37,10 @@ export function AuditLogScreen() {
 }
 
 function AuditRow({ entry }) {
+  const { targetType, targetId } = findAuditTarget(entry);
+  const openTarget = targetId && buildTargetOpener(targetType, targetId);
   return (
-    <View className="flex-row gap-3 border-b border-borderSubtle px-4 py-3.5">
+    <View className="flex-row gap-3 border-b border-borderSubtle py-3.5 pl-4 pr-2">
       <UserAvatar user={entry.moderator} size={32} />
       <View className="flex-1 gap-0.5">
         <Typography variant="bodyBold">{formatIdentifier(entry.operationId)}</Typography>
@@ -53,10 +52,20 @@ function AuditRow({ entry }) {
             {formatIdentifier(name)}: {value}
           </Typography>
         ))}
-        <Typography selectable variant="metadata" tone="textMuted">
-          {entry.path}
-        </Typography>
+        {!openTarget && (
+          <Typography selectable variant="metadata" tone="textMuted">
+            {entry.path}
+          </Typography>
+        )}
       </View>
+      {openTarget && (
+        <IconButton
+          icon={ArrowUpRight}
+          label={`Open the ${getTargetNoun(targetType)}`}
+          tone="textAccent"
+          onPress={openTarget}
+        />
+      )}
     </View>
   );
 }

@@ -31,6 +31,7 @@ export function DetailsPanel({ user }) {
               isCompact
               icon={Mouse}
               title="No gear listed"
+              message="Mouse, keyboard and settings appear here."
               action={isOwnProfile ? EDIT_ACTION : undefined}
             />
           )}

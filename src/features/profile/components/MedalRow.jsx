@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Typography } from "@shared/components";
-import { formatDate, joinDetails } from "@shared/format";
+import { formatDate } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { MedalIcon } from "./MedalIcon";
 
@@ -11,9 +11,16 @@ export function MedalRow({ medal, children }) {
       <MedalIcon uri={medal.iconUrl} size={52} />
       <View className={useIsLargeText() ? "grow basis-3/4" : "flex-1"}>
         <Typography variant="bodyBold">{medal.name}</Typography>
-        <Typography variant="footnote" tone="textMuted">
-          {joinDetails(medal.description, medal.awardedAt && formatDate(medal.awardedAt))}
-        </Typography>
+        {Boolean(medal.description) && (
+          <Typography variant="footnote" tone="textSecondary">
+            {medal.description}
+          </Typography>
+        )}
+        {Boolean(medal.awardedAt) && (
+          <Typography variant="metadata" tone="textMuted">
+            {formatDate(medal.awardedAt)}
+          </Typography>
+        )}
       </View>
       <View className="flex-row">{children}</View>
     </View>

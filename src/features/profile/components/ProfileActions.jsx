@@ -2,16 +2,13 @@ import Beer from "lucide-react-native/icons/beer";
 import Mail from "lucide-react-native/icons/mail";
 import Pencil from "lucide-react-native/icons/pencil";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { FriendActionButton, useRelationshipStatus } from "@features/friend";
 import { ActionButton } from "@shared/components";
-import { useIsLargeText } from "@shared/hooks";
+import { useIsLargeText, useIsSmallPhone } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { useBuyBeer } from "../hooks/useProfileMutations";
 import { useIsOwnProfile } from "../hooks/useProfileQueries";
-
-// Below this window width, a friend's three buttons fit in one row only without their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
 
 export function ProfileActions({ profile }) {
   const isOwnProfile = useIsOwnProfile(profile.user.id);
@@ -48,14 +45,15 @@ function VisitorActions({ profile: { user, hasBeerFromViewerToday } }) {
   const status = useRelationshipStatus(user.id);
   const beerMutation = useBuyBeer();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
+  // On a small phone, a friend's three buttons fit in one row only without these icons.
+  const hasIcons = !useIsSmallPhone() || status !== "friends";
   return (
     <>
       {status !== "blocked" && (
         <ActionButton
           isWrite
           variant="purchase"
-          icon={!isNarrow && Beer}
+          icon={hasIcons && Beer}
           label={hasBeerFromViewerToday ? "Beer sent" : "Buy a beer"}
           className="max-w-full grow"
           disabled={hasBeerFromViewerToday}
@@ -66,7 +64,7 @@ function VisitorActions({ profile: { user, hasBeerFromViewerToday } }) {
       {status === "friends" ? (
         <ActionButton
           variant="secondary"
-          icon={!isNarrow && Mail}
+          icon={hasIcons && Mail}
           label="Message"
           className="max-w-full grow"
           onPress={() => openScreen("Conversation", { userId: user.id })}

@@ -7,7 +7,7 @@ import {
   Typography,
   UserAvatar,
 } from "@shared/components";
-import { formatDate, formatNumber, joinDetails } from "@shared/format";
+import { formatMonth, formatNumber } from "@shared/format";
 import { useIsLargeText } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { MedalIcon } from "./MedalIcon";
@@ -51,7 +51,7 @@ function Identity({ profile: { user, isModerator, joinedAt } }) {
           {user.team && <TeamBadge team={user.team} />}
         </View>
         <Typography variant="footnote" tone="textSecondary">
-          {joinDetails(isModerator ? "Moderator" : "Member", `joined ${formatDate(joinedAt)}`)}
+          {isModerator ? "Moderator · joined" : "Member since"} {formatMonth(joinedAt)}
         </Typography>
       </View>
     </View>
@@ -59,7 +59,7 @@ function Identity({ profile: { user, isModerator, joinedAt } }) {
 }
 
 function Statistics({ profile }) {
-  const columnWidth = useIsLargeText() ? "w-1/2" : "flex-1";
+  const columnWidth = useIsLargeText() ? "w-1/2" : "grow";
   return (
     <Card className="flex-row flex-wrap py-2">
       {STATISTICS.map(({ fieldName, label, tone }) => (
@@ -88,7 +88,7 @@ function MedalGrid({ profile: { user, medals, medalCount } }) {
       />
       <View className="flex-row flex-wrap gap-y-2">
         {medals.map((medal) => (
-          <View key={medal.id} accessible className={`items-center px-1 ${columnWidth}`}>
+          <View key={medal.id} accessible className={`items-center px-0.5 ${columnWidth}`}>
             <MedalIcon uri={medal.iconUrl} size={52} />
             <Typography variant="label" numberOfLines={2} className="mt-1 text-center">
               {medal.name}

@@ -17,7 +17,7 @@ export function ProfileToolbar({ userId, user, hasBackButton, titleOpacity }) {
         <IconButton icon={ChevronLeft} label="Back" surface="artwork" onPress={navigation.goBack} />
       )}
       <Animated.View aria-hidden style={{ flex: 1, opacity: titleOpacity }}>
-        {user && <Nickname user={user} variant="title" numberOfLines={1} />}
+        {user && <Nickname user={user} variant="headerTitle" numberOfLines={1} />}
       </Animated.View>
       {user && <ProfileMenu user={user} />}
       {isOwnProfile && (

@@ -12,6 +12,7 @@ export function StoryYearRow({ storyYear, isSelected = false }) {
   const isLargeText = useIsLargeText();
   const events = describeEvents(storyYear);
   const photos = listPhotos(storyYear);
+  const hasEntries = events.length + photos.length > 0;
   const yearLabel = (
     <Typography role="heading" variant="score" tone={isSelected ? "gold" : "text"}>
       {storyYear.year}
@@ -27,8 +28,8 @@ export function StoryYearRow({ storyYear, isSelected = false }) {
       <View className="flex-1 gap-2 pb-5 pt-0.5">
         {isLargeText && yearLabel}
         <Typography
-          variant={events.length > 0 ? "bodyBold" : "body"}
-          tone={events.length > 0 ? "text" : "textMuted"}
+          variant={hasEntries ? "bodyBold" : "body"}
+          tone={hasEntries ? "text" : "textMuted"}
         >
           {formatCounts(storyYear) || formatCount(events.length, "milestone")}
         </Typography>

@@ -10,6 +10,7 @@ import {
   Typography,
   useRefreshControl,
 } from "@shared/components";
+import { useIsLargeText } from "@shared/hooks";
 import { refreshCurrentUser, useCurrentUser } from "@shared/session";
 import { PriceLabel } from "./PriceLabel";
 
@@ -55,16 +56,17 @@ export function ShopCatalog({ query, onSelect }) {
 }
 
 function GoldNicknameCard({ item, onPress }) {
+  const isLargeText = useIsLargeText();
   const username = useCurrentUser()?.username ?? "You";
   return (
     <PressableArea
-      className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 rounded-card border border-goldBorder bg-goldTint px-4 py-2"
+      className="min-h-16 flex-row flex-wrap content-center items-center gap-x-3 rounded-card border border-goldBorder bg-goldTint px-3 py-2"
       onPress={onPress}
     >
       <Typography variant="display" tone="gold" className="max-w-full">
         {username}
       </Typography>
-      <View className="max-w-full grow">
+      <View className={isLargeText ? "w-full" : "min-w-24 flex-1"}>
         <Typography variant="label">{item.name}</Typography>
         <Typography variant="metadata" tone="textSecondary">
           Buy once, keep forever

@@ -62,9 +62,9 @@ function EntryRow({ tournament, entry: { team, seed, finalRank, players } }) {
       <View className="flex-1">
         <TeamRow
           team={team}
-          label={`${seed}. ${team.name}`}
+          position={seed}
           description={players.map((player) => player.nickname).join(", ")}
-          hasChevron={false}
+
           trailing={finalRank && <StatusBadge variant="gold" label={RANK_LABELS[finalRank]} />}
         />
       </View>

@@ -19,8 +19,8 @@ export function StandingsTable({ standings }) {
           <TeamRow
             key={team.id}
             team={team}
-            label={`${index + 1}. ${team.name}`}
-            hasChevron={false}
+            position={index + 1}
+
             description={joinDetails(
               `${winCount} won`,
               drawCount > 0 && `${drawCount} drawn`,

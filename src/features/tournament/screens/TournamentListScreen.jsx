@@ -16,17 +16,26 @@ import { openScreen } from "@shared/navigation";
 import { buildOptions } from "@shared/options";
 import { useTournamentList } from "../hooks/useTournamentQueries";
 
-const TABS = buildOptions(TOURNAMENT_STATUS_LABELS);
+const TABS = buildOptions({ all: "All", ...TOURNAMENT_STATUS_LABELS });
 
-const EMPTY_MESSAGES = {
-  upcoming: "The next one appears here when it is announced.",
-  live: "Look under Upcoming for the next one.",
-  finished: "Past brackets and champions appear here.",
+const EMPTY_STATES = {
+  all: { title: "No tournaments yet", message: "The first one appears here when it is announced." },
+  upcoming: {
+    title: "No upcoming tournaments",
+    message: "The next one appears here when it is announced.",
+  },
+  live: { title: "No live tournaments", message: "Look under Upcoming for the next one." },
+  finished: {
+    title: "No finished tournaments",
+    message: "Past brackets and champions appear here.",
+  },
 };
 
 export function TournamentListScreen() {
   const { selectedTab, tabProps } = useRouteTabs(TABS);
-  const tournamentsQuery = useTournamentList(selectedTab.value);
+  const tournamentsQuery = useTournamentList(
+    selectedTab.value === "all" ? undefined : selectedTab.value,
+  );
   const header = (
     <ScreenHeader title="Tournaments">
       <StaffButton
@@ -43,11 +52,7 @@ export function TournamentListScreen() {
         <PaginatedList
           key={selectedTab.value}
           query={tournamentsQuery}
-          emptyState={{
-            icon: Trophy,
-            title: `No ${selectedTab.value} tournaments`,
-            message: EMPTY_MESSAGES[selectedTab.value],
-          }}
+          emptyState={{ icon: Trophy, ...EMPTY_STATES[selectedTab.value] }}
           ListHeaderComponent={<View className="h-2.5" />}
           renderItem={({ item }) => (
             <TournamentCard

@@ -53,8 +53,8 @@ function SeedsForm({ tournamentId, entries }) {
           <TeamRow
             key={id}
             team={team}
-            label={`${index + 1}. ${team.name}`}
-            hasChevron={false}
+            position={index + 1}
+
             trailing={<Icon icon={ArrowUpDown} size={18} tone="textMuted" />}
             onPress={() => selectEntry(index)}
           />

@@ -9,7 +9,7 @@ test("moves a team to the chosen seed", async () => {
   });
   await renderScreen(TournamentSeedsScreen, { params: { tournamentId: "cup" } });
 
-  await pressButton(/3\. Voltline/);
+  await pressButton(/Voltline/);
   await pressControl("radio", "Seed 1");
   await pressButton("Save");
 
