@@ -1,3 +1,4 @@
+export { MatchSkeleton, RecordSkeleton } from "./components/DetailSkeletons";
 export { FormRecordField } from "./components/FormRecordField";
 export { LiveMatchTile } from "./components/LiveMatchTile";
 export { MapNameField } from "./components/MapNameField";

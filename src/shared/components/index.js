@@ -44,6 +44,7 @@ export { StaffButton } from "./StaffButton";
 export { StaffListScreen } from "./StaffListScreen";
 export { SwitchRow } from "./SwitchRow";
 export { TextField } from "./TextField";
+export { TextSkeleton } from "./TextSkeleton";
 export { TileGrid } from "./TileGrid";
 export { ToastHost } from "./ToastHost";
 export { Typography } from "./Typography";

@@ -13,4 +13,5 @@ export {
   useIsModerator,
 } from "./sessionStore";
 export { refreshCurrentUser, useCurrentUserRefresh } from "./useCurrentUserRefresh";
+export { useStaffAddAction } from "./useStaffAddAction";
 export { requireSession, requireWriteAccess } from "./writeAccess";

@@ -6,6 +6,7 @@ import {
   RowCard,
   Screen,
   ScreenHeader,
+  TextSkeleton,
   Typography,
 } from "@shared/components";
 import { ResourceMenu } from "@shared/forms";
@@ -34,7 +35,10 @@ export function ChapterScreen({ navigation, route }) {
   );
   return (
     <Screen glow="gold" header={header}>
-      <QueryBoundary query={useResourceRow(CHAPTERS, chapterId)}>
+      <QueryBoundary
+        query={useResourceRow(CHAPTERS, chapterId)}
+        skeleton={<TextSkeleton lineCount={18} />}
+      >
         {(chapter) =>
           isBookmarkRestored && (
             <Reader key={chapterId} chapterId={chapterId}>

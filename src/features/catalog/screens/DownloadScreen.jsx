@@ -8,6 +8,7 @@ import {
   RowCard,
   Screen,
   ScreenHeader,
+  TextSkeleton,
   Typography,
 } from "@shared/components";
 import { formatDate } from "@shared/format";
@@ -37,7 +38,7 @@ export function DownloadScreen({ navigation, route }) {
   );
   return (
     <Screen glow="blue" header={header}>
-      <QueryBoundary query={downloadQuery}>
+      <QueryBoundary query={downloadQuery} skeleton={<TextSkeleton />}>
         {(download) => (
           <RefreshablePage onRefresh={downloadQuery.refetch}>
             <DownloadContent download={download} />

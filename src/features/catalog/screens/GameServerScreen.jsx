@@ -3,6 +3,7 @@ import Terminal from "lucide-react-native/icons/terminal";
 import { View } from "react-native";
 import {
   ActionButton,
+  CardSkeleton,
   Icon,
   ListRow,
   QueryBoundary,
@@ -40,7 +41,7 @@ export function GameServerScreen({ navigation, route }) {
   );
   return (
     <Screen glow="teal" header={header}>
-      <QueryBoundary query={gameServerQuery}>
+      <QueryBoundary query={gameServerQuery} skeleton={<CardSkeleton />}>
         {(gameServer) => (
           <RefreshablePage onRefresh={gameServerQuery.refetch}>
             <GameServerContent gameServer={gameServer} />

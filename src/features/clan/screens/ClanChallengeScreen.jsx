@@ -1,9 +1,8 @@
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import { MapScoreCard, TeamGlows } from "@features/esport";
+import { MapScoreCard, MatchSkeleton, TeamGlows } from "@features/esport";
 import {
   Card,
-  CardSkeleton,
   QueryBoundary,
   Screen,
   ScreenHeader,
@@ -27,7 +26,7 @@ export function ClanChallengeScreen({ route }) {
       }
       header={<ScreenHeader title="Clan match" subtitle="Private to both rosters" />}
     >
-      <QueryBoundary query={challengeQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={challengeQuery} skeleton={<MatchSkeleton />}>
         {(challenge) => (
           <CommentList
             targetType="clan_challenge"

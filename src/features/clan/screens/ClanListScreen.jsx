@@ -24,6 +24,7 @@ const NO_CLANS_STATE = {
   icon: Shield,
   title: "No clans yet",
   message: "Start the first one and invite your friends.",
+  action: { label: "Start a clan", isWrite: true, onPress: () => openScreen("ClanEditor") },
 };
 
 export function ClanListScreen() {

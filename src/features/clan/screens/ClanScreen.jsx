@@ -1,8 +1,8 @@
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
-import { MatchList, TeamBackdrop } from "@features/esport";
-import { CardSkeleton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
+import { MatchList, RecordSkeleton, TeamBackdrop } from "@features/esport";
+import { QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { ChallengeList } from "../components/ChallengeList";
 import { ClanHero } from "../components/ClanHero";
@@ -46,7 +46,7 @@ export function ClanScreen({ route }) {
       backdrop={clan && <TeamBackdrop team={clan.team} />}
       header={screenHeader}
     >
-      <QueryBoundary query={clanQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={clanQuery} skeleton={<RecordSkeleton />}>
         {renderDetail}
       </QueryBoundary>
     </Screen>

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { CommentList } from "@features/comment";
 import {
-  CardSkeleton,
   QueryBoundary,
   RefreshablePage,
   Screen,
@@ -10,6 +9,7 @@ import {
 } from "@shared/components";
 import { useLocalTabs } from "../hooks/useLocalTabs";
 import { useMatch } from "../hooks/useMatchQueries";
+import { MatchSkeleton } from "./DetailSkeletons";
 import { MatchHeader } from "./MatchHeader";
 import { MatchHero } from "./MatchHero";
 import { MatchHistoryTab } from "./MatchHistoryTab";
@@ -60,7 +60,7 @@ export function MatchView({ matchId, initialTab }) {
       backdrop={match && <TeamGlows match={match} y={150} radius={280} />}
       header={match ? <MatchHeader match={match} /> : <ScreenHeader isCompact title="Match" />}
     >
-      <QueryBoundary query={matchQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={matchQuery} skeleton={<MatchSkeleton />}>
         {renderDetail}
       </QueryBoundary>
     </Screen>

@@ -3,7 +3,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import {
   Card,
-  CardSkeleton,
   ListRow,
   QueryBoundary,
   RefreshablePage,
@@ -20,6 +19,7 @@ import { openScreen } from "@shared/navigation";
 import { usePlayer } from "../hooks/useEsportQueries";
 import { ROLE_LABELS } from "../services/options";
 import { describePlayer, formatMembershipDates } from "../services/recordText";
+import { RecordSkeleton } from "./DetailSkeletons";
 import { PlayerAvatar, TeamRow } from "./RecordRows";
 import { TransferCard } from "./TransferCard";
 
@@ -41,7 +41,7 @@ export function PlayerView({ playerId }) {
   );
   return (
     <Screen glow="violet" header={header}>
-      <QueryBoundary query={playerQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={playerQuery} skeleton={<RecordSkeleton />}>
         {(detail) => (
           <RefreshablePage onRefresh={playerQuery.refetch}>
             <PlayerCareer {...detail} />
@@ -88,6 +88,7 @@ function PlayerCareer({ player, memberships, transfers }) {
       </View>
       {transfers.length > 0 && <SectionHeader title="Transfers" className="-mb-2.5" />}
       {transfers.map((transfer) => (
+        // The player's row would only open this screen again.
         <TransferCard key={transfer.id} transfer={transfer} onPress={undefined} />
       ))}
     </>

@@ -1,4 +1,7 @@
 import Search from "lucide-react-native/icons/search";
+import Shield from "lucide-react-native/icons/shield";
+import Trophy from "lucide-react-native/icons/trophy";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 import { PaginatedList, QueryBoundary, SearchField } from "@shared/components";
 import { joinDetails } from "@shared/format";
@@ -10,7 +13,7 @@ import { TeamCrest } from "./TeamCrest";
 import { TournamentCard } from "./TournamentCard";
 
 /** @param {{ collectionName: "teams" | "players" | "tournaments" }} props */
-function SearchableList({ collectionName, renderRecord, selectedId, addAction, onOpen }) {
+function SearchableList({ collectionName, icon, renderRecord, selectedId, addAction, onOpen }) {
   const [searchText, setSearchText] = useState("");
   const searchQuery = useSearchQuery(searchText);
   const recordsQuery = useRecordSearch(`/${collectionName}`, searchQuery);
@@ -21,6 +24,7 @@ function SearchableList({ collectionName, renderRecord, selectedId, addAction, o
         message: "Check the spelling or try a shorter name.",
       }
     : {
+        icon,
         title: `No ${collectionName} yet`,
         message: "They appear here once the editors add them.",
         action: addAction,
@@ -53,6 +57,7 @@ export function TeamsTab(listProps) {
   return (
     <SearchableList
       collectionName="teams"
+      icon={Shield}
       renderRecord={(team, rowProps) => (
         <TeamRow team={team} description={joinDetails(team.tag, team.game)} {...rowProps} />
       )}
@@ -65,6 +70,7 @@ export function PlayersTab(listProps) {
   return (
     <SearchableList
       collectionName="players"
+      icon={UserRound}
       renderRecord={(player, rowProps) => (
         <PlayerRow
           player={player}
@@ -82,6 +88,7 @@ export function TournamentsTab(listProps) {
   return (
     <SearchableList
       collectionName="tournaments"
+      icon={Trophy}
       renderRecord={(tournament, cardProps) => (
         <TournamentCard tournament={tournament} {...cardProps} />
       )}

@@ -3,7 +3,6 @@ import Shield from "lucide-react-native/icons/shield";
 import Swords from "lucide-react-native/icons/swords";
 import { View } from "react-native";
 import {
-  CardSkeleton,
   IconButton,
   QueryBoundary,
   RefreshablePage,
@@ -16,6 +15,7 @@ import { openScreen } from "@shared/navigation";
 import { useTeam } from "../hooks/useEsportQueries";
 import { useLocalTabs } from "../hooks/useLocalTabs";
 import { isUserCaptain } from "../services/teams";
+import { RecordSkeleton } from "./DetailSkeletons";
 import { FormDots } from "./FormDots";
 import { MatchList } from "./MatchList";
 import { TeamBackdrop } from "./TeamGlows";
@@ -76,7 +76,7 @@ export function TeamView({ teamId, initialTab }) {
   );
   return (
     <Screen glow="violet" backdrop={team && <TeamBackdrop team={team} />} header={screenHeader}>
-      <QueryBoundary query={teamQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={teamQuery} skeleton={<RecordSkeleton />}>
         {renderDetail}
       </QueryBoundary>
     </Screen>

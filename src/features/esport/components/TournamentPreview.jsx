@@ -1,12 +1,7 @@
-import {
-  ActionButton,
-  CardSkeleton,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-} from "@shared/components";
+import { ActionButton, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
 import { openScreen } from "@shared/navigation";
 import { useTournament } from "../hooks/useEsportQueries";
+import { RecordSkeleton } from "./DetailSkeletons";
 import { TournamentMatchesTab } from "./TournamentMatchesTab";
 import { TournamentSummary } from "./TournamentSummary";
 
@@ -24,7 +19,7 @@ export function TournamentPreview({ tournamentId }) {
   );
   return (
     <Screen glow="violet" header={header}>
-      <QueryBoundary query={useTournament(tournamentId)} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={useTournament(tournamentId)} skeleton={<RecordSkeleton />}>
         {(tournament) => (
           <TournamentMatchesTab
             tournament={tournament}

@@ -1,6 +1,5 @@
 import MapIcon from "lucide-react-native/icons/map";
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
 import Target from "lucide-react-native/icons/target";
 import {
   ActionButton,
@@ -14,7 +13,7 @@ import {
 } from "@shared/components";
 import { useIsLargeText, useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
+import { useIsModerator, useStaffAddAction } from "@shared/session";
 import { HUB_TABS } from "../components/hubTabs";
 
 export function EsportHubScreen() {
@@ -22,12 +21,7 @@ export function EsportHubScreen() {
   const { Content, detail, addLabel, editorName } = selectedTab;
   const { selectedParams, openDetail, closeDetail } = useDetailSelection(detail.routeName);
   const selectedId = selectedParams?.[detail.paramName];
-  const addAction = useIsModerator() && {
-    icon: Plus,
-    label: addLabel,
-    isWrite: true,
-    onPress: () => openScreen(editorName),
-  };
+  const addAction = useStaffAddAction(addLabel, () => openScreen(editorName));
 
   function selectTab(value) {
     if (HUB_TABS.find((tab) => tab.value === value).detail !== detail) closeDetail();

@@ -17,6 +17,12 @@ import { DEFAULT_DEMO_ORDER, DemoRow, DemoTableHeader } from "../components/Demo
 import { useDemoList } from "../hooks/useGalleryQueries";
 import { YEAR_FILTER_OPTIONS } from "../services/years";
 
+const NO_RESULTS_STATE = { title: "No demos found", message: "Try another year, or fewer words." };
+const NO_DEMOS_STATE = {
+  title: "No demos yet",
+  message: "Recordings of old matches will be kept here.",
+};
+
 export function DemoListScreen({ route }) {
   const [year, setYear] = useState(route.params?.year);
   const [order, setOrder] = useState(DEFAULT_DEMO_ORDER);
@@ -48,8 +54,7 @@ export function DemoListScreen({ route }) {
             emptyState={{
               isCompact: true,
               icon: FilePlay,
-              title: "No demos found",
-              message: "Try another year, or fewer words.",
+              ...(year || searchQuery ? NO_RESULTS_STATE : NO_DEMOS_STATE),
             }}
             renderItem={({ item }) => <DemoRow item={item} />}
           />

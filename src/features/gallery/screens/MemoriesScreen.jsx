@@ -1,13 +1,12 @@
 import FilePlay from "lucide-react-native/icons/file-play";
 import Film from "lucide-react-native/icons/film";
 import Images from "lucide-react-native/icons/images";
-import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { ActionSheet, ChipGroup, IconButton, Screen, ScreenHeader } from "@shared/components";
 import { useDisclosure, useIsLargeText, useIsSmallPhone } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
+import { useStaffAddAction } from "@shared/session";
 import { MemoriesOverview } from "../components/MemoriesOverview";
 import { YEAR_FILTER_OPTIONS } from "../services/years";
 
@@ -25,12 +24,7 @@ const ADD_ACTIONS = [
 export function MemoriesScreen({ route }) {
   const [year, setYear] = useState(route.params?.year);
   const addSheet = useDisclosure();
-  const addAction = useIsModerator() && {
-    icon: Plus,
-    label: "Add a memory",
-    isWrite: true,
-    onPress: addSheet.onOpen,
-  };
+  const addAction = useStaffAddAction("Add a memory", addSheet.onOpen);
 
   const isSmallPhone = useIsSmallPhone();
   const isTitleShort = useIsLargeText() || isSmallPhone || Boolean(addAction);

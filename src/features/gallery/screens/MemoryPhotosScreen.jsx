@@ -26,7 +26,11 @@ export function MemoryPhotosScreen({ route }) {
       <PhotoGrid
         key={year}
         query={useResourceList(MEMORY_PHOTOS, { year })}
-        emptyState={{ icon: Images, title: "No photos yet", message: "Try another year." }}
+        emptyState={{
+          icon: Images,
+          title: "No photos yet",
+          message: year ? "Try another year." : "Photos from the early years will be kept here.",
+        }}
         ListHeaderComponent={
           <Typography variant="footnote" tone="textSecondary" className="px-4 pb-3 pt-1">
             Recognise someone? Open the photo’s people and tell us who it is.

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import {
   ActionButton,
   Card,
+  CardSkeleton,
   Icon,
   PaginatedList,
   PressableArea,
@@ -29,7 +30,7 @@ export function TagSuggestionsScreen() {
   return (
     <Screen glow="ember" header={<ScreenHeader title="Is this you?" />}>
       {currentUser ? (
-        <QueryBoundary query={suggestionsQuery}>
+        <QueryBoundary query={suggestionsQuery} skeleton={<CardSkeleton />}>
           <PaginatedList
             query={suggestionsQuery}
             emptyState={{

@@ -1,6 +1,13 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import { useState } from "react";
-import { ChipGroup, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import {
+  CardSkeleton,
+  ChipGroup,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+} from "@shared/components";
 import { buildOptions } from "@shared/options";
 import { ContactMessageCard } from "../components/ContactMessageCard";
 import { useContactInbox } from "../hooks/useContactMessages";
@@ -26,7 +33,7 @@ export function ContactInboxScreen() {
   return (
     <Screen glow="blue" header={<ScreenHeader title="Contact inbox" />}>
       <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-      <QueryBoundary query={messagesQuery}>
+      <QueryBoundary query={messagesQuery} skeleton={<CardSkeleton />}>
         <PaginatedList
           key={status}
           query={messagesQuery}

@@ -10,6 +10,7 @@ import {
   UserAvatar,
 } from "@shared/components";
 import { joinDetails } from "@shared/format";
+import { useIsOffline } from "@shared/http";
 import { openScreen } from "@shared/navigation";
 import { useCurrentUser } from "@shared/session";
 import { useJoinLobby } from "../hooks/useLobbyMutations";
@@ -78,6 +79,7 @@ function TakenSlot({ user, isHost }) {
 
 function FreeSlot({ lobby, side }) {
   const { mutate: joinSide, isPending } = useJoinLobby(lobby.id);
+  const tone = useIsOffline() ? "textMuted" : "textAccent";
   if (lobby.ownSide === side) {
     return (
       <View className={`${FREE_SLOT_LAYOUT} justify-center`}>
@@ -97,9 +99,9 @@ function FreeSlot({ lobby, side }) {
       onPress={() => joinSide(side)}
     >
       <View className="size-9 items-center justify-center rounded-full bg-accentTint">
-        <Icon icon={Plus} size={18} tone="textAccent" />
+        <Icon icon={Plus} size={18} tone={tone} />
       </View>
-      <Typography variant="label" tone="textAccent" className="flex-1">
+      <Typography variant="label" tone={tone} className="flex-1">
         {label}
       </Typography>
     </PressableArea>

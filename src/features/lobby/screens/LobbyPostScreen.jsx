@@ -5,6 +5,7 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  TextSkeleton,
   Typography,
   UserIdentity,
 } from "@shared/components";
@@ -26,7 +27,7 @@ export function LobbyPostScreen({ route }) {
   );
   return (
     <Screen isKeyboardAvoiding glow="violet" header={header}>
-      <QueryBoundary query={postQuery}>
+      <QueryBoundary query={postQuery} skeleton={<TextSkeleton />}>
         <CommentList
           targetType="lobby_post"
           targetId={postId}

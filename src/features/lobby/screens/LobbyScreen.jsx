@@ -1,17 +1,18 @@
 import {
-  CardSkeleton,
   QueryBoundary,
   RefreshablePage,
   Screen,
   ScreenHeader,
+  Skeleton,
+  SkeletonBlock,
   TileGrid,
 } from "@shared/components";
 import { useNow } from "@shared/hooks";
 import { LobbyFooter } from "../components/LobbyFooter";
 import { LobbyHero } from "../components/LobbyHero";
 import { LobbyMenu } from "../components/LobbyMenu";
-import { LobbySide } from "../components/LobbySide";
 import { LobbyServerCard } from "../components/LobbyServerCard";
+import { LobbySide } from "../components/LobbySide";
 import { SlotMeter } from "../components/SlotMeter";
 import { useLobby } from "../hooks/useLobbyQueries";
 
@@ -31,7 +32,7 @@ export function LobbyScreen({ route }) {
   );
   return (
     <Screen glow="violet" header={header}>
-      <QueryBoundary query={lobbyQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={lobbyQuery} skeleton={<LobbySkeleton />}>
         <LobbyDetails lobby={lobby} onRefresh={lobbyQuery.refetch} />
       </QueryBoundary>
     </Screen>
@@ -53,5 +54,18 @@ function LobbyDetails({ lobby, onRefresh }) {
       </RefreshablePage>
       <LobbyFooter lobby={lobby} now={now} />
     </>
+  );
+}
+
+function LobbySkeleton() {
+  return (
+    <Skeleton className="gap-14 px-4 pt-3">
+      <SkeletonBlock className="h-40 rounded-card" />
+      <TileGrid columnCount={2}>
+        {Array.from({ length: 10 }, (_, index) => (
+          <SkeletonBlock key={index} className="h-[66px] rounded-card" />
+        ))}
+      </TileGrid>
+    </Skeleton>
   );
 }

@@ -1,6 +1,13 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
-import { ChipGroup, PaginatedList, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
+import {
+  CardSkeleton,
+  ChipGroup,
+  PaginatedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+} from "@shared/components";
 import { buildOptions } from "@shared/options";
 import { CaseCard } from "../components/CaseCard";
 import { useModerationCases } from "../hooks/useModerationQueries";
@@ -22,7 +29,7 @@ export function ModerationQueueScreen() {
   return (
     <Screen glow="red" header={<ScreenHeader title="Reports" />}>
       <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
-      <QueryBoundary query={casesQuery}>
+      <QueryBoundary query={casesQuery} skeleton={<CardSkeleton />}>
         <PaginatedList
           key={filter}
           query={casesQuery}

@@ -51,6 +51,7 @@ export function ReportScreen({ navigation, route }) {
       </RowCard>
       {isModerator && (
         <ActionButton
+          isWrite
           variant="destructive"
           icon={EyeOff}
           label="Hide it now"

@@ -1,5 +1,6 @@
+import Medal from "lucide-react-native/icons/medal";
 import { z } from "zod";
-import { ActionButton } from "@shared/components";
+import { ActionButton, EmptyPlaceholder } from "@shared/components";
 import {
   FormDateTimeField,
   FormQueryBoundary,
@@ -30,7 +31,16 @@ export function MedalAwardScreen({ route }) {
           onSubmit={(values) => submitAward({ userId, ...values })}
         >
           <FormDateTimeField name="awardedAt" label="Date" mode="date" />
-          <FormRadioField name="medalId" label="Medal" options={medals.map(buildOption)} />
+          {medals.length === 0 ? (
+            <EmptyPlaceholder
+              isCompact
+              icon={Medal}
+              title="No medals yet"
+              message="Create one, and then award it here."
+            />
+          ) : (
+            <FormRadioField name="medalId" label="Medal" options={medals.map(buildOption)} />
+          )}
           <ActionButton
             variant="outline"
             label="Manage medals"

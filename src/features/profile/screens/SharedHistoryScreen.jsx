@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { PhotoTile } from "@features/gallery";
 import {
+  CardSkeleton,
   PaginatedList,
   QueryBoundary,
   Screen,
@@ -40,7 +41,7 @@ function SharedHistory({ currentUser, userId }) {
   const photosQuery = useUserList(userId, "shared-photos");
   useProfileRefreshOnFocus(userId);
   return (
-    <QueryBoundary query={useSharedHistory(userId)}>
+    <QueryBoundary query={useSharedHistory(userId)} skeleton={<CardSkeleton />}>
       {(history) => (
         <PaginatedList
           query={{ ...photosQuery, refetch: invalidateProfileQueries }}

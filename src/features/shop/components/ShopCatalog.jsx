@@ -19,7 +19,7 @@ const GROUPS = [
   { kind: "other", title: "Profile covers", columnCount: 2, Tile: CoverTile },
 ];
 
-export function ShopCatalog({ query, onSelect }) {
+export function ShopCatalog({ query, emptyAction, onSelect }) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), refreshCurrentUser()]),
   );
@@ -34,6 +34,7 @@ export function ShopCatalog({ query, onSelect }) {
           icon={ShoppingBag}
           title="The shelves are empty"
           message="Keep collecting points. They don’t expire."
+          action={emptyAction}
         />
       )}
       {listItems("gold_nick").map((item) => (

@@ -1,16 +1,10 @@
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
-import {
-  PressableArea,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  StaffButton,
-} from "@shared/components";
+import { IconButton, PressableArea, QueryBoundary, Screen, ScreenHeader } from "@shared/components";
 import { formatCount } from "@shared/format";
 import { useDisclosure } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
+import { useStaffAddAction } from "@shared/session";
 import { ItemSheet } from "../components/ItemSheet";
 import { PointAmount } from "../components/PriceLabel";
 import { ShopCatalog } from "../components/ShopCatalog";
@@ -18,6 +12,7 @@ import { ShopSkeleton } from "../components/ShopSkeleton";
 import { useBalance, useShopItems } from "../hooks/useShopQueries";
 
 export function ShopScreen() {
+  const addAction = useStaffAddAction("New item", () => openScreen("ShopItemEditor"));
   const itemsQuery = useShopItems();
   const balance = useBalance();
   const sheet = useDisclosure();
@@ -31,7 +26,7 @@ export function ShopScreen() {
 
   const header = (
     <ScreenHeader title="Shop">
-      <StaffButton icon={Plus} label="New item" onPress={() => openScreen("ShopItemEditor")} />
+      {addAction && <IconButton {...addAction} />}
       {balance !== undefined && (
         <PressableArea
           aria-label={`You have ${formatCount(balance, "point")}. Open the history`}
@@ -48,7 +43,7 @@ export function ShopScreen() {
   return (
     <Screen glow="gold" header={header}>
       <QueryBoundary query={itemsQuery} skeleton={<ShopSkeleton />}>
-        <ShopCatalog query={itemsQuery} onSelect={selectItem} />
+        <ShopCatalog query={itemsQuery} emptyAction={addAction} onSelect={selectItem} />
       </QueryBoundary>
       {selectedItem && <ItemSheet {...sheet} item={selectedItem} />}
     </Screen>

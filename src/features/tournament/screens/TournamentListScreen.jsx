@@ -1,19 +1,19 @@
-import Plus from "lucide-react-native/icons/plus";
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
 import { TOURNAMENT_STATUS_LABELS, TournamentCard } from "@features/esport";
 import {
   CardSkeleton,
+  IconButton,
   PaginatedList,
   QueryBoundary,
   Screen,
   ScreenHeader,
   SegmentTabs,
-  StaffButton,
 } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { openScreen } from "@shared/navigation";
 import { buildOptions } from "@shared/options";
+import { useStaffAddAction } from "@shared/session";
 import { useTournamentList } from "../hooks/useTournamentQueries";
 
 const TABS = buildOptions({ all: "All", ...TOURNAMENT_STATUS_LABELS });
@@ -33,17 +33,12 @@ const EMPTY_STATES = {
 
 export function TournamentListScreen() {
   const { selectedTab, tabProps } = useRouteTabs(TABS);
+  const addAction = useStaffAddAction("New tournament", () => openScreen("TournamentEditor"));
   const tournamentsQuery = useTournamentList(
     selectedTab.value === "all" ? undefined : selectedTab.value,
   );
   const header = (
-    <ScreenHeader title="Tournaments">
-      <StaffButton
-        icon={Plus}
-        label="New tournament"
-        onPress={() => openScreen("TournamentEditor")}
-      />
-    </ScreenHeader>
+    <ScreenHeader title="Tournaments">{addAction && <IconButton {...addAction} />}</ScreenHeader>
   );
   return (
     <Screen glow="violet" header={header}>
@@ -52,7 +47,7 @@ export function TournamentListScreen() {
         <PaginatedList
           key={selectedTab.value}
           query={tournamentsQuery}
-          emptyState={{ icon: Trophy, ...EMPTY_STATES[selectedTab.value] }}
+          emptyState={{ icon: Trophy, action: addAction, ...EMPTY_STATES[selectedTab.value] }}
           ListHeaderComponent={<View className="h-2.5" />}
           renderItem={({ item }) => (
             <TournamentCard

@@ -1,14 +1,12 @@
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
-import { TournamentMatchesTab, TournamentSummary, useTournament } from "@features/esport";
 import {
-  CardSkeleton,
-  IconButton,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-  SegmentTabs,
-} from "@shared/components";
+  RecordSkeleton,
+  TournamentMatchesTab,
+  TournamentSummary,
+  useTournament,
+} from "@features/esport";
+import { IconButton, QueryBoundary, Screen, ScreenHeader, SegmentTabs } from "@shared/components";
 import { useRouteTabs } from "@shared/hooks";
 import { useShareLink } from "@shared/links";
 import { useIsModerator } from "@shared/session";
@@ -69,7 +67,7 @@ export function TournamentScreen({ route }) {
   );
   return (
     <Screen isKeyboardAvoiding glow="violet" header={screenHeader}>
-      <QueryBoundary query={tournamentQuery} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={tournamentQuery} skeleton={<RecordSkeleton />}>
         {renderTournament}
       </QueryBoundary>
     </Screen>
