@@ -1,7 +1,7 @@
 import { SLIDE_UP_OPTIONS } from "@shared/navigation";
-import { LobbyLateLeaveListScreen } from "./screens/LobbyLateLeaveListScreen";
 import { LobbyEditorScreen } from "./screens/LobbyEditorScreen";
 import { LobbyHubScreen } from "./screens/LobbyHubScreen";
+import { LobbyLateLeaveListScreen } from "./screens/LobbyLateLeaveListScreen";
 import { LobbyPostEditorScreen } from "./screens/LobbyPostEditorScreen";
 import { LobbyPostScreen } from "./screens/LobbyPostScreen";
 import { LobbyResultScreen } from "./screens/LobbyResultScreen";

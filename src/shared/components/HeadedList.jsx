@@ -11,6 +11,7 @@ export function HeadedList({ query, header, skeleton, emptyState, ...listProps }
     <PaginatedList
       query={query}
       data={query.data ?? []}
+      emptyState={emptyState}
       ListHeaderComponent={header}
       ListEmptyComponent={
         emptyState && (

@@ -47,7 +47,8 @@ export function ClanListScreen() {
       />
       <QueryBoundary query={clansQuery}>
         <PaginatedList
-          query={{ ...clansQuery, refetch: invalidateEsportQueries }}
+          query={clansQuery}
+          onRefresh={invalidateEsportQueries}
           emptyState={searchQuery ? NO_RESULTS_STATE : NO_CLANS_STATE}
           ListHeaderComponent={searchQuery ? null : <OwnClans />}
           renderItem={({ item }) => <ClanRow clan={item} />}

@@ -1,6 +1,6 @@
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import {
   ActionButton,
   ChipRow,
@@ -10,6 +10,7 @@ import {
   SelectChip,
   TileGrid,
   Typography,
+  useRefreshControl,
 } from "@shared/components";
 import { formatMonth } from "@shared/format";
 import { openScreen } from "@shared/navigation";
@@ -21,19 +22,20 @@ import { RankingTable } from "./RankingTable";
 export function RankingsTab({ addAction, ...selectionProps }) {
   const [filters, setFilters] = useState({});
   const selectionQuery = useRankingSelection(filters);
+  const refreshControl = useRefreshControl(selectionQuery.refetch);
   const isModerator = useIsModerator();
 
   function renderSelection(selection) {
     if (!selection.ranking) {
       return (
-        <RefreshablePage onRefresh={selectionQuery.refetch}>
+        <ScrollView refreshControl={refreshControl} contentContainerClassName="grow">
           <EmptyPlaceholder
             icon={ListOrdered}
             title="No rankings yet"
             message="They appear here once the editors publish one."
             action={addAction}
           />
-        </RefreshablePage>
+        </ScrollView>
       );
     }
     return (

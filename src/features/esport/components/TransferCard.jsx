@@ -1,9 +1,9 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { ActionMenu, Card, Icon, PressableArea, Typography } from "@shared/components";
 import { formatDate, joinDetails } from "@shared/format";
+import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { useIsModerator } from "@shared/session";
 import { useEsportAction } from "../hooks/useEsportMutations";
@@ -63,12 +63,6 @@ function TransferTeam({ team, direction, tone }) {
 
 function TransferMenu({ transfer }) {
   const { runAction } = useEsportAction();
-  const confirmDeletion = () =>
-    runAction(() => deleteTransfer(transfer), {
-      title: "Delete this transfer?",
-      message: "Both lineups go back to how they were before it.",
-      confirmLabel: "Delete",
-    });
 
   const actions = [
     {
@@ -77,13 +71,11 @@ function TransferMenu({ transfer }) {
       isWrite: true,
       onPress: () => openScreen("TransferEditor", { transferId: transfer.id }),
     },
-    {
-      icon: Trash,
-      label: "Delete transfer",
-      tone: "danger",
-      isWrite: true,
-      onPress: confirmDeletion,
-    },
+    buildDeleteAction({
+      noun: "transfer",
+      message: "Both lineups go back to how they were before it.",
+      onConfirm: () => runAction(() => deleteTransfer(transfer)),
+    }),
   ];
   return (
     <ActionMenu

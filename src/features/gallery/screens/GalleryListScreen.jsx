@@ -14,7 +14,8 @@ export function GalleryListScreen({ route }) {
     <StaffListScreen
       title={isMemories ? "Memory albums" : "Galleries"}
       glow="ember"
-      query={{ ...useResourceList(GALLERIES, { kind }), refetch: invalidateGalleryQueries }}
+      query={useResourceList(GALLERIES, { kind })}
+      onRefresh={invalidateGalleryQueries}
       emptyState={{
         icon: Images,
         title: "No albums yet",

@@ -28,7 +28,8 @@ export function GalleryScreen({ route }) {
   return (
     <Screen glow="ember" header={header}>
       <PhotoGrid
-        query={{ ...photosQuery, refetch: invalidateGalleryQueries }}
+        query={photosQuery}
+        onRefresh={invalidateGalleryQueries}
         emptyState={{
           icon: Images,
           title: "No photos yet",

@@ -1,20 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
-import Trash from "lucide-react-native/icons/trash";
 import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
+import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useLobbyAction } from "../hooks/useLobbyMutations";
 import { deleteLobbyPost } from "../services/lobbyRequests";
-
-const DELETE_CONFIRMATION = {
-  title: "Delete this post?",
-  message: "Its comments are removed too.",
-  confirmLabel: "Delete",
-};
 
 export function LobbyPostMenu({ post: { id: postId, title, author, isExpired } }) {
   const navigation = useNavigation();
@@ -39,13 +33,12 @@ export function LobbyPostMenu({ post: { id: postId, title, author, isExpired } }
       isWrite: true,
       onPress: () => openScreen("LobbyPostEditor", { postId }),
     },
-    isAuthor && {
-      icon: Trash,
-      label: "Delete post",
-      tone: "danger",
-      isWrite: true,
-      onPress: () => runAction(deleteAndGoBack, DELETE_CONFIRMATION),
-    },
+    isAuthor &&
+      buildDeleteAction({
+        noun: "post",
+        message: "Its comments are removed too.",
+        onConfirm: () => runAction(deleteAndGoBack),
+      }),
     !isAuthor && buildReportAction("lobby_post", postId),
   ];
   return (

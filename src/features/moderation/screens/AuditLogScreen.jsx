@@ -38,6 +38,7 @@ export function AuditLogScreen() {
 
 function AuditRow({ entry }) {
   const { targetType, targetId } = findAuditTarget(entry);
+  const filledFields = Object.entries(entry.details).filter(([, value]) => value !== "");
   const openTarget = targetId && buildTargetOpener(targetType, targetId);
   return (
     <View className="flex-row gap-3 border-b border-borderSubtle py-3.5 pl-4 pr-2">
@@ -47,12 +48,12 @@ function AuditRow({ entry }) {
         <Typography variant="metadata" tone="textAccent" className="mb-1">
           {joinDetails(entry.moderator.username, formatDateTime(entry.createdAt))}
         </Typography>
-        {Object.entries(entry.details).map(([name, value]) => (
+        {filledFields.map(([name, value]) => (
           <Typography key={name} variant="footnote" tone="textSecondary">
             {formatIdentifier(name)}: {value}
           </Typography>
         ))}
-        {!openTarget && (
+        {Boolean(targetId) && !openTarget && (
           <Typography selectable variant="metadata" tone="textMuted">
             {entry.path}
           </Typography>

@@ -1,7 +1,7 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 import { ActionMenu } from "@shared/components";
+import { buildDeleteAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
 import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
@@ -15,13 +15,6 @@ export function GuestbookEntryMenu({ entry }) {
   const { runAction } = useProfileAction();
   const hideEntry = useHideGuestbookEntry();
 
-  const confirmDeletion = () =>
-    runAction(() => deleteGuestbookEntry(entry.id), {
-      title: "Delete your entry?",
-      message: "This can’t be undone.",
-      confirmLabel: "Delete",
-    });
-
   const actions = [
     isAuthor && {
       icon: Pencil,
@@ -29,13 +22,12 @@ export function GuestbookEntryMenu({ entry }) {
       isWrite: true,
       onPress: () => openScreen("GuestbookEditor", { userId: entry.profileId, entryId: entry.id }),
     },
-    isAuthor && {
-      icon: Trash,
-      label: "Delete entry",
-      tone: "danger",
-      isWrite: true,
-      onPress: confirmDeletion,
-    },
+    isAuthor &&
+      buildDeleteAction({
+        noun: "entry",
+        message: "This can’t be undone.",
+        onConfirm: () => runAction(() => deleteGuestbookEntry(entry.id)),
+      }),
     !isAuthor &&
       viewerId === entry.profileId && {
         icon: EyeOff,

@@ -44,7 +44,8 @@ function SharedHistory({ currentUser, userId }) {
     <QueryBoundary query={useSharedHistory(userId)} skeleton={<CardSkeleton />}>
       {(history) => (
         <PaginatedList
-          query={{ ...photosQuery, refetch: invalidateProfileQueries }}
+          query={photosQuery}
+          onRefresh={invalidateProfileQueries}
           numColumns={3}
           ListHeaderComponent={
             <>

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { fakeServer, renderScreen } from "@test";
 import { UserStoryScreen } from "./UserStoryScreen";
 
@@ -23,4 +23,16 @@ test("shows a year's counts and events, without kinds that it does not know", as
 
   expect(await screen.findByText("1,212 posts")).toBeOnTheScreen();
   expect(screen.getByText(/Champion/)).toHaveTextContent("Champion medal");
+});
+
+test("selects the year that is scrolled to", async () => {
+  const years = [2002, 2004].map((year) => ({ year, counts: [], events: [] }));
+  fakeServer.setResponse("GET /users/user-1/story", { years });
+  await renderScreen(UserStoryScreen, { params: { userId: "user-1" } });
+  const yearHeading = await screen.findByRole("heading", { name: "2004" });
+  await fireEventAsync(yearHeading, "layout", { nativeEvent: { layout: { y: 400 } } });
+
+  await fireEventAsync.scroll(yearHeading, { nativeEvent: { contentOffset: { y: 400 } } });
+
+  expect(screen.getByRole("button", { name: "2004" })).toBeSelected();
 });
