@@ -14,6 +14,7 @@ import (
 	"homespawn/internal/database"
 	"homespawn/internal/esport"
 	"homespawn/internal/esport/esportapi"
+	"homespawn/internal/forum"
 	"homespawn/internal/markup"
 )
 
@@ -55,8 +56,7 @@ func (h *Handler) UpdateClan(ctx context.Context, request clanapi.UpdateClanRequ
 		if team, err = esport.UpdateTeam(ctx, tx, clan.ID, request.Params.Revision, buildTeamInput(input)); err != nil {
 			return err
 		}
-		params := clandb.RenameForumSectionParams{TeamID: clan.ID, OldTitle: clan.Team.Name, NewTitle: team.Name}
-		if err := clandb.New(tx).RenameForumSection(ctx, params); err != nil {
+		if err := forum.RenameTeamSection(ctx, tx, clan.ID, clan.Team.Name, team.Name); err != nil {
 			return fmt.Errorf("rename forum section of team %s: %w", clan.ID, err)
 		}
 		return setDescription(ctx, tx, clan.ID, input.Description)

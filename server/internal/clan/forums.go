@@ -12,6 +12,7 @@ import (
 	"homespawn/internal/clan/clandb"
 	"homespawn/internal/database"
 	"homespawn/internal/esport/esportapi"
+	"homespawn/internal/forum"
 	"homespawn/internal/viewer"
 )
 
@@ -35,8 +36,7 @@ func ensureForumSection(ctx context.Context, tx pgx.Tx, team esportapi.Team) (uu
 	if sectionID, err := getForumSectionID(ctx, tx, team.ID); !errors.Is(err, pgx.ErrNoRows) {
 		return sectionID, err
 	}
-	sectionID := database.GenerateID()
-	return sectionID, clandb.New(tx).CreateForumSection(ctx, clandb.CreateForumSectionParams{ID: sectionID, Title: team.Name, TeamID: team.ID})
+	return forum.CreateTeamSection(ctx, tx, team.ID, team.Name)
 }
 
 // getForumSectionID returns pgx.ErrNoRows when teamID has no section that the viewer may read.

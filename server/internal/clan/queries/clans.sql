@@ -14,7 +14,7 @@ SELECT team.id, team.description, team.created_at, team.disbanded_at,
        coalesce((SELECT role FROM current_team_users WHERE team_id = team.id AND user_id = @viewer_id::uuid), '')::text AS own_role,
        EXISTS (SELECT FROM clan_invitations WHERE team_id = team.id AND user_id = @viewer_id::uuid) AS is_invited
 FROM visible_teams(@viewer_id::uuid) team
-WHERE team.id = ANY (@ids::uuid[])
+WHERE team.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY array_position(@ids::uuid[], team.id);
 
 -- name: LockClan :one
