@@ -11,7 +11,6 @@ import (
 	"homespawn/internal/commonapi"
 	"homespawn/internal/database"
 	"homespawn/internal/media/mediadb"
-	"homespawn/internal/slice"
 	"homespawn/internal/viewer"
 	"homespawn/internal/visibility"
 )
@@ -53,11 +52,6 @@ func DetachUploads(ctx context.Context, tx pgx.Tx, targetIDs ...uuid.UUID) error
 		return fmt.Errorf("detach uploads from %d targets: %w", len(targetIDs), err)
 	}
 	return nil
-}
-
-// CollectIDs returns the uploadIDs of a row whose uploads are nullable columns.
-func CollectIDs(optionalIDs ...*uuid.UUID) []uuid.UUID {
-	return slice.CollectNonNil(optionalIDs...)
 }
 
 // ImagesByTarget holds attached images by the ID of their target.

@@ -16,6 +16,7 @@ import (
 	"homespawn/internal/notification"
 	"homespawn/internal/notification/notificationapi"
 	"homespawn/internal/realtime"
+	"homespawn/internal/slice"
 	"homespawn/internal/tokenizer"
 	"homespawn/internal/viewer"
 	"homespawn/internal/visibility"
@@ -90,7 +91,7 @@ func insertMessage(ctx context.Context, tx pgx.Tx, request messageapi.SendMessag
 		return row, database.ReplaceNoRows(err, errNotFriends)
 	}
 	row.MessageNumber, row.CreatedAt = created.MessageNumber, created.CreatedAt
-	return row, media.AttachUploads(ctx, tx, visibility.Target{Type: "message", ID: row.ID}, media.CollectIDs(input.ImageID))
+	return row, media.AttachUploads(ctx, tx, visibility.Target{Type: "message", ID: row.ID}, slice.CollectNonNil(input.ImageID))
 }
 
 func requireAd(ctx context.Context, tx pgx.Tx, adID *uuid.UUID) error {

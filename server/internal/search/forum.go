@@ -53,10 +53,7 @@ func buildTopicPhases(queries *searchdb.Queries) phases {
 			})
 		},
 		readIndex: func(ctx context.Context, params indexParams) ([]uuid.UUID, error) {
-			return queries.FindIndexedTopicIDs(ctx, searchdb.FindIndexedTopicIDsParams{
-				ViewerID: params.ViewerID, SearchQuery: params.SearchQuery, MinID: params.MinID, BeforeID: params.BeforeID,
-				AuthorID: params.AuthorID, SectionID: params.SectionID,
-			})
+			return queries.FindIndexedTopicIDs(ctx, searchdb.FindIndexedTopicIDsParams(params))
 		},
 	}
 }

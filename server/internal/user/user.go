@@ -14,6 +14,7 @@ import (
 	"homespawn/internal/apierror"
 	"homespawn/internal/database"
 	"homespawn/internal/media"
+	"homespawn/internal/slice"
 	"homespawn/internal/tokenizer"
 	"homespawn/internal/user/userdb"
 	"homespawn/internal/visibility"
@@ -82,7 +83,7 @@ func SetRole(ctx context.Context, db database.Executor, userID uuid.UUID, role s
 
 // SetAvatar replaces the avatar of userID with an upload of the viewer. A nil avatarID removes it.
 func SetAvatar(ctx context.Context, tx pgx.Tx, userID uuid.UUID, avatarID *uuid.UUID) error {
-	if err := media.ReplaceUploads(ctx, tx, BuildTarget(userID), media.CollectIDs(avatarID)); err != nil {
+	if err := media.ReplaceUploads(ctx, tx, BuildTarget(userID), slice.CollectNonNil(avatarID)); err != nil {
 		return err
 	}
 	return userdb.New(tx).SetAvatar(ctx, userdb.SetAvatarParams{ID: userID, AvatarID: avatarID})

@@ -4,11 +4,11 @@ SELECT sqlc.embed(matches), tournaments.name AS tournament_name,
 FROM matches
 LEFT JOIN tournaments ON tournaments.id = matches.tournament_id
 LEFT JOIN predictions own ON own.match_id = matches.id AND own.user_id = @viewer_id
-WHERE matches.id = ANY (@ids::uuid[])
+WHERE matches.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY array_position(@ids::uuid[], matches.id);
 
 -- name: ListMatchMaps :many
-SELECT * FROM match_maps WHERE match_id = ANY (@match_ids::uuid[]) ORDER BY match_id, "order";
+SELECT * FROM match_maps WHERE match_id = ANY ((SELECT @match_ids::uuid[])::uuid[]) ORDER BY match_id, "order";
 
 -- name: LockMatch :one
 SELECT * FROM matches WHERE id = @id FOR NO KEY UPDATE;

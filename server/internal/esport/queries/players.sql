@@ -8,7 +8,7 @@ ORDER BY name_key, id LIMIT 21;
 SELECT DISTINCT ON (players.id) players.*, team_members.team_id
 FROM players
 LEFT JOIN team_members ON team_members.player_id = players.id AND team_members.to_date IS NULL
-WHERE players.id = ANY (@ids::uuid[])
+WHERE players.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY players.id, team_members.from_date DESC, team_members.team_id DESC;
 
 -- name: SavePlayer :exec

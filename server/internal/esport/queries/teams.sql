@@ -4,7 +4,7 @@ WHERE NOT hidden AND (name_key, id) > (@after_name::text, @after_id::uuid) AND s
 ORDER BY name_key, id LIMIT 21;
 
 -- name: ListTeamsByID :many
-SELECT * FROM teams WHERE id = ANY (@ids::uuid[]);
+SELECT * FROM teams WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: GetTeam :one
 SELECT * FROM teams WHERE id = @id AND NOT hidden;
@@ -30,5 +30,5 @@ FROM teams, LATERAL (
     WHERE team_id = teams.id AND status = 'finished' AND starts_at < @before_time::timestamptz
     ORDER BY starts_at DESC LIMIT 5
 ) recent
-WHERE teams.id = ANY (@team_ids::uuid[])
+WHERE teams.id = ANY ((SELECT @team_ids::uuid[])::uuid[])
 ORDER BY recent.starts_at;

@@ -17,7 +17,7 @@ SELECT * FROM lobbies WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: ListMapArtworks :many
 SELECT lobbies.id AS lobby_id, game_maps.artwork_id FROM lobbies JOIN game_maps ON lower(game_maps.name) = get_map_key(lobbies.map_name)
-WHERE lobbies.id = ANY (@lobby_ids::uuid[]);
+WHERE lobbies.id = ANY ((SELECT @lobby_ids::uuid[])::uuid[]);
 
 -- name: SaveLobby :exec
 INSERT INTO lobbies (id, kind, host_id, title, game, map_name, starts_at, server_address, server_password)

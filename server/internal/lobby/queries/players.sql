@@ -1,5 +1,5 @@
 -- name: ListPlayers :many
-SELECT * FROM lobby_players WHERE lobby_id = ANY (@lobby_ids::uuid[]) ORDER BY joined_at, user_id;
+SELECT * FROM lobby_players WHERE lobby_id = ANY ((SELECT @lobby_ids::uuid[])::uuid[]) ORDER BY joined_at, user_id;
 
 -- name: CountOtherPlayers :one
 SELECT count(*)::integer AS other_player_count, (count(*) FILTER (WHERE side = @side::text))::integer AS side_player_count

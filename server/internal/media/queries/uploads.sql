@@ -35,7 +35,7 @@ WHERE id = ANY (@upload_ids::uuid[])
 
 -- name: ListAttachedImages :many
 SELECT id, target_id::uuid, width, height FROM uploads
-WHERE target_id = ANY (@target_ids::uuid[]) AND thumbnail_content_type IS NOT NULL
+WHERE target_id = ANY ((SELECT @target_ids::uuid[])::uuid[]) AND thumbnail_content_type IS NOT NULL
 ORDER BY position;
 
 -- name: LockExpiredUploads :many

@@ -24,10 +24,9 @@ SELECT unnest(find_post_ids(@viewer_id::uuid, CAST(@search_query::text AS tsquer
 
 -- name: ListPostsByID :many
 SELECT post.id, post.topic_id, post.post_number, post.author_id, post.body, post.created_at,
-       topic.title, section.title AS section_title
+       topic.title, topic.section_title
 FROM posts post
 JOIN topics topic ON topic.id = post.topic_id
-JOIN forum_sections section ON section.id = topic.section_id
 WHERE post.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY post.id DESC;
 
@@ -53,10 +52,9 @@ WHERE matched.id >= (SELECT @min_id::uuid) AND matched.id < (SELECT @before_id::
 ORDER BY matched.id DESC LIMIT 21;
 
 -- name: ListTopicsByID :many
-SELECT topic.id, topic.author_id, topic.title, topic.reply_count, topic.created_at, section.title AS section_title,
+SELECT topic.id, topic.author_id, topic.title, topic.reply_count, topic.created_at, topic.section_title,
        coalesce((SELECT post.body FROM visible_posts(@viewer_id::uuid) post
                  WHERE post.topic_id = topic.id AND post.post_number = 1), '')::text AS body
 FROM topics topic
-JOIN forum_sections section ON section.id = topic.section_id
 WHERE topic.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY topic.id DESC;
