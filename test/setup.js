@@ -1,10 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
+import { Dimensions } from "react-native";
 import { configure } from "@testing-library/react-native";
 import { terminateApp } from "./terminateApp";
 
 // Expo replaces fetch and WebSocket with implementations that need native modules.
 Object.assign(globalThis, globalThis.nodeNetwork);
+
+// The preset's default is a 750-point window with 200% text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 30000 });
 

@@ -42,6 +42,17 @@ test("check 11: the second report of an ad is refused", async () => {
   expect(await screen.findByText("Already reported")).toBeOnTheScreen();
 });
 
+test("a sheet hides the screen under it from screen readers", async () => {
+  const seller = await createMember();
+  const ad = await createAd(seller);
+  await launchApp(seller, `ads/${ad.id}`);
+
+  await pressButton("Ad options");
+
+  await screen.findByRole("button", { name: "Share ad" });
+  expect(screen.queryByRole("button", { name: "Mark as sold" })).not.toBeOnTheScreen();
+});
+
 test("a message to a seller who is a friend carries the ad", async () => {
   const { session, friend } = await createFriends();
   const ad = await createAd(friend);

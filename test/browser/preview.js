@@ -45,4 +45,6 @@ async function waitUntilLoaded(page) {
   await page.waitForLoadState("networkidle");
 }
 
-module.exports = { DEVICES, openPreview, openScene, waitUntilLoaded };
+const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+module.exports = { DEVICES, findText, openPreview, openScene, waitUntilLoaded };

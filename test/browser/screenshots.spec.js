@@ -24,6 +24,7 @@ async function answerWithEmptyLists(route) {
     json: Object.fromEntries(
       entries
         .map(([key, value]) => [key, Array.isArray(value) ? [] : value])
+        .filter(([key]) => key !== "pictureOfDay")
         .concat([["nextCursor", null]]),
     ),
   });

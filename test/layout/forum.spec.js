@@ -1,9 +1,7 @@
 const { expect, test } = require("@playwright/test");
-const { DEVICES, openPreview } = require("../browser/preview");
-const { callApi } = require("../realServer/client");
+const { DEVICES, findText, openPreview } = require("../browser/preview");
+const { callApi, createMember } = require("../realServer/client");
 const { createPartlyReadThread } = require("../realServer/forum");
-
-const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openThreadReadTo(page, readPostNumber, device) {
   const { session, topic } = await createPartlyReadThread(readPostNumber);
@@ -67,6 +65,17 @@ test("a tablet shows the topic list beside the thread", async ({ page }) => {
   await expect(page.getByRole("button", { name: "My topics" })).toBeInViewport();
 });
 
+test("rotating a tablet keeps the selected topic and its draft", async ({ page }) => {
+  const { width, height } = DEVICES.tablet.viewport;
+  await selectTopicOnTablet(page);
+  await page.getByLabel("Your reply").fill("Half a thought");
+
+  await page.setViewportSize({ width: height, height: width });
+
+  await expect(page.getByRole("button", { name: "Unread", exact: true })).toBeInViewport();
+  await expect(page.getByLabel("Your reply")).toHaveValue("Half a thought");
+});
+
 test("narrowing a tablet's window keeps the selected topic and its draft", async ({ page }) => {
   await selectTopicOnTablet(page);
   await page.getByLabel("Your reply").fill("Half a thought");
@@ -77,10 +86,29 @@ test("narrowing a tablet's window keeps the selected topic and its draft", async
   await expect(page.getByLabel("Your reply")).toHaveValue("Half a thought");
 });
 
+test("widening the window again mounts no second copy of the thread", async ({ page }) => {
+  await selectTopicOnTablet(page);
+  await page.setViewportSize(DEVICES.phone.viewport);
+  await page.getByRole("button", { name: "My topics" }).waitFor({ state: "hidden" });
+
+  await page.setViewportSize(DEVICES.tablet.viewport);
+
+  await expect(page.getByText("Pick a topic")).toBeAttached();
+});
+
 test("every thread control is on screen with 200% text at 320 points", async ({ page }) => {
   await openThreadReadTo(page, 30, "largeText");
 
   for (const name of ["Topic options", "Reply to post 31", "Last post", "Send reply"]) {
     await expect(page.getByRole("button", { name })).toBeInViewport({ ratio: 1 });
   }
+});
+
+test("the composer keeps room for its text above the smileys with 200% text", async ({ page }) => {
+  await openPreview(page, "compose", { session: await createMember(), device: "largeText" });
+
+  await page.getByRole("button", { name: "Smiley picker" }).click();
+
+  await page.getByRole("button", { name: "Recent" }).waitFor();
+  expect((await page.getByLabel("Post text").boundingBox()).height).toBeGreaterThan(150);
 });

@@ -1,13 +1,19 @@
 const { expect, test } = require("@playwright/test");
-const { openPreview } = require("../browser/preview");
+const { findText, openPreview } = require("../browser/preview");
 const { createFriends, sendMessage, sendNumberedMessages } = require("../realServer/social");
-
-const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function createConversation(messageCount) {
   const { session, friend } = await createFriends();
   const messages = await sendNumberedMessages(friend, session, messageCount);
   return { session, friend, messages, path: `messages/${friend.user.id}` };
+}
+
+async function swipeRowLeft(page, rowText) {
+  const { y } = await findText(page, rowText).boundingBox();
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(180, y, { steps: 8 });
+  await page.mouse.up();
 }
 
 test("a conversation opens at its end and follows a live message", async ({ page }) => {
@@ -42,14 +48,32 @@ test("scrolling up loads the oldest messages", async ({ page }) => {
 test("a swipe archives a conversation", async ({ page }) => {
   const { session } = await createConversation(1);
   await openPreview(page, "messages", { session });
-  const { y } = await findText(page, "Message 1").boundingBox();
 
-  await page.mouse.move(340, y);
-  await page.mouse.down();
-  await page.mouse.move(180, y, { steps: 8 });
-  await page.mouse.up();
+  await swipeRowLeft(page, "Message 1");
 
   await expect(findText(page, "No messages — add friends to chat")).toBeInViewport();
+});
+
+test("a swiped conversation collapses before the server answers", async ({ page }) => {
+  const { session } = await createConversation(1);
+  await page.route("**/conversation/archive", () => {});
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await openPreview(page, "messages", { session });
+
+  await swipeRowLeft(page, "Message 1");
+
+  await expect(findText(page, "Message 1")).not.toBeInViewport();
+});
+
+test("a conversation returns when archiving fails", async ({ page }) => {
+  const { session } = await createConversation(1);
+  await page.route("**/conversation/archive", (route) => route.abort());
+  await openPreview(page, "messages", { session });
+
+  await swipeRowLeft(page, "Message 1");
+
+  await page.getByText("Can’t reach Homespawn").waitFor();
+  await expect(findText(page, "Message 1")).toBeInViewport();
 });
 
 test("a tablet shows the inbox beside the conversation", async ({ page }) => {

@@ -1,7 +1,6 @@
-const { executeSql } = require("../../realServer/client");
+const { buildPath } = require("../scenePaths");
 
-const getArticleId = (titleStart) =>
-  executeSql("SELECT id FROM articles WHERE starts_with(title, :'titleStart')", { titleStart });
+const REVIEW_ROWS = "articles WHERE title LIKE 'Featherline%'";
 
 module.exports = [
   { name: "news", routeName: "ArticleList", path: "articles?kind=news" },
@@ -13,17 +12,17 @@ module.exports = [
   },
   { name: "reviews", routeName: "ArticleList", path: "articles?kind=review" },
   { name: "guides", routeName: "ArticleList", path: "articles?kind=guide", username: "nadequeen" },
-  { name: "review", routeName: "Article", path: () => `articles/${getArticleId("Featherline")}` },
+  { name: "review", routeName: "Article", path: buildPath("articles/:id", REVIEW_ROWS) },
   {
     name: "draft",
     routeName: "Article",
-    path: () => `articles/${getArticleId("Spring League")}`,
+    path: buildPath("articles/:id", "articles WHERE title LIKE 'Spring League%'"),
     username: "nadequeen",
   },
   {
     name: "editor",
     routeName: "ArticleEditor",
-    path: () => `article-editor?articleId=${getArticleId("Featherline")}`,
+    path: buildPath("article-editor?articleId=:id", REVIEW_ROWS),
     username: "nadequeen",
   },
 ];

@@ -1,7 +1,9 @@
-const { executeSql } = require("../../realServer/client");
-
-const getCommentId = () => executeSql("SELECT id FROM comments WHERE body LIKE 'My 2:1%'");
+const { buildPath } = require("../scenePaths");
 
 module.exports = [
-  { name: "editor", routeName: "CommentEditor", path: () => `comments/${getCommentId()}/edit` },
+  {
+    name: "editor",
+    routeName: "CommentEditor",
+    path: buildPath("comments/:id/edit", "comments WHERE body LIKE 'My 2:1%'"),
+  },
 ];

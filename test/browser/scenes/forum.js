@@ -1,10 +1,9 @@
 const { executeSql } = require("../../realServer/client");
+const { buildPath } = require("../scenePaths");
 
-const getSectionId = () =>
-  executeSql("SELECT id FROM forum_sections WHERE title = 'Counter-Strike'");
+const SECTION_ROWS = "forum_sections WHERE title = 'Counter-Strike'";
+
 const getTopicId = () => executeSql("SELECT id FROM topics WHERE title = 'Your best LAN memory'");
-const getPostId = (bodyPattern) =>
-  executeSql("SELECT id FROM posts WHERE body LIKE :'bodyPattern'", { bodyPattern });
 
 /** Earlier scenes advance the read position, so this moves it back to post 30. */
 function prepareThreadPath() {
@@ -20,11 +19,11 @@ const openPostMenu = (page) => clickButton(page, "Reactions and actions for post
 
 module.exports = [
   { name: "sections", routeName: "SectionList", path: "forum" },
-  { name: "topics", routeName: "TopicList", path: () => `topics?sectionId=${getSectionId()}` },
+  { name: "topics", routeName: "TopicList", path: buildPath("topics?sectionId=:id", SECTION_ROWS) },
   {
     name: "selected-topic",
     routeName: "TopicList",
-    path: () => `topics?sectionId=${getSectionId()}`,
+    path: buildPath("topics?sectionId=:id", SECTION_ROWS),
     interact: (page) => clickButton(page, "Your best LAN memory"),
   },
   { name: "thread", routeName: "Thread", path: prepareThreadPath },
@@ -38,11 +37,15 @@ module.exports = [
       await clickButton(page, "Quote a part");
     },
   },
-  { name: "post", routeName: "Post", path: () => `posts/${getPostId("All six land%")}` },
+  {
+    name: "post",
+    routeName: "Post",
+    path: buildPath("posts/:id", "posts WHERE body LIKE 'All six land%'"),
+  },
   {
     name: "reactions",
     routeName: "ReactionList",
-    path: () => `posts/${getPostId("That fuse%")}/reactions`,
+    path: buildPath("posts/:id/reactions", "posts WHERE body LIKE 'That fuse%'"),
   },
   { name: "drafts", routeName: "DraftList", path: "drafts" },
   {
@@ -60,7 +63,7 @@ module.exports = [
   {
     name: "composer-smileys",
     routeName: "Composer",
-    path: () => `compose?sectionId=${getSectionId()}`,
+    path: buildPath("compose?sectionId=:id", SECTION_ROWS),
     async interact(page) {
       await page.getByLabel("Title").fill("New desk, same sensitivity since 2003");
       await page

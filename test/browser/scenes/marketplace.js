@@ -1,7 +1,6 @@
-const { executeSql } = require("../../realServer/client");
+const { buildPath } = require("../scenePaths");
 
-const getAdId = (titleStart) =>
-  executeSql("SELECT id FROM ads WHERE starts_with(title, :'titleStart')", { titleStart });
+const OWN_AD_ROWS = "ads WHERE title LIKE 'Northwave%'";
 
 module.exports = [
   { name: "ads", routeName: "AdList", path: "ads" },
@@ -11,15 +10,15 @@ module.exports = [
     path: "ads",
     interact: (page) => page.getByRole("button", { name: "60% keyboard" }).click(),
   },
-  { name: "own-ad", routeName: "Ad", path: () => `ads/${getAdId("Northwave")}` },
+  { name: "own-ad", routeName: "Ad", path: buildPath("ads/:id", OWN_AD_ROWS) },
   {
     name: "message-seller",
     routeName: "Ad",
-    path: () => `ads/${getAdId("Graphics card")}`,
+    path: buildPath("ads/:id", "ads WHERE title LIKE 'Graphics card%'"),
     async interact(page) {
       await page.getByRole("button", { name: "Message seller" }).click();
       await page.getByLabel("Your message").waitFor();
     },
   },
-  { name: "editor", routeName: "AdEditor", path: () => `ad-editor?adId=${getAdId("Northwave")}` },
+  { name: "editor", routeName: "AdEditor", path: buildPath("ad-editor?adId=:id", OWN_AD_ROWS) },
 ];

@@ -1,7 +1,7 @@
-const { executeSql } = require("../../realServer/client");
+const { buildPath } = require("../scenePaths");
 
-const getConversationPath = (username) =>
-  `messages/${executeSql("SELECT id FROM users WHERE username = :'username'", { username })}`;
+const buildConversationPath = (username) =>
+  buildPath("messages/:id", `users WHERE username = '${username}'`);
 
 async function searchMessages(page) {
   await page.getByLabel("Search all conversations").fill("monitor");
@@ -31,12 +31,12 @@ module.exports = [
       await page.getByRole("button", { name: "attic" }).click();
     },
   },
-  { name: "conversation", routeName: "Conversation", path: () => getConversationPath("nadequeen") },
-  { name: "read-only", routeName: "Conversation", path: () => getConversationPath("zipline") },
+  { name: "conversation", routeName: "Conversation", path: buildConversationPath("nadequeen") },
+  { name: "read-only", routeName: "Conversation", path: buildConversationPath("zipline") },
   {
     name: "failed-message",
     routeName: "Conversation",
-    path: () => getConversationPath("lowping"),
+    path: buildConversationPath("lowping"),
     async interact(page) {
       await page.route(`${process.env.REAL_SERVER_URL}/messages`, (route) => route.abort());
       await page.getByLabel("Your message").fill("Does six o’clock work?");

@@ -35,6 +35,16 @@ async function renderWithRecentSearch(query) {
   await pressButton("Clear search");
 }
 
+async function searchWithSectionAndYear() {
+  await renderSearch();
+  await typeQuery("lan");
+  await pressButton("Section");
+  await pressControl("radio", section.title);
+  await pressButton("Year");
+  await pressControl("radio", "2004");
+  await screen.findByText(result.title);
+}
+
 test("one character is not searched", async () => {
   await renderSearch();
   await typeQuery("lan");
@@ -84,15 +94,14 @@ test("the author filter keeps the query", async () => {
   expect(getLastParams()).toMatchObject({ type: "topics", q: "lan", authorId: result.user.id });
 });
 
-test("a segment gets only the filters that apply to it", async () => {
-  await renderSearch();
-  await typeQuery("lan");
-  await pressButton("Section");
-  await pressControl("radio", section.title);
-  await pressButton("Year");
-  await pressControl("radio", "2004");
-  await screen.findByText(result.title);
+test("the section and year filters are sent", async () => {
+  await searchWithSectionAndYear();
+
   expect(getLastParams()).toMatchObject({ sectionId: section.id, year: 2004 });
+});
+
+test("a segment gets only the filters that apply to it", async () => {
+  await searchWithSectionAndYear();
 
   await pressControl("tab", "News");
 
