@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useIsTablet } from "../hooks";
 import { openScreen } from "../navigation";
@@ -9,11 +9,11 @@ import { openScreen } from "../navigation";
  */
 export function useDetailSelection(detailRouteName) {
   const isTablet = useIsTablet();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [selectedParams, setSelectedParams] = useState(null);
 
   const openSelectionAsScreen = useEffectEvent(() => {
-    if (selectedParams && isFocused) {
+    if (selectedParams && navigation.isFocused()) {
       openScreen(detailRouteName, selectedParams);
     }
   });
@@ -22,6 +22,11 @@ export function useDetailSelection(detailRouteName) {
       openSelectionAsScreen();
     }
   }, [isTablet]);
+  // Otherwise widening the window would mount the detail again, under the screen that shows it.
+  useEffect(
+    () => (isTablet ? undefined : navigation.addListener("blur", () => setSelectedParams(null))),
+    [isTablet, navigation],
+  );
 
   const openDetail = useCallback(
     (params) => (isTablet ? setSelectedParams(params) : openScreen(detailRouteName, params)),

@@ -68,7 +68,7 @@ function ReactionChip({ kind, count, isOwn, onPress }) {
       isWrite
       aria-label={`${REACTIONS[kind].label}: ${count}`}
       aria-selected={isOwn}
-      className="min-h-11 justify-center"
+      className="min-h-11 min-w-11 justify-center"
       onPress={onPress}
     >
       <Animated.View style={isOwn && !isMotionReduced ? SELECTION_ANIMATION : undefined}>

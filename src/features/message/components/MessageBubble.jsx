@@ -28,7 +28,7 @@ export function MessageBubble({
       )}
       {children && (
         <Pressable
-          className={`max-w-full rounded-hero border px-3.5 py-2 ${surface} ${border}`}
+          className={`max-w-full rounded-hero border px-3.5 py-2.5 ${surface} ${border}`}
           accessibilityActions={onLongPress && [{ name: "longpress", label: "Message actions" }]}
           delayLongPress={LONG_PRESS_DELAY_MS}
           onAccessibilityAction={onLongPress}

@@ -18,6 +18,15 @@ test("a switch saves its type", async () => {
   expect(body).toEqual({ type: "beer", isEnabled: false });
 });
 
+test("a press on the label toggles the switch", async () => {
+  fakeServer.setResponse("PUT /notification-preferences");
+  await renderScreen(NotificationPreferencesScreen);
+
+  await fireEventAsync.press(await screen.findByText("Beers"));
+
+  await waitFor(() => expect(screen.getByLabelText("Beers")).not.toBeChecked());
+});
+
 test("a failed save restores the switch", async () => {
   fakeServer.setError("PUT /notification-preferences", 500, { message: "Something went wrong" });
 
