@@ -1,7 +1,9 @@
 import Copy from "lucide-react-native/icons/copy";
+import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { confirmAction } from "./components";
 import { copyText } from "./feedback";
+import { openScreen } from "./navigation";
 
 /** Returns an ActionSheet action, or false when there is no text to copy. */
 export function buildCopyAction(text) {
@@ -21,5 +23,16 @@ export function buildDeleteAction({ noun, message, onConfirm }) {
     tone: "danger",
     isWrite: true,
     onPress: confirmDeletion,
+  };
+}
+
+/** Returns an ActionSheet action that opens the report sheet for a target. */
+export function buildReportAction(targetType, targetId, label = "Report") {
+  return {
+    icon: Flag,
+    label,
+    tone: "danger",
+    isWrite: true,
+    onPress: () => openScreen("Report", { targetType, targetId }),
   };
 }

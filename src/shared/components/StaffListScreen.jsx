@@ -1,5 +1,4 @@
-import Plus from "lucide-react-native/icons/plus";
-import { useIsModerator } from "../session";
+import { useStaffAddAction } from "../session";
 import { IconButton } from "./IconButton";
 import { PaginatedList } from "./PaginatedList";
 import { QueryBoundary } from "./QueryBoundary";
@@ -22,12 +21,7 @@ export function StaffListScreen({
   onAdd,
   ...listProps
 }) {
-  const addAction = useIsModerator() && {
-    icon: Plus,
-    label: addLabel,
-    isWrite: true,
-    onPress: onAdd,
-  };
+  const addAction = useStaffAddAction(addLabel, onAdd);
   const skeleton = (
     <Skeleton className="gap-3 px-4 pt-1">
       {[0, 1, 2, 3].map((index) => (

@@ -7,7 +7,7 @@ import {
   useDetailSelection,
 } from "@shared/components";
 import { openScreen } from "@shared/navigation";
-import { useIsModerator } from "@shared/session";
+import { useStaffAddAction } from "@shared/session";
 import { ArticleFilterBar } from "../components/ArticleFilterBar";
 import { ArticleList } from "../components/ArticleList";
 import { ArticleView } from "../components/ArticleView";
@@ -22,14 +22,10 @@ function ArticleSection({ kind }) {
   const { title, noun, icon, glow } = ARTICLE_KINDS[kind];
   const [filter, setFilter] = useState({});
   const { selectedParams, openDetail, closeDetail } = useDetailSelection("Article");
-  const createAction = useIsModerator()
-    ? { label: `New ${noun}`, isWrite: true, onPress: () => openScreen("ArticleEditor", { kind }) }
-    : undefined;
+  const addAction = useStaffAddAction(`New ${noun}`, () => openScreen("ArticleEditor", { kind }));
 
   const header = (
-    <ScreenHeader title={title}>
-      {createAction && <HeaderAddButton {...createAction} />}
-    </ScreenHeader>
+    <ScreenHeader title={title}>{addAction && <HeaderAddButton {...addAction} />}</ScreenHeader>
   );
   return (
     <ListDetailLayout
@@ -50,7 +46,7 @@ function ArticleSection({ kind }) {
           key={JSON.stringify(filter)}
           kind={kind}
           filter={filter}
-          emptyAction={createAction}
+          emptyAction={addAction}
           selectedArticleId={selectedParams?.articleId}
           onOpen={openDetail}
         />

@@ -5,8 +5,8 @@ import Share from "lucide-react-native/icons/share";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
+import { buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
-import { buildReportAction } from "@shared/reportAction";
 import { useRosterAction } from "../hooks/useClanMutations";
 import { disbandClan, leaveClan } from "../services/clanRequests";
 

@@ -1,8 +1,7 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import { ActionSheet } from "@shared/components";
-import { buildCopyAction, buildDeleteAction } from "@shared/menuActions";
+import { buildCopyAction, buildDeleteAction, buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
-import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useDeleteComment } from "../hooks/useComments";
 

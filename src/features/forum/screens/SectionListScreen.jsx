@@ -16,7 +16,7 @@ import {
 import { useDrafts } from "@shared/drafts";
 import { openScreen } from "@shared/navigation";
 import { useRefetchOnFocus } from "@shared/query";
-import { requireSession, useIsModerator } from "@shared/session";
+import { requireSession, useStaffAddAction } from "@shared/session";
 import { NewTopicButton } from "../components/NewTopicButton";
 import { SectionCard } from "../components/SectionCard";
 import { useSections } from "../hooks/useForumQueries";
@@ -62,22 +62,16 @@ export function SectionListScreen() {
 }
 
 function NoSections() {
-  const isModerator = useIsModerator();
+  const addAction = useStaffAddAction("New section", () => openScreen("SectionEditor"));
   return (
     <EmptyPlaceholder
       title="No topics yet"
       message={
-        isModerator
+        addAction
           ? "Members need a section before they can post."
           : "The moderators haven’t opened any sections."
       }
-      action={
-        isModerator && {
-          label: "New section",
-          isWrite: true,
-          onPress: () => openScreen("SectionEditor"),
-        }
-      }
+      action={addAction}
     />
   );
 }

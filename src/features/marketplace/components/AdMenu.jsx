@@ -2,9 +2,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
-import { buildDeleteAction } from "@shared/menuActions";
+import { buildDeleteAction, buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
-import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useDeleteAd } from "../hooks/useAdMutations";
 

@@ -1,7 +1,6 @@
 import { ActionSheet } from "@shared/components";
 import { formatDateTime } from "@shared/format";
-import { buildCopyAction } from "@shared/menuActions";
-import { buildReportAction } from "@shared/reportAction";
+import { buildCopyAction, buildReportAction } from "@shared/menuActions";
 
 export function MessageMenu({ message, ...sheetProps }) {
   const actions = [

@@ -1,9 +1,8 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import { ActionMenu } from "@shared/components";
-import { buildDeleteAction } from "@shared/menuActions";
+import { buildDeleteAction, buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
-import { buildReportAction } from "@shared/reportAction";
 import { useCurrentUser } from "@shared/session";
 import { useHideGuestbookEntry } from "../hooks/useGuestbook";
 import { useProfileAction } from "../hooks/useProfileMutations";

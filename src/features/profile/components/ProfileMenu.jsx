@@ -5,8 +5,8 @@ import Share from "lucide-react-native/icons/share";
 import { useBlockAction } from "@features/friend";
 import { ActionMenu } from "@shared/components";
 import { useShareLink } from "@shared/links";
+import { buildReportAction } from "@shared/menuActions";
 import { openScreen } from "@shared/navigation";
-import { buildReportAction } from "@shared/reportAction";
 import { useIsModerator } from "@shared/session";
 import { useIsOwnProfile } from "../hooks/useProfileQueries";
 
