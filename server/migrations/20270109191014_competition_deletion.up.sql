@@ -26,8 +26,7 @@ BEGIN
 
     DELETE FROM lobby_players USING lobbies WHERE lobbies.id = lobby_id AND user_id = deleted_user_id AND status <> 'finished';
     DELETE FROM lobby_late_leaves WHERE user_id = deleted_user_id;
-    UPDATE lobbies SET title = 'Lobby', server_address = '', server_password = '', status = CASE status WHEN 'open' THEN 'cancelled' ELSE status END
-    WHERE host_id = deleted_user_id;
+    UPDATE lobbies SET title = 'Lobby', server_address = '', server_password = '' WHERE host_id = deleted_user_id;
     DELETE FROM comments WHERE target_id IN (SELECT id FROM lobby_posts WHERE author_id = deleted_user_id);
     DELETE FROM lobby_posts WHERE author_id = deleted_user_id;
 END

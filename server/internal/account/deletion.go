@@ -11,6 +11,7 @@ import (
 	"homespawn/internal/account/accountdb"
 	"homespawn/internal/auth"
 	"homespawn/internal/jobs"
+	"homespawn/internal/lobby"
 	"homespawn/internal/media"
 	"homespawn/internal/prediction"
 	"homespawn/internal/viewer"
@@ -37,7 +38,10 @@ func (h *Handler) DeleteAccount(ctx context.Context, request accountapi.DeleteAc
 				return err
 			}
 		}
-		return executeStatements(ctx, tx, personalDataStatements, userID)
+		if err := executeStatements(ctx, tx, personalDataStatements, userID); err != nil {
+			return err
+		}
+		return lobby.CancelHostedLobbies(ctx, tx, userID)
 	})
 }
 

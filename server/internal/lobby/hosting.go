@@ -89,3 +89,20 @@ func saveLobby(ctx context.Context, tx pgx.Tx, lobbyID uuid.UUID, input lobbyapi
 		ServerPassword: strings.TrimSpace(input.ServerPassword),
 	})
 }
+
+// CancelHostedLobbies cancels the open lobbies of a deleted user, and notifies their players.
+func CancelHostedLobbies(ctx context.Context, tx pgx.Tx, hostID uuid.UUID) error {
+	lobbies, err := lobbydb.New(tx).CancelHostedLobbies(ctx, hostID)
+	if err != nil {
+		return fmt.Errorf("cancel lobbies of host %s: %w", hostID, err)
+	}
+	for _, lobby := range lobbies {
+		if err := notifyChange(ctx, tx, lobby, "Cancelled"); err != nil {
+			return err
+		}
+		if err := publishUpdate(ctx, tx, lobby.ID); err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -8,9 +8,12 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"homespawn/internal/account/accountapi"
+	"homespawn/internal/auth"
 	"homespawn/internal/esport/esportapi"
 	"homespawn/internal/lobby"
 	"homespawn/internal/lobby/lobbyapi"
+	"homespawn/internal/password"
 	"homespawn/internal/testserver"
 )
 
@@ -46,6 +49,15 @@ func (f fixture) addPlayer(t *testing.T, side esportapi.MatchSide) *testserver.C
 	player := f.CreateMember(t)
 	f.joinSide(t, player, side).RequireStatus(t, http.StatusOK)
 	return player
+}
+
+func (f fixture) deleteHost(t *testing.T) {
+	t.Helper()
+	input := accountapi.AccountDeletionInput{Password: "headshot2002", ContentPolicy: accountapi.DeletedContentPolicyErase}
+	credential, err := password.CreateCredential(t.Context(), input.Password)
+	require.NoError(t, err)
+	require.NoError(t, auth.SetCredential(t.Context(), f.Pool, f.host.UserID, credential))
+	f.host.PostJSON(t, "/me/deletion", input).RequireStatus(t, http.StatusNoContent)
 }
 
 func (f fixture) recordResult(t *testing.T) {
@@ -214,7 +226,17 @@ func TestDeletedHostCancelsLobby(t *testing.T) {
 	t.Parallel()
 	f := createLobby(t, time.Hour)
 
-	f.ExecuteSQL(t, "SELECT remove_user_from_competitions($1)", f.host.UserID)
+	f.deleteHost(t)
 
 	require.Equal(t, lobbyapi.LobbyStatusCancelled, testserver.DecodeJSON[lobbyapi.Lobby](t, f.Guest.Get(t, f.path)).Status)
+}
+
+func TestDeletedHostsPlayersAreNotified(t *testing.T) {
+	t.Parallel()
+	f := createLobby(t, time.Hour)
+	player := f.addPlayer(t, esportapi.MatchSideB)
+
+	f.deleteHost(t)
+
+	require.Equal(t, "Cancelled: Lobby", player.FetchNotifications(t)[0].Subject)
 }

@@ -37,3 +37,6 @@ UPDATE lobbies SET hidden = @hidden WHERE id = @id RETURNING id;
 UPDATE lobbies SET is_reminder_sent = true
 WHERE status = 'open' AND NOT is_reminder_sent AND starts_at > now() AND starts_at <= @latest_start
 RETURNING *;
+
+-- name: CancelHostedLobbies :many
+UPDATE lobbies SET status = 'cancelled' WHERE host_id = @host_id AND status = 'open' RETURNING *;
