@@ -21,7 +21,8 @@ FROM seed.reports;
 INSERT INTO audit_entries (id, moderator_id, operation_id, path, details, created_at)
 SELECT seed.generate_id(now() - age), seed.get_user_id('nadequeen'), operation_id, path, details, now() - age
 FROM (VALUES
-    ('moderateContent', '/moderation-decisions', jsonb '{"decision": "hide", "targetType": "topic"}', interval '39 hours 2 minutes'),
+    ('moderateContent', '/moderation-decisions',
+     jsonb_build_object('decision', 'hide', 'targetType', 'topic', 'targetId', (SELECT id FROM topics WHERE hidden)), interval '39 hours 2 minutes'),
     ('banUser', '/users/' || seed.get_user_id('skins4u') || '/ban', '{"reason": "Phishing for game accounts"}', '39 hours'),
     ('updateBlockedTerms', '/blocked-terms', '{"addedTerms": "[skins4u]"}', '38 hours')
 ) entry (operation_id, path, details, age);
