@@ -19,11 +19,9 @@ CREATE FUNCTION count_inserted_or_deleted_posts() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO user_post_counts AS counts
-    SELECT author_id, year, CASE TG_OP WHEN 'INSERT' THEN count(*) ELSE -count(*) END FROM (
-        SELECT unnest(array_agg(author_id)) AS author_id, get_utc_year(created_at) AS year FROM changed_posts post
-        WHERE NOT hidden AND deleted_at IS NULL
-        GROUP BY topic_id, year HAVING (SELECT true FROM public_topics WHERE id = post.topic_id)
-    ) public_post
+    SELECT author_id, get_utc_year(created_at), CASE TG_OP WHEN 'INSERT' THEN count(*) ELSE -count(*) END
+    FROM changed_posts post
+    WHERE NOT hidden AND deleted_at IS NULL AND (SELECT true FROM public_topics WHERE id = post.topic_id)
     GROUP BY 1, 2 ORDER BY 1, 2
     ON CONFLICT (user_id, year) DO UPDATE SET post_count = counts.post_count + excluded.post_count;
     RETURN NULL;

@@ -18,6 +18,7 @@ import (
 	"homespawn/internal/points"
 	"homespawn/internal/realtime"
 	"homespawn/internal/tokenizer"
+	"homespawn/internal/user"
 	"homespawn/internal/viewer"
 )
 
@@ -57,7 +58,7 @@ func (h *Handler) CreatePost(ctx context.Context, request forumapi.CreatePostReq
 	if err != nil {
 		return nil, err
 	}
-	post, err := buildPost(ctx, h.pool, row)
+	post, err := buildPost(user.WithCachedSummaries(ctx), h.pool, row)
 	return forumapi.CreatePost201JSONResponse(post), err
 }
 

@@ -82,7 +82,7 @@ func New(dependencies Dependencies) (*Server, error) {
 		dependencies: dependencies,
 	}
 	database.RegisterJobs(s.Jobs, dependencies.Pool)
-	guardedRouter := router.With(guard.AuthorizeRequest, summaryCache.AttachToReads, moderationHandler.InspectWrites)
+	guardedRouter := router.With(guard.AuthorizeRequest, summaryCache.AttachToRequests, moderationHandler.InspectWrites)
 	for _, f := range append(buildFeatures(dependencies, sessions), moderationHandler) {
 		s.registerFeature(guardedRouter, f)
 	}

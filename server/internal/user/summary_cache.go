@@ -28,7 +28,10 @@ type SummaryCache struct {
 	rows *lru.Cache[summaryKey, summaryRow]
 }
 
-type summaryCacheContextKey struct{}
+type (
+	availableCacheContextKey struct{}
+	activeCacheContextKey    struct{}
+)
 
 // NewSummaryCache returns an empty SummaryCache.
 func NewSummaryCache() (*SummaryCache, error) {
@@ -36,19 +39,28 @@ func NewSummaryCache() (*SummaryCache, error) {
 	return &SummaryCache{rows: rows}, err
 }
 
-// AttachToReads is a middleware behind httpapi.Guard. It skips writes, which must see
-// their own changes, and guests, who have no session to read the version with.
-func (c *SummaryCache) AttachToReads(next http.Handler) http.Handler {
+// AttachToRequests is a middleware behind httpapi.Guard. A read uses the cache, and a write only through
+// WithCachedSummaries, since it must see its own changes. A guest has no session to read the version with.
+func (c *SummaryCache) AttachToRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		if r.Method == http.MethodGet && !viewer.FromContext(r.Context()).IsGuest() {
-			r = r.WithContext(context.WithValue(r.Context(), summaryCacheContextKey{}, c))
+		ctx := r.Context()
+		if !viewer.FromContext(ctx).IsGuest() {
+			ctx = context.WithValue(ctx, availableCacheContextKey{}, c)
 		}
-		next.ServeHTTP(w, r)
+		if r.Method == http.MethodGet {
+			ctx = WithCachedSummaries(ctx)
+		}
+		next.ServeHTTP(w, r.WithContext(ctx))
 	})
 }
 
+// WithCachedSummaries returns a copy of ctx in which LoadSummaries uses the cache, for a request that changes no summary.
+func WithCachedSummaries(ctx context.Context) context.Context {
+	return context.WithValue(ctx, activeCacheContextKey{}, ctx.Value(availableCacheContextKey{}))
+}
+
 func listSummaryRows(ctx context.Context, db database.Executor, userIDs []uuid.UUID) ([]summaryRow, error) {
-	cache, hasCache := ctx.Value(summaryCacheContextKey{}).(*SummaryCache)
+	cache, hasCache := ctx.Value(activeCacheContextKey{}).(*SummaryCache)
 	if !hasCache {
 		return userdb.New(db).ListUserSummaries(ctx, userIDs)
 	}
