@@ -24,7 +24,12 @@ const MAX_POSTS_ON_SCREEN = 8;
 const selectItems = (list) => list.items;
 
 export function useSections() {
-  return useQuery({ queryKey: SECTIONS_KEY, queryFn: fetchSections, select: selectItems });
+  return useQuery({
+    queryKey: SECTIONS_KEY,
+    queryFn: fetchSections,
+    select: selectItems,
+    meta: { hasReadMarks: true },
+  });
 }
 
 /** Without a sectionId it lists the topics of all sections. */

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
 import { getIsOffline, isClientError } from "@shared/http";
 import { getCurrentUser } from "@shared/session";
-import { updateCachedTopic } from "../services/forumCache";
+import { invalidateReadMarks, updateCachedTopic } from "../services/forumCache";
 import { fetchTopic, setReadPosition } from "../services/forumRequests";
 
 const SAVE_INTERVAL_MS = 1500;
@@ -14,13 +14,17 @@ export function useReadTracking(topicId) {
   const savedPostNumberRef = useRef(0);
 
   const { mutate: saveReadPosition } = useMutation({
-    mutationFn: async (postNumber) => {
+    mutationFn: async ({ postNumber }) => {
       await setReadPosition(topicId, postNumber);
       const { isFollowed, ...readState } = await fetchTopic(topicId);
       // isFollowed is left out, since this response may be older than an optimistic change to it.
       updateCachedTopic(topicId, readState);
     },
     scope: { id: `readPosition:${topicId}` },
+    onSuccess: (result, { isLeaving }) => {
+      // The screen that the user returns to has refetched before this save arrived.
+      if (isLeaving) invalidateReadMarks();
+    },
     onError: (error) => {
       if (!isClientError(error)) savedPostNumberRef.current = 0;
     },
@@ -29,22 +33,22 @@ export function useReadTracking(topicId) {
   });
 
   useEffect(() => {
-    function saveSeenPosition() {
+    function saveSeenPosition({ isLeaving = false } = {}) {
       if (
         seenPostNumberRef.current > savedPostNumberRef.current &&
         getCurrentUser() &&
         !getIsOffline()
       ) {
         savedPostNumberRef.current = seenPostNumberRef.current;
-        saveReadPosition(seenPostNumberRef.current);
+        saveReadPosition({ postNumber: seenPostNumberRef.current, isLeaving });
       }
     }
     const timer = setInterval(saveSeenPosition, SAVE_INTERVAL_MS);
-    const appStateSubscription = AppState.addEventListener("change", saveSeenPosition);
+    const appStateSubscription = AppState.addEventListener("change", () => saveSeenPosition());
     return () => {
       clearInterval(timer);
       appStateSubscription.remove();
-      saveSeenPosition();
+      saveSeenPosition({ isLeaving: true });
     };
   }, [saveReadPosition]);
 

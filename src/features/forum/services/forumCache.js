@@ -6,7 +6,7 @@ import {
   TOPIC_LISTS_KEY,
 } from "./forumQueryKeys";
 
-/** Merges fields into a topic wherever the forum has cached it. */
+/** Merges fields into a cached topic and its rows in the topic lists. */
 export function updateCachedTopic(topicId, fields) {
   const updateTopic = (topic) => (topic?.id === topicId ? { ...topic, ...fields } : topic);
   queryClient.setQueryData(buildTopicKey(topicId), updateTopic);
@@ -38,4 +38,9 @@ export function invalidateTopic(topicId) {
 
 export function invalidateTopicList(sectionId, filter) {
   return queryClient.invalidateQueries({ queryKey: buildTopicListKey(sectionId, filter) });
+}
+
+/** Refetches the queries with `meta: { hasReadMarks: true }`, whose topics updateCachedTopic does not reach. */
+export function invalidateReadMarks() {
+  queryClient.invalidateQueries({ predicate: (query) => query.meta?.hasReadMarks === true });
 }

@@ -7,7 +7,7 @@ export function useHomeFeed() {
   const feedQuery = useQuery({
     queryKey: HOME_FEED_KEY,
     queryFn: fetchHomeFeed,
-    meta: { isRealtime: true },
+    meta: { hasReadMarks: true, isRealtime: true },
   });
   // Each tile applies a new score itself. Any other change may start or end a live match.
   useRealtimeEvent("match:update", ({ isScoreOnly }) => {
