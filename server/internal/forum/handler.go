@@ -7,18 +7,20 @@ import (
 
 	"homespawn/internal/forum/forumapi"
 	"homespawn/internal/httpapi"
+	"homespawn/internal/realtime"
 )
 
 //go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../oapi-codegen.yaml -package forumapi -o forumapi/api.gen.go ../../api/forum.yaml
 
 // Handler implements the operations of api/forum.yaml.
 type Handler struct {
-	pool *pgxpool.Pool
+	pool      *pgxpool.Pool
+	publisher *realtime.Publisher
 }
 
-// New returns a Handler that uses pool.
-func New(pool *pgxpool.Pool) *Handler {
-	return &Handler{pool: pool}
+// New returns a Handler that uses pool and publisher.
+func New(pool *pgxpool.Pool, publisher *realtime.Publisher) *Handler {
+	return &Handler{pool: pool, publisher: publisher}
 }
 
 // RegisterRoutes adds the feature's operations to router.

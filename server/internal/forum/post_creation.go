@@ -49,7 +49,7 @@ func (h *Handler) CreatePost(ctx context.Context, request forumapi.CreatePostReq
 	if err != nil {
 		return nil, err
 	}
-	row, err := realtime.RunPublishingTransaction(ctx, h.pool, func(ctx context.Context, tx pgx.Tx) (postRow, error) {
+	row, err := realtime.RunPublishingTransaction(ctx, h.publisher, func(ctx context.Context, tx pgx.Tx) (postRow, error) {
 		if err := requireQuotedPost(ctx, tx, input.QuotedPostID); err != nil {
 			return postRow{}, err
 		}

@@ -34,7 +34,7 @@ func (h *Handler) SendMessage(ctx context.Context, request messageapi.SendMessag
 	if err != nil {
 		return nil, err
 	}
-	row, err := realtime.RunPublishingTransaction(ctx, h.pool, func(ctx context.Context, tx pgx.Tx) (messageRow, error) {
+	row, err := realtime.RunPublishingTransaction(ctx, h.publisher, func(ctx context.Context, tx pgx.Tx) (messageRow, error) {
 		row, err := insertMessage(ctx, tx, request, document)
 		if err != nil {
 			return row, err

@@ -7,8 +7,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"homespawn/internal/database"
 )
@@ -51,27 +49,11 @@ type envelope struct {
 // PublishEvent sends event to its audience's sockets on every process. When db is a transaction,
 // the event is sent on commit and dropped on rollback.
 func PublishEvent(ctx context.Context, db database.Executor, event Event) error {
-	if deferredEvents, isDeferred := ctx.Value(deferredEventsKey{}).(*[]Event); isDeferred {
+	if deferredEvents, isDeferred := ctx.Value(deferredEventsContextKey{}).(*[]Event); isDeferred {
 		*deferredEvents = append(*deferredEvents, event)
 		return nil
 	}
 	return publishEvents(ctx, db, []Event{event})
-}
-
-type deferredEventsKey struct{}
-
-// RunPublishingTransaction is database.RunIdempotentTransaction for a frequent write. The events that write
-// publishes with its ctx are sent after the commit. A NOTIFY inside the transaction would hold PostgreSQL's
-// global notification lock during the WAL flush, so that only one such write could commit at a time.
-func RunPublishingTransaction[T any](ctx context.Context, pool *pgxpool.Pool, write func(ctx context.Context, tx pgx.Tx) (T, error)) (T, error) {
-	var events []Event
-	result, err := database.RunIdempotentTransaction(ctx, pool, func(tx pgx.Tx) (T, error) {
-		return write(context.WithValue(ctx, deferredEventsKey{}, &events), tx)
-	})
-	if err != nil {
-		return result, err
-	}
-	return result, publishEvents(context.WithoutCancel(ctx), pool, events)
 }
 
 func publishEvents(ctx context.Context, db database.Executor, events []Event) error {

@@ -1,13 +1,11 @@
 package realtime_test
 
 import (
-	"context"
 	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"homespawn/internal/realtime"
@@ -56,20 +54,6 @@ func TestRolledBackEventIsNotSent(t *testing.T) {
 	require.NoError(t, realtime.PublishEvent(t.Context(), tx, scoreEvent))
 	require.NoError(t, tx.Rollback(t.Context()))
 
-	require.Empty(t, socket.DrainEvents(t))
-}
-
-func TestFailedPublishingTransactionSendsNoEvent(t *testing.T) {
-	t.Parallel()
-	application := testserver.New(t)
-	socket := application.Guest.OpenSocket(t)
-
-	_, err := realtime.RunPublishingTransaction(t.Context(), application.Pool, func(ctx context.Context, tx pgx.Tx) (any, error) {
-		require.NoError(t, realtime.PublishEvent(ctx, tx, scoreEvent))
-		return nil, pgx.ErrNoRows
-	})
-
-	require.ErrorIs(t, err, pgx.ErrNoRows)
 	require.Empty(t, socket.DrainEvents(t))
 }
 

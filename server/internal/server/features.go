@@ -33,6 +33,7 @@ import (
 // buildFeatures constructs every feature except moderation, whose middleware the router needs first.
 func buildFeatures(dependencies Dependencies, sessions *auth.Sessions) []feature {
 	pool := dependencies.Pool
+	publisher := realtime.NewPublisher(pool)
 	return []feature{
 		account.New(pool, sessions, dependencies.MailSender),
 		article.New(pool),
@@ -41,7 +42,7 @@ func buildFeatures(dependencies Dependencies, sessions *auth.Sessions) []feature
 		clan.New(pool),
 		comment.New(pool),
 		esport.New(pool, tournament.InterceptMatchEdit),
-		forum.New(pool),
+		forum.New(pool, publisher),
 		friend.New(pool),
 		gallery.New(pool),
 		guestbook.New(pool),
@@ -52,7 +53,7 @@ func buildFeatures(dependencies Dependencies, sessions *auth.Sessions) []feature
 		marketplace.New(pool),
 		medal.New(pool),
 		media.New(pool, dependencies.FileStore),
-		message.New(pool),
+		message.New(pool, publisher),
 		notification.New(pool, dependencies.PushSender),
 		points.New(pool),
 		prediction.New(pool),
