@@ -11,6 +11,7 @@ import (
 
 	"homespawn/internal/auth/authapi"
 	"homespawn/internal/auth/authdb"
+	"homespawn/internal/batch"
 	"homespawn/internal/database"
 	"homespawn/internal/httpapi"
 	"homespawn/internal/user"
@@ -19,20 +20,25 @@ import (
 
 const sessionLifetime = 365 * 24 * time.Hour
 
+type viewersBySessionID map[uuid.UUID]viewer.Viewer
+
 // Sessions issues and verifies tokens. A token is a JWT that names a sessions row; deleting the row revokes it.
 type Sessions struct {
-	pool        *pgxpool.Pool
-	signingKey  []byte
-	tokenParser *jwt.Parser
+	pool         *pgxpool.Pool
+	signingKey   []byte
+	tokenParser  *jwt.Parser
+	viewerLoader *batch.Executor[uuid.UUID, viewersBySessionID]
 }
 
 // NewSessions returns a Sessions that signs tokens with jwtSecret.
 func NewSessions(pool *pgxpool.Pool, jwtSecret string) *Sessions {
-	return &Sessions{
+	s := &Sessions{
 		pool:        pool,
 		signingKey:  []byte(jwtSecret),
 		tokenParser: jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired()),
 	}
+	s.viewerLoader = batch.NewExecutor(s.loadViewers)
+	return s
 }
 
 // CreateSession opens a session for userID and returns its token with the user.
@@ -65,13 +71,26 @@ func (s *Sessions) AuthenticateToken(ctx context.Context, token string) (viewer.
 	if err != nil {
 		return viewer.Viewer{}, httpapi.ErrSignInRequired
 	}
-	row, err := authdb.New(s.pool).GetSessionUser(ctx, sessionID)
+	viewers, err := s.viewerLoader.Submit(ctx, sessionID)
 	if err != nil {
-		return viewer.Viewer{}, database.ReplaceNoRows(err, httpapi.ErrSignInRequired)
+		return viewer.Viewer{}, fmt.Errorf("load session %s: %w", sessionID, err)
 	}
-	return viewer.Viewer{
-		UserID: row.ID, SessionID: sessionID, IsModerator: row.Role == user.RoleModerator, UserSummaryVersion: row.UserSummaryVersion,
-	}, nil
+	sender, isOpen := viewers[sessionID]
+	if !isOpen {
+		return viewer.Viewer{}, httpapi.ErrSignInRequired
+	}
+	return sender, nil
+}
+
+func (s *Sessions) loadViewers(ctx context.Context, sessionIDs []uuid.UUID) (viewersBySessionID, error) {
+	rows, err := authdb.New(s.pool).ListSessionUsers(ctx, sessionIDs)
+	viewers := make(viewersBySessionID, len(rows))
+	for _, row := range rows {
+		viewers[row.ID] = viewer.Viewer{
+			UserID: row.UserID, SessionID: row.ID, IsModerator: row.Role == user.RoleModerator, UserSummaryVersion: row.UserSummaryVersion,
+		}
+	}
+	return viewers, err
 }
 
 // SignOut revokes the session of the request.

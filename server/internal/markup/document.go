@@ -123,6 +123,9 @@ func appendMatchingNodes(matches, nodes []Node, nodeType NodeType) []Node {
 
 // CollapseWhitespace trims text and replaces each run of whitespace with one space, as titles and names are stored.
 func CollapseWhitespace(text string) string {
+	if !strings.Contains(text, "  ") && !strings.ContainsFunc(text, isOtherWhitespace) {
+		return strings.Trim(text, " ")
+	}
 	var builder strings.Builder
 	builder.Grow(len(text))
 	for word := range strings.FieldsSeq(text) {
@@ -132,6 +135,11 @@ func CollapseWhitespace(text string) string {
 		builder.WriteString(word)
 	}
 	return builder.String()
+}
+
+func isOtherWhitespace(character rune) bool {
+	isPrintableASCII := ' ' <= character && character <= '~'
+	return !isPrintableASCII && unicode.IsSpace(character)
 }
 
 // IsBlank reports whether text has only whitespace and zero-width characters.

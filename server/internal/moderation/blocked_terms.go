@@ -10,7 +10,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"homespawn/internal/apierror"
-	"homespawn/internal/database"
 	"homespawn/internal/markup"
 	"homespawn/internal/moderation/moderationapi"
 	"homespawn/internal/moderation/moderationdb"
@@ -46,6 +45,16 @@ func (h *Handler) UpdateBlockedTerms(ctx context.Context, request moderationapi.
 	})
 }
 
+// findBlockedTerms returns one blocked term for each of paddedTexts that has any.
+func (h *Handler) findBlockedTerms(ctx context.Context, paddedTexts []string) (map[string]string, error) {
+	rows, err := moderationdb.New(h.pool).FindBlockedTerms(ctx, paddedTexts)
+	termsByText := make(map[string]string, len(rows))
+	for _, row := range rows {
+		termsByText[row.PaddedText] = row.Term
+	}
+	return termsByText, err
+}
+
 // checkBlockedTerms returns a 422 when a checked field has a blocked term as whole words.
 func (h *Handler) checkBlockedTerms(ctx context.Context, fields map[string]any) error {
 	texts := collectCheckedTexts("", fields)
@@ -53,9 +62,11 @@ func (h *Handler) checkBlockedTerms(ctx context.Context, fields map[string]any) 
 		return nil
 	}
 	foldedTexts := slice.Map(slices.Compact(texts), tokenizer.FoldWords)
-	term, err := moderationdb.New(h.pool).FindBlockedTerm(ctx, " "+strings.Join(foldedTexts, " / ")+" ")
-	if err != nil {
-		return database.ReplaceNoRows(err, nil)
+	paddedText := " " + strings.Join(foldedTexts, " / ") + " "
+	termsByText, err := h.blockedTermFinder.Submit(ctx, paddedText)
+	term, isBlocked := termsByText[paddedText]
+	if !isBlocked {
+		return err
 	}
 	return apierror.NewRuleViolation("blocked_term", fmt.Sprintf("“%s” isn’t allowed here. Remove it and try again", term))
 }

@@ -5,6 +5,7 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"homespawn/internal/batch"
 	"homespawn/internal/httpapi"
 	"homespawn/internal/moderation/moderationapi"
 )
@@ -13,12 +14,15 @@ import (
 
 // Handler implements the operations of api/moderation.yaml.
 type Handler struct {
-	pool *pgxpool.Pool
+	pool              *pgxpool.Pool
+	blockedTermFinder *batch.Executor[string, map[string]string]
 }
 
 // New returns a Handler that uses pool.
 func New(pool *pgxpool.Pool) *Handler {
-	return &Handler{pool: pool}
+	h := &Handler{pool: pool}
+	h.blockedTermFinder = batch.NewExecutor(h.findBlockedTerms)
+	return h
 }
 
 // RegisterRoutes adds the feature's operations to router.

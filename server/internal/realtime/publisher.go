@@ -2,39 +2,29 @@ package realtime
 
 import (
 	"context"
-	"sync"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"homespawn/internal/batch"
 	"homespawn/internal/database"
 )
 
-const publishTimeout = 10 * time.Second
-
 // Publisher sends the events of frequent writes after their commits. A NOTIFY inside the transaction would
 // hold PostgreSQL's global notification lock during the WAL flush, so that only one could commit at a time.
-// Events that arrive while a statement is in progress share the next one.
 type Publisher struct {
-	pool *pgxpool.Pool
-	// sendMutex is held during a statement. batchMutex guards openBatch.
-	sendMutex  sync.Mutex
-	batchMutex sync.Mutex
-	openBatch  *eventBatch
-}
-
-type eventBatch struct {
-	events   []Event
-	sendOnce sync.Once
-	err      error
+	pool   *pgxpool.Pool
+	sender *batch.Executor[Event, struct{}]
 }
 
 type deferredEventsContextKey struct{}
 
 // NewPublisher returns a Publisher that uses pool.
 func NewPublisher(pool *pgxpool.Pool) *Publisher {
-	return &Publisher{pool: pool, openBatch: &eventBatch{}}
+	sender := batch.NewExecutor(func(ctx context.Context, events []Event) (struct{}, error) {
+		return struct{}{}, publishEvents(ctx, pool, events)
+	})
+	return &Publisher{pool: pool, sender: sender}
 }
 
 // RunPublishingTransaction is database.RunIdempotentTransaction, with publisher sending the events that write publishes with its ctx.
@@ -46,29 +36,6 @@ func RunPublishingTransaction[T any](ctx context.Context, publisher *Publisher, 
 	if err != nil || len(events) == 0 {
 		return result, err
 	}
-	batch := publisher.addToOpenBatch(events)
-	batch.sendOnce.Do(func() { batch.err = publisher.sendOpenBatch(ctx) })
-	return result, batch.err
-}
-
-func (p *Publisher) addToOpenBatch(events []Event) *eventBatch {
-	p.batchMutex.Lock()
-	defer p.batchMutex.Unlock()
-	p.openBatch.events = append(p.openBatch.events, events...)
-	return p.openBatch
-}
-
-func (p *Publisher) sendOpenBatch(ctx context.Context) error {
-	p.sendMutex.Lock()
-	defer p.sendMutex.Unlock()
-
-	p.batchMutex.Lock()
-	events := p.openBatch.events
-	p.openBatch = &eventBatch{}
-	p.batchMutex.Unlock()
-
-	// The batch also has the events of other requests, so it outlives the cancellation of this one.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
-	defer cancel()
-	return publishEvents(ctx, p.pool, events)
+	_, err = publisher.sender.Submit(ctx, events...)
+	return result, err
 }

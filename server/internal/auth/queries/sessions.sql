@@ -1,10 +1,10 @@
 -- name: CreateSession :exec
 INSERT INTO sessions (id, user_id, device_name, expires_at) VALUES (@id, @user_id, @device_name, @expires_at);
 
--- name: GetSessionUser :one
-SELECT users.id, users.role, (SELECT version FROM user_summary_version) AS user_summary_version FROM sessions
-JOIN users ON users.id = sessions.user_id
-WHERE sessions.id = @session_id AND sessions.expires_at > now();
+-- name: ListSessionUsers :many
+SELECT sessions.id, sessions.user_id, (SELECT role FROM users WHERE users.id = sessions.user_id) AS role,
+       (SELECT version FROM user_summary_version) AS user_summary_version
+FROM sessions WHERE sessions.id = ANY ((SELECT @session_ids::uuid[])::uuid[]) AND expires_at > now();
 
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE id = @id;
