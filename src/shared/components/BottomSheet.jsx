@@ -58,10 +58,10 @@ export function BottomSheet({
   );
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss(CLOSE_ANIMATION);
+      Keyboard.dismiss();
       modalRef.current.present();
     } else if (isPresentedRef.current) {
-      modalRef.current.dismiss();
+      modalRef.current.dismiss(CLOSE_ANIMATION);
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);

@@ -11,6 +11,7 @@ import {
   ScreenHeader,
   SignInPlaceholder,
 } from "../components";
+import { useIsOffline } from "../http";
 import { useCurrentUser } from "../session";
 import { SetPendingUploadCountContext } from "./pendingUploads";
 import { setRequestErrors } from "./useSchemaForm";
@@ -37,6 +38,7 @@ export function FormScreen({
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const [pendingUploadCount, setPendingUploadCount] = useState(0);
   const isGuest = useCurrentUser() === null;
+  const isOffline = useIsOffline();
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data: { action } }) => {
@@ -73,7 +75,7 @@ export function FormScreen({
         isWrite={isSessionRequired}
         label={submitLabel}
         className="mr-2"
-        disabled={pendingUploadCount > 0}
+        disabled={pendingUploadCount > 0 || (isOffline && !isSessionRequired)}
         isLoading={isSubmitting}
         onPress={() => form.handleSubmit(submitValues)()}
       />

@@ -78,4 +78,22 @@ module.exports = [
       await clickButton(page, "Smiley picker");
     },
   },
+  {
+    name: "section-admin",
+    routeName: "SectionAdmin",
+    path: "staff/sections",
+    username: "nadequeen",
+  },
+  {
+    name: "section-editor",
+    routeName: "SectionEditor",
+    path: "staff/sections/edit",
+    username: "nadequeen",
+  },
+  {
+    name: "topic-settings",
+    routeName: "TopicSettings",
+    path: buildPath("topics/:id/settings", "topics WHERE locked"),
+    username: "nadequeen",
+  },
 ];

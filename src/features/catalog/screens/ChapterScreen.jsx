@@ -60,7 +60,7 @@ function Reader({ chapterId, children }) {
   return (
     <>
       <ProgressBar label="Read" fraction={progress} className="mx-4" />
-      <ScrollView aria-label="Chapter text" {...scrollViewProps}>
+      <ScrollView accessibilityLabel="Chapter text" {...scrollViewProps}>
         {children}
       </ScrollView>
     </>

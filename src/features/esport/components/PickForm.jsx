@@ -112,7 +112,11 @@ function MapPickFields({ match }) {
               disabled={winner === "draw" || loserRounds === 0}
               onPress={() => setChanges({ winner, loserRounds: loserRounds - 1 })}
             />
-            <Typography aria-live="polite" variant="display" className="min-w-24 text-center">
+            <Typography
+              accessibilityLiveRegion="polite"
+              variant="display"
+              className="min-w-24 text-center"
+            >
               {formatScore(pickA, pickB)}
             </Typography>
             <IconButton

@@ -34,7 +34,7 @@ export function VideoPlayer({ video, onClose }) {
     <VideoView
       nativeControls
       playsInline
-      aria-label={video.title}
+      accessibilityLabel={video.title}
       player={player}
       surfaceType="textureView"
       style={VIDEO_STYLE}
