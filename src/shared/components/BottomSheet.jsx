@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import { useContext, useEffect, useRef } from "react";
+import { useCallback, useContext, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAndroidBack, useIsTablet } from "../hooks";
@@ -17,15 +17,18 @@ const HANDLE_STYLE = { width: 36, backgroundColor: colors.borderStrong };
 const OPEN_ANIMATION = { duration: 260 };
 const CLOSE_ANIMATION = { duration: 200 };
 
-function Backdrop(props) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      opacity={0.6}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close sheet"
-    />
+function useBackdrop(opacity) {
+  return useCallback(
+    (backdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        opacity={opacity}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessibilityLabel="Close sheet"
+      />
+    ),
+    [opacity],
   );
 }
 
@@ -38,6 +41,7 @@ export function BottomSheet({
   onClose,
   title,
   subtitle,
+  backdropOpacity = 0.6,
   isContentDraggable = true,
   children,
 }) {
@@ -48,6 +52,7 @@ export function BottomSheet({
   const isDialog = useIsTablet();
   const sideMargin = isDialog ? (width - DIALOG_WIDTH) / 2 : Math.max(insets.left, insets.right);
   const screenNavigation = useContext(NavigationContext);
+  const renderBackdrop = useBackdrop(backdropOpacity);
 
   useOpenSheetRegistration(isOpen);
   useAndroidBack(isOpen, onClose);
@@ -79,7 +84,7 @@ export function BottomSheet({
       ref={modalRef}
       accessible={false}
       animationConfigs={OPEN_ANIMATION}
-      backdropComponent={Backdrop}
+      backdropComponent={renderBackdrop}
       backgroundStyle={[BACKGROUND_STYLE, !isDialog && ATTACHED_STYLE]}
       bottomInset={isDialog ? height / 5 : 0}
       detached={isDialog}

@@ -38,8 +38,10 @@ export function AuditLogScreen() {
 
 function AuditRow({ entry }) {
   const { targetType, targetId } = findAuditTarget(entry);
-  const filledFields = Object.entries(entry.details).filter(([, value]) => value !== "");
   const openTarget = targetId && buildTargetOpener(targetType, targetId);
+  const shownFields = Object.entries(entry.details).filter(
+    ([name, value]) => value !== "" && !(openTarget && name === "targetId"),
+  );
   return (
     <View className="flex-row gap-3 border-b border-borderSubtle py-3.5 pl-4 pr-2">
       <UserAvatar user={entry.moderator} size={32} />
@@ -48,7 +50,7 @@ function AuditRow({ entry }) {
         <Typography variant="metadata" tone="textAccent" className="mb-1">
           {joinDetails(entry.moderator.username, formatDateTime(entry.createdAt))}
         </Typography>
-        {filledFields.map(([name, value]) => (
+        {shownFields.map(([name, value]) => (
           <Typography key={name} variant="footnote" tone="textSecondary">
             {formatIdentifier(name)}: {value}
           </Typography>

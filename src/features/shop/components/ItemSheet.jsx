@@ -30,7 +30,7 @@ export function ItemSheet({ item, isOpen, onClose }) {
     onPress: () => openScreen("ShopItemEditor", { itemId: item.id }),
   };
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose}>
+    <BottomSheet isOpen={isOpen} backdropOpacity={0.35} onClose={onClose}>
       <ItemPreview item={item} />
       <ItemControls key={item.id} item={item} onClose={onClose} />
       {isModerator && <ActionList actions={[editAction]} onClose={onClose} />}

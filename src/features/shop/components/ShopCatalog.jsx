@@ -19,7 +19,7 @@ const GROUPS = [
   { kind: "other", title: "Profile covers", columnCount: 2, Tile: CoverTile },
 ];
 
-export function ShopCatalog({ query, emptyAction, onSelect }) {
+export function ShopCatalog({ query, emptyAction, selectedItemId, onSelect }) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), refreshCurrentUser()]),
   );
@@ -46,7 +46,12 @@ export function ShopCatalog({ query, emptyAction, onSelect }) {
             <SectionHeader title={title} />
             <TileGrid columnCount={columnCount}>
               {listItems(kind).map((item) => (
-                <Tile key={item.id} item={item} onPress={() => onSelect(item)} />
+                <View key={item.id} className="grow">
+                  <Tile item={item} onPress={() => onSelect(item)} />
+                  {item.id === selectedItemId && (
+                    <View className="absolute inset-0 rounded-card border-2 border-gold" />
+                  )}
+                </View>
               ))}
             </TileGrid>
           </View>

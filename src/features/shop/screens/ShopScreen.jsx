@@ -43,7 +43,12 @@ export function ShopScreen() {
   return (
     <Screen glow="gold" header={header}>
       <QueryBoundary query={itemsQuery} skeleton={<ShopSkeleton />}>
-        <ShopCatalog query={itemsQuery} emptyAction={addAction} onSelect={selectItem} />
+        <ShopCatalog
+          query={itemsQuery}
+          emptyAction={addAction}
+          selectedItemId={sheet.isOpen ? selectedItemId : null}
+          onSelect={selectItem}
+        />
       </QueryBoundary>
       {selectedItem && <ItemSheet {...sheet} item={selectedItem} />}
     </Screen>
