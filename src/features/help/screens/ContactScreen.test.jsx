@@ -1,5 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { fakeServer, pressButton, renderScreen, typeText, waitForNavigation } from "@test";
+import {
+  fakeServer,
+  pressButton,
+  renderScreen,
+  setNetworkConnected,
+  typeText,
+  waitForNavigation,
+} from "@test";
 import { ContactScreen } from "./ContactScreen";
 
 async function sendGuestMessage() {
@@ -33,4 +40,12 @@ test("keeps the text of a refused message", async () => {
 
   expect(await screen.findByText("Email is not valid")).toBeOnTheScreen();
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("I was oldfox.");
+});
+
+test("disables Send when offline", async () => {
+  await renderScreen(ContactScreen, { user: null });
+
+  await setNetworkConnected(false);
+
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
