@@ -29,7 +29,7 @@ type SocketEvent struct {
 	Data json.RawMessage `json:"data"`
 }
 
-// OpenSocket connects as c. The socket receives every event that is published after it returns.
+// OpenSocket connects as c. The socket receives every event that is published after it returns, and no earlier one.
 func (c *Client) OpenSocket(t testing.TB) *Socket {
 	t.Helper()
 	header := http.Header{}
@@ -40,16 +40,31 @@ func (c *Client) OpenSocket(t testing.TB) *Socket {
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })
-	return &Socket{Connection: connection, server: c.Server}
+	socket := &Socket{Connection: connection, server: c.Server}
+	// The listener may still be delivering the events of earlier writes.
+	socket.DrainEvents(t)
+	return socket
 }
 
 // ReadEvent waits for the next event.
 func (s *Socket) ReadEvent(t testing.TB) SocketEvent {
 	t.Helper()
-	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(waitTimeout)))
-	var event SocketEvent
-	require.NoError(t, s.Connection.ReadJSON(&event))
+	event, err := s.readEvent("")
+	require.NoError(t, err)
 	return event
+}
+
+// readEvent skips every marker event except that of ownMarkerType.
+func (s *Socket) readEvent(ownMarkerType string) (SocketEvent, error) {
+	if err := s.Connection.SetReadDeadline(time.Now().Add(waitTimeout)); err != nil {
+		return SocketEvent{}, err
+	}
+	for {
+		var event SocketEvent
+		if err := s.Connection.ReadJSON(&event); err != nil || event.Type == ownMarkerType || !strings.HasPrefix(event.Type, markerEventPrefix) {
+			return event, err
+		}
+	}
 }
 
 // DrainEvents returns the unread events of all writes that have completed, so an empty result proves
@@ -59,12 +74,14 @@ func (s *Socket) DrainEvents(t testing.TB) []SocketEvent {
 	markerType := markerEventPrefix + uuid.NewString()
 	require.NoError(t, realtime.PublishEvent(t.Context(), s.server.Pool, realtime.Event{Type: markerType, IsPublic: true}))
 	var events []SocketEvent
-	for event := s.ReadEvent(t); event.Type != markerType; event = s.ReadEvent(t) {
-		if !strings.HasPrefix(event.Type, markerEventPrefix) {
-			events = append(events, event)
+	for {
+		event, err := s.readEvent(markerType)
+		require.NoError(t, err)
+		if event.Type == markerType {
+			return events
 		}
+		events = append(events, event)
 	}
-	return events
 }
 
 // DrainEventData is DrainEvents for the data of the events of eventType. It discards other events.
@@ -84,7 +101,6 @@ func DrainEventData[T any](t testing.TB, socket *Socket, eventType string) []T {
 // RequireClose fails the test unless the next frame closes the socket with expectedCode.
 func (s *Socket) RequireClose(t testing.TB, expectedCode int) {
 	t.Helper()
-	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(waitTimeout)))
-	_, message, err := s.Connection.ReadMessage()
-	require.True(t, websocket.IsCloseError(err, expectedCode), "message %q, error %v", message, err)
+	event, err := s.readEvent("")
+	require.True(t, websocket.IsCloseError(err, expectedCode), "event %q, error %v", event.Type, err)
 }
