@@ -30,7 +30,7 @@ CREATE TABLE topics (
 );
 CREATE INDEX ON topics (last_post_at, id);
 CREATE INDEX ON topics (section_id, last_post_at, id);
-CREATE INDEX ON topics (author_id);
+CREATE INDEX ON topics (author_id, last_post_at, id);
 CREATE INDEX ON topics (section_id) WHERE pinned;
 
 CREATE FUNCTION copy_section_columns() RETURNS trigger

@@ -33,13 +33,10 @@ WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(secti
 ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 
 -- name: ListUnreadTopics :many
--- The join discards fully read topics cheaply. The array then accounts for posts that the viewer cannot see.
 SELECT topic.* FROM visible_topic_listings(@viewer_id::uuid) topic
-LEFT JOIN topic_reads topic_read ON topic_read.user_id = @viewer_id::uuid AND topic_read.topic_id = topic.id
 WHERE (sqlc.narg(section_id)::uuid IS NULL OR topic.section_id = sqlc.narg(section_id)::uuid)
   AND (topic.last_post_at, topic.id) < (@after_time::timestamptz, @after_id::uuid)
-  AND CASE WHEN topic_read.last_read_post_number >= topic.last_post_number THEN false
-           ELSE topic.unread_post_numbers IS DISTINCT FROM '{}' END
+  AND topic.unread_post_numbers IS DISTINCT FROM '{}'
 ORDER BY topic.last_post_at DESC, topic.id DESC LIMIT 21;
 
 -- name: ListActiveTopics :many
